@@ -1,0 +1,23 @@
+const TRANSFORMED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  'lucide-react-native',
+  'standard-navigation',
+  'clipper2-ts',
+  'supercluster',
+  'kdbush',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/test'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+  testTimeout: 60_000,
+};
