@@ -1,0 +1,39 @@
+import type { Bounds, Coordinate, MapStyle } from '../../models';
+import type { FindMarker } from '../../models/read-models';
+import type { FootprintScope } from '../../services/types';
+
+export type FootprintOverlay = {
+  /** `other-events` is drawn in the secondary colour. */
+  scope: FootprintScope;
+  /** Simplified GeoJSON, drawn until the tiles have loaded. */
+  outlineGeoJson: string | null;
+  /** The narrowest swath in `scope`. */
+  swathM: number;
+};
+
+/** Objects and arrays other than `markers` are compared by value. */
+export type MapViewProps = {
+  /**
+   * Fitted inside `padding`, and fitted again on a change until the user or Follow moves the
+   * camera. Bounds of one point open at field scale; null shows the world.
+   */
+  bounds: Bounds | null;
+  mapStyle: MapStyle;
+  /** Height in dp of the controls that cover each edge. */
+  padding?: { top: number; bottom: number };
+  /** Bottom layer first. */
+  footprints?: FootprintOverlay[];
+  /** The pass whose path is drawn. */
+  passId?: string | null;
+  markers?: FindMarker[];
+  selectedFindId?: string | null;
+  /** A plain pin, for a land's centre. */
+  pin?: Coordinate | null;
+  isFollowing?: boolean;
+  isCompassOn?: boolean;
+  /** Called when the user drags the map, but not when they zoom it. */
+  onDrag?: () => void;
+  onPress?: () => void;
+  onLongPress?: (coordinate: Coordinate) => void;
+  onMarkerPress?: (findId: string) => void;
+};

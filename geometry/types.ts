@@ -1,0 +1,38 @@
+import type { Bounds, Coordinate } from '../models';
+
+/** A cell of the global grid. */
+export type TileIndex = { x: number; y: number };
+
+/** The exact footprint inside one cell. */
+export type FootprintTile = TileIndex & {
+  /** GeoJSON MultiPolygon in degrees. */
+  geoJson: string;
+  areaM2: number;
+};
+
+/** After `reset`, any tile may have changed or been deleted. */
+export type TileChange =
+  { type: 'update'; tiles: FootprintTile[] } | { type: 'reset' };
+
+/** Read access to one stored footprint. */
+export type TileSource = {
+  listTileIndexes: () => Promise<TileIndex[]>;
+  /** Omits indexes that have no tile. */
+  readTiles: (indexes: TileIndex[]) => Promise<FootprintTile[]>;
+  subscribe: (listener: (change: TileChange) => void) => () => void;
+};
+
+export type Viewport = {
+  /** Axis-aligned bounds of the visible, possibly rotated, map. */
+  bounds: Bounds;
+  /** Web Mercator zoom: the world is 256 × 2^zoom dp wide. */
+  zoom: number;
+};
+
+export type RenderPolygon = { outer: Coordinate[]; holes: Coordinate[][] };
+
+/** Merged, simplified tiles, for drawing only. Immutable: new content has a new `key`. */
+export type RenderChunk = { key: string; polygons: RenderPolygon[] };
+
+/** A computation that yields wherever it may be suspended. Each step takes a few milliseconds on Hermes. */
+export type Computation<Result> = Generator<void, Result, void>;
