@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ActiveRecording } from '../../services/types';
+import {
+  commonStyles,
+  createThemedStyles,
+  SIZES,
+} from '../../stylesheets/theme';
+import { useOpenEventMap } from '../navigation';
+import { useServices } from './app-context';
+import { AppText } from './AppText';
+import { useVisibleStore } from './live-state';
+import { Touchable } from './Touchable';
+import { useRecordingTimer } from './use-recording-timer';
+
+const Timer = ({ recording }: { recording: ActiveRecording }): ReactElement => (
+  <AppText variant="value" color="onPrimary" maxFontSizeMultiplier={1.3}>
+    {useRecordingTimer(recording)}
+  </AppText>
+);
+
+export const RecordingBar = (): ReactElement | null => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const openEventMap = useOpenEventMap();
+  const recording = useVisibleStore(
+    useServices().recording.store,
+    state => state.activeRecording,
+  );
+  return (
+    recording && (
+      <Touchable
+        style={[commonStyles.row, styles.bar]}
+        onPress={() => openEventMap(recording)}
+      >
+        <View style={styles.dot} />
+        <AppText
+          variant="strong"
+          color="onPrimary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={commonStyles.fill}
+        >
+          {t('recording.bar', { name: recording.eventName })}
+        </AppText>
+        <Timer recording={recording} />
+      </Touchable>
+    )
+  );
+};
+
+const useStyles = createThemedStyles(theme => ({
+  bar: {
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SIZES.screenPadding,
+    backgroundColor: theme.danger,
+  },
+  dot: {
+    width: 12,
+    height: 12,
+    borderRadius: 6,
+    backgroundColor: theme.onPrimary,
+  },
+}));

@@ -1,0 +1,38 @@
+import { createContext, useContext } from 'react';
+import type { ComponentType, Context } from 'react';
+import { useStore } from 'zustand';
+import type { UnitSystem } from '../../models';
+import type { Services } from '../../services/types';
+import type { MapSurfaceProps } from '../map/map-surface';
+import type { DatePickerProps } from './date-picker-props';
+
+/** The components that an entry point supplies. */
+export type PlatformComponents = {
+  /** Null when the map provider has no key. */
+  ProviderMap: ComponentType<MapSurfaceProps> | null;
+  DatePicker: ComponentType<DatePickerProps>;
+};
+
+export const AppContext = createContext<
+  (PlatformComponents & { services: Services }) | null
+>(null);
+AppContext.displayName = 'AppContext';
+
+export const useRequiredContext = <Value>(
+  context: Context<Value | null>,
+): Value => {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error(`${context.displayName} has no provider`);
+  }
+  return value;
+};
+
+export const usePlatformComponents = (): PlatformComponents =>
+  useRequiredContext(AppContext);
+
+export const useServices = (): Services =>
+  useRequiredContext(AppContext).services;
+
+export const useUnits = (): UnitSystem =>
+  useStore(useServices().settings.store, settings => settings.units);

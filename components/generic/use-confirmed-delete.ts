@@ -1,0 +1,42 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShowDialog } from './DialogProvider';
+
+type DeleteRequest = {
+  name: string;
+  /** Says what is removed with the record. */
+  message: string;
+  deleteRecord: () => Promise<void>;
+};
+
+/** The returned function asks first, reports a failure, and resolves true after the deletion. */
+export const useConfirmedDelete = (): ((
+  request: DeleteRequest,
+) => Promise<boolean>) => {
+  const { t } = useTranslation();
+  const showDialog = useShowDialog();
+  return useCallback(
+    async ({ name, message, deleteRecord }) => {
+      const isConfirmed = await showDialog({
+        title: t('form.deleteTitle', { name }),
+        message,
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) {
+        return false;
+      }
+      try {
+        await deleteRecord();
+        return true;
+      } catch {
+        await showDialog({
+          title: t('errors.deleteTitle'),
+          message: t('errors.deleteMessage'),
+        });
+        return false;
+      }
+    },
+    [showDialog, t],
+  );
+};

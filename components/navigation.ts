@@ -1,0 +1,68 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import { useCallback } from 'react';
+import type { Coordinate } from '../models';
+
+export type RouteParams = {
+  Lands: undefined;
+  LandDetail: { landId: string };
+  LandForm: { landId?: string };
+  EventForm: { landId: string; eventId?: string };
+  /** `findId` opens that find's preview. */
+  EventMap: { eventId: string; findId?: string };
+  EventSummary: { eventId: string };
+  /** `isRestored` opens the stored draft. */
+  FindForm: {
+    eventId: string;
+    findId?: string;
+    position?: Coordinate;
+    isRestored?: boolean;
+  };
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> =
+  NativeStackScreenProps<RouteParams, Name>;
+
+type EventMapTarget = { landId: string; eventId: string; findId?: string };
+type RouteEntry = { name: string; params?: Partial<EventMapTarget> };
+
+export const useAppNavigation = (): NativeStackNavigationProp<RouteParams> =>
+  useNavigation<NativeStackNavigationProp<RouteParams>>();
+
+/** The whole stack of an Event map: Back leads to its land, then to the Lands list. */
+export const getEventMapRoutes = ({
+  landId,
+  eventId,
+  findId,
+}: EventMapTarget): RouteEntry[] => [
+  { name: 'Lands' },
+  { name: 'LandDetail', params: { landId } },
+  { name: 'EventMap', params: { eventId, findId } },
+];
+
+const isSameScreen = (route: RouteEntry, other: RouteEntry): boolean =>
+  route.name === other.name &&
+  route.params?.landId === other.params?.landId &&
+  route.params?.eventId === other.params?.eventId;
+
+/** Opens an Event map from any screen, reusing mounted screens, so that the stack never grows. */
+export const useOpenEventMap = (): ((target: EventMapTarget) => void) => {
+  const navigation = useAppNavigation();
+  return useCallback(
+    target =>
+      navigation.dispatch(state => {
+        const routes = getEventMapRoutes(target).map(
+          route =>
+            state.routes.find(mountedRoute =>
+              isSameScreen(route, mountedRoute),
+            ) ?? route,
+        );
+        return CommonActions.reset({ index: routes.length - 1, routes });
+      }),
+    [navigation],
+  );
+};
