@@ -1,0 +1,159 @@
+import { pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
+import { mapInSteps } from './computation';
+import { getBoundingRect, toCoordinate } from './tile-grid';
+import type { GridPoint, GridRect } from './tile-grid';
+import type { Computation, RenderPolygon } from './types';
+
+/** Implicitly closed. An outer ring is counterclockwise and a hole is clockwise. */
+export type Ring = GridPoint[];
+
+/** An outer ring followed by its holes. */
+export type GridPolygon = Ring[];
+
+export const countVertices = (paths: unknown[][]): number =>
+  paths.reduce((sum, path) => sum + path.length, 0);
+
+export const mapRings = <Point, Result>(
+  rings: Point[][],
+  transform: (ring: Point[]) => Result,
+): Computation<Result[]> => mapInSteps(rings, ring => ring.length, transform);
+
+/** In square grid units; negative for a hole. Relative coordinates keep the products exact. */
+export const getRingArea = (ring: Ring): number => {
+  let doubleArea = 0;
+  let previous = ring[ring.length - 1];
+  const doubleOriginX = ring.length > 0 ? 2 * previous.x : 0;
+  for (let index = 0; index < ring.length; index++) {
+    const point = ring[index];
+    doubleArea +=
+      (point.x + previous.x - doubleOriginX) * (point.y - previous.y);
+    previous = point;
+  }
+  return doubleArea / 2;
+};
+
+export const translateRings = (
+  rings: Ring[],
+  offsetX: number,
+  offsetY: number,
+): Ring[] =>
+  offsetX === 0 && offsetY === 0
+    ? rings
+    : rings.map(ring =>
+        ring.map(({ x, y }) => ({ x: x + offsetX, y: y + offsetY })),
+      );
+
+type MeasuredRing = { ring: Ring; area: number };
+
+const measureRings = (rings: Ring[]): Computation<MeasuredRing[]> =>
+  mapRings(rings, ring => ({ ring, area: getRingArea(ring) }));
+
+const containsRing = (outer: Ring, hole: Ring): boolean => {
+  for (let index = 0; index < hole.length; index++) {
+    const result = pointInPolygon(hole[index], outer);
+    if (result !== PointInPolygonResult.IsOn) {
+      return result === PointInPolygonResult.IsInside;
+    }
+  }
+  return true;
+};
+
+const containsPoint = (rect: GridRect, { x, y }: GridPoint): boolean =>
+  x >= rect.minX && x <= rect.maxX && y >= rect.minY && y <= rect.maxY;
+
+/** Assigns each hole to the smallest outer ring that contains it. */
+export function* groupRings(rings: Ring[]): Computation<GridPolygon[]> {
+  const measuredRings = yield* measureRings(rings);
+  const outers = yield* mapRings(
+    measuredRings
+      .filter(({ area }) => area > 0)
+      .sort((first, second) => first.area - second.area)
+      .map(({ ring }) => ring),
+    ring => ({ rect: getBoundingRect(ring), polygon: [ring] }),
+  );
+  yield* mapInSteps(
+    measuredRings.filter(({ area }) => area < 0),
+    () => (outers.length > 1 ? 25 : 1),
+    ({ ring }) =>
+      outers
+        .filter(({ rect }) => containsPoint(rect, ring[0]))
+        .find(
+          ({ polygon }, index, candidates) =>
+            index === candidates.length - 1 || containsRing(polygon[0], ring),
+        )
+        ?.polygon.push(ring),
+  );
+  return outers.map(({ polygon }) => polygon);
+}
+
+type HoleFillLimits = {
+  /** Filling stops at this vertex count, which includes each ring's closing vertex. */
+  targetVertexCount: number;
+  /** Filling stops before the covered area grows by more than this fraction. */
+  maxAreaGrowth: number;
+};
+
+export const countClosedVertices = (rings: Ring[]): number =>
+  countVertices(rings) + rings.length;
+
+/** Removes holes in ascending order of area, with the islands inside them. */
+export function* fillSmallestHoles(
+  rings: Ring[],
+  { targetVertexCount, maxAreaGrowth }: HoleFillLimits,
+): Computation<Ring[]> {
+  const measuredRings = yield* measureRings(rings);
+  const outers = measuredRings.filter(({ area }) => area > 0);
+  const holes = measuredRings
+    .filter(({ area }) => area < 0)
+    .sort((first, second) => second.area - first.area);
+  yield;
+  const removedRings = new Set<Ring>();
+  let vertexCount = countClosedVertices(rings);
+  let remainingArea =
+    maxAreaGrowth * measuredRings.reduce((sum, { area }) => sum + area, 0);
+  const removeRing = ({ ring, area }: MeasuredRing): void => {
+    if (!removedRings.has(ring)) {
+      removedRings.add(ring);
+      vertexCount -= ring.length + 1;
+      remainingArea += area;
+    }
+  };
+  yield* mapInSteps(
+    holes,
+    () => 1 + outers.length / 10,
+    hole => {
+      if (vertexCount > targetVertexCount && -hole.area <= remainingArea) {
+        removeRing(hole);
+        outers
+          .filter(
+            ({ ring, area }) =>
+              area < -hole.area && containsRing(hole.ring, ring),
+          )
+          .forEach(removeRing);
+      }
+    },
+  );
+  return rings.filter(ring => !removedRings.has(ring));
+}
+
+/** Transforms every ring and retains the grouping. */
+export function* mapPolygons<Point>(
+  polygons: GridPolygon[],
+  transform: (ring: Ring) => Point[],
+): Computation<Point[][][]> {
+  const rings = yield* mapRings(polygons.flat(), transform);
+  let endIndex = 0;
+  return polygons.map(({ length }) => {
+    endIndex += length;
+    return rings.slice(endIndex - length, endIndex);
+  });
+}
+
+export function* toRenderPolygons(
+  polygons: GridPolygon[],
+): Computation<RenderPolygon[]> {
+  const converted = yield* mapPolygons(polygons, ring =>
+    ring.map(toCoordinate),
+  );
+  return converted.map(rings => ({ outer: rings[0], holes: rings.slice(1) }));
+}
