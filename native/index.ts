@@ -1,0 +1,26 @@
+import type { Dependencies } from '../services/dependencies';
+import { appStateSource } from './app-state-source';
+import { createConnectivitySource } from './connectivity-source';
+import { openDatabase } from './database';
+import { createHeadingSource } from './heading-source';
+import { createBackgroundTracker } from './location/background-tracker';
+import { createForegroundWatcher } from './location/foreground-watcher';
+import { permissionClient } from './permission-client';
+import { createPhotoPicker } from './photo-picker';
+import { photoStorage } from './photo-storage';
+
+/** Call once per process: the native modules behind the adapters are singletons. */
+export const createNativeDependencies = (): Dependencies => ({
+  openDatabase,
+  locationSource: {
+    ...createForegroundWatcher(),
+    ...createBackgroundTracker(),
+  },
+  headingSource: createHeadingSource(),
+  permissionClient,
+  photoPicker: createPhotoPicker(),
+  photoStorage,
+  connectivitySource: createConnectivitySource(),
+  appStateSource,
+  clock: { getTimeMs: () => Date.now() },
+});

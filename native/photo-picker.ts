@@ -1,0 +1,107 @@
+import RNFS from 'react-native-fs';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import type {
+  ErrorCode,
+  ImagePickerResponse,
+  OptionsCommon,
+} from 'react-native-image-picker';
+import type { PhotoPicker, PhotoPickResult } from '../services/dependencies';
+
+const PICKER_OPTIONS: OptionsCommon = {
+  mediaType: 'photo',
+  maxWidth: 2048,
+  maxHeight: 2048,
+  // Any quality below 1 re-encodes the image, which drops its EXIF location.
+  quality: 0.8,
+  assetRepresentationMode: 'compatible',
+  // Extra metadata would need permission to read the whole library.
+  includeExtra: false,
+  presentationStyle: 'fullScreen',
+};
+
+/** A picker that never calls back, as after its Activity is destroyed, blocks others this long. */
+const LAUNCH_LOCK_TIMEOUT_MS = 60_000;
+
+/** A UUID and an extension, with a prefix on Android. */
+const TEMPORARY_FILE_PATTERN =
+  /^(rn_image_picker_lib_temp_[\da-f-]{36}\.\w+|[\dA-F-]{36}\.(jpg|png|gif))$/;
+
+const ERROR_RESULTS: Record<ErrorCode, PhotoPickResult> = {
+  permission: { status: 'denied' },
+  camera_unavailable: { status: 'unavailable' },
+  others: { status: 'unavailable' },
+};
+
+const toPickResult = ({
+  didCancel,
+  errorCode,
+  assets = [],
+}: ImagePickerResponse): PhotoPickResult => {
+  if (didCancel) {
+    return { status: 'cancelled' };
+  }
+  if (errorCode) {
+    return ERROR_RESULTS[errorCode];
+  }
+  // An unreadable image, such as an iCloud photo while offline, is an asset without dimensions.
+  const photos = assets.flatMap(({ uri, width = 0, height = 0 }) =>
+    uri && width > 0 && height > 0
+      ? [{ temporaryUri: uri, width, height }]
+      : [],
+  );
+  return photos.length > 0
+    ? { status: 'picked', photos }
+    : { status: 'unavailable' };
+};
+
+/**
+ * A killed process leaves the picker's files behind, and on Android every library pick leaves a
+ * full-size copy with its EXIF data. A failure is ignored, because the next call tries again.
+ */
+const deleteTemporaryFiles = async (retainedUris: string[]): Promise<void> => {
+  const files = await RNFS.readDir(RNFS.TemporaryDirectoryPath).catch(() => []);
+  await Promise.allSettled(
+    files
+      .filter(
+        ({ name }) =>
+          TEMPORARY_FILE_PATTERN.test(name) &&
+          !retainedUris.some(uri => uri.endsWith(name)),
+      )
+      .map(file => RNFS.unlink(file.path)),
+  );
+};
+
+export const createPhotoPicker = (): PhotoPicker => {
+  // The caller owns these files, and may still be importing them during a later pick.
+  const returnedUris: string[] = [];
+  const startupCleanup = deleteTemporaryFiles(returnedUris);
+  let lockExpiresAtMs = 0;
+
+  return {
+    pickPhotos: async (source, maxCount) => {
+      // The native module holds one callback, which a second launch would overwrite.
+      if (Date.now() < lockExpiresAtMs) {
+        return { status: 'cancelled' };
+      }
+      lockExpiresAtMs = Date.now() + LAUNCH_LOCK_TIMEOUT_MS;
+      try {
+        await startupCleanup;
+        const result = toPickResult(
+          await (source === 'camera'
+            ? launchCamera(PICKER_OPTIONS)
+            : launchImageLibrary({
+                ...PICKER_OPTIONS,
+                selectionLimit: maxCount,
+              })),
+        );
+        if (result.status === 'picked') {
+          returnedUris.push(...result.photos.map(photo => photo.temporaryUri));
+        }
+        await deleteTemporaryFiles(returnedUris);
+        return result;
+      } finally {
+        lockExpiresAtMs = 0;
+      }
+    },
+  };
+};
