@@ -193,4 +193,6 @@ export type Services = {
    * the command that changed it resolves. Track points and the 5 s footprint update do not call it.
    */
   subscribeToChanges: (listener: () => void) => Unsubscribe;
+  /** Resolves when no fix, write attempt, rebuild, outline or file deletion is in progress. */
+  waitForIdle: () => Promise<void>;
 };

@@ -1,0 +1,124 @@
+import type { Pass, SearchEvent } from '.';
+import { clampTimestamp, getIntervalS, toTimestamp } from './timestamp';
+
+/** Record starts a new pass after a longer pause. */
+const MAX_PAUSE_MS = 6 * 60 * 60 * 1000;
+
+/** Each `apply` function returns its `state` argument if the command has no effect. */
+export type EventState = Pick<SearchEvent, 'status' | 'finishedAt'> & {
+  /** Ascending by `index`. Only the last pass can be open. */
+  passes: Pass[];
+};
+
+const updateOpenPass = (
+  passes: Pass[],
+  getChanges: (pass: Pass) => Partial<Pass>,
+): Pass[] =>
+  passes.map(pass =>
+    pass.endedAt === null ? { ...pass, ...getChanges(pass) } : pass,
+  );
+
+const closeOpenPass = (passes: Pass[], nowMs: number): Pass[] =>
+  updateOpenPass(passes, pass => ({
+    endedAt: pass.pausedAt ?? clampTimestamp(nowMs, pass.resumedAt),
+    pausedAt: null,
+  }));
+
+const resumeOpenPass = (passes: Pass[], nowMs: number): Pass[] =>
+  updateOpenPass(passes, pass => {
+    const pausedAt = pass.pausedAt ?? pass.resumedAt;
+    const resumedAt = clampTimestamp(nowMs, pausedAt);
+    return {
+      pausedAt: null,
+      resumedAt,
+      pausedDurationS: pass.pausedDurationS + getIntervalS(pausedAt, resumedAt),
+    };
+  });
+
+/** What a Record command at `nowMs` would do. */
+export const getRecordTarget = (
+  passes: Pass[],
+  nowMs: number,
+): { action: 'start' | 'resume'; passIndex: number } => {
+  const lastPass = passes.at(-1);
+  const isResumable =
+    lastPass?.endedAt === null &&
+    (lastPass.pausedAt === null ||
+      nowMs - Date.parse(lastPass.pausedAt) <= MAX_PAUSE_MS);
+  return isResumable
+    ? { action: 'resume', passIndex: lastPass.index }
+    : { action: 'start', passIndex: (lastPass?.index ?? 0) + 1 };
+};
+
+/** `newPassKeys` is used only if a pass starts. */
+export const applyRecord = (
+  state: EventState,
+  nowMs: number,
+  newPassKeys: Pick<Pass, 'id' | 'eventId'>,
+): EventState => {
+  if (state.status === 'recording') {
+    return state;
+  }
+  const { action, passIndex } = getRecordTarget(state.passes, nowMs);
+  const newPass: Pass = {
+    ...newPassKeys,
+    index: passIndex,
+    startedAt: toTimestamp(nowMs),
+    endedAt: null,
+    pausedAt: null,
+    resumedAt: toTimestamp(nowMs),
+    pausedDurationS: 0,
+    distanceM: 0,
+    addedAreaM2: 0,
+  };
+  const passes =
+    action === 'resume'
+      ? resumeOpenPass(state.passes, nowMs)
+      : [...closeOpenPass(state.passes, nowMs), newPass];
+  return { status: 'recording', finishedAt: null, passes };
+};
+
+export const applyPause = (state: EventState, nowMs: number): EventState =>
+  state.status === 'recording'
+    ? {
+        ...state,
+        status: 'paused',
+        passes: updateOpenPass(state.passes, pass => ({
+          pausedAt: clampTimestamp(nowMs, pass.resumedAt),
+        })),
+      }
+    : state;
+
+export const applyStop = (state: EventState, nowMs: number): EventState =>
+  state.passes.at(-1)?.endedAt === null
+    ? { ...state, status: 'paused', passes: closeOpenPass(state.passes, nowMs) }
+    : state;
+
+export const applyFinish = (state: EventState, nowMs: number): EventState =>
+  state.status === 'finished'
+    ? state
+    : {
+        status: 'finished',
+        finishedAt: toTimestamp(nowMs),
+        passes: closeOpenPass(state.passes, nowMs),
+      };
+
+export const applyReopen = (state: EventState): EventState =>
+  state.status === 'finished'
+    ? { ...state, status: 'paused', finishedAt: null }
+    : state;
+
+/** Adds `increment` to one figure of a pass. Rounding cannot make the figure negative. */
+export const incrementPassFigure = (
+  state: EventState,
+  passId: string,
+  figure: 'distanceM' | 'addedAreaM2',
+  increment: number,
+): EventState => ({
+  ...state,
+  passes: state.passes.map(pass =>
+    pass.id === passId
+      ? { ...pass, [figure]: Math.max(0, pass[figure] + increment) }
+      : pass,
+  ),
+});

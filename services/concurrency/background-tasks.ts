@@ -1,0 +1,25 @@
+export type BackgroundTasks = {
+  /** Resolves when `task` settles. A rejection is logged with `description`. */
+  trackTask: (description: string, task: Promise<unknown>) => Promise<void>;
+  waitForIdle: () => Promise<void>;
+};
+
+export const createBackgroundTasks = (): BackgroundTasks => {
+  const runningTasks = new Set<Promise<void>>();
+  return {
+    trackTask: (description, task) => {
+      const trackedTask: Promise<void> = task
+        .catch(error => console.warn(`Failed to ${description}`, error))
+        .then(() => {
+          runningTasks.delete(trackedTask);
+        });
+      runningTasks.add(trackedTask);
+      return trackedTask;
+    },
+    waitForIdle: async () => {
+      while (runningTasks.size > 0) {
+        await Promise.all([...runningTasks]);
+      }
+    },
+  };
+};

@@ -1,0 +1,120 @@
+import type { Database, SqlStatement, SqlValue } from '../dependencies';
+
+/** Values by column name. Names come from source code, never from user input. */
+type Columns = Record<string, SqlValue>;
+
+/** Rows per query, chosen so that parsing one result stays a short JavaScript task. */
+export const SMALL_ROW_PAGE_SIZE = 250;
+export const GEOJSON_ROW_PAGE_SIZE = 16;
+
+/** A numeric SELECT parameter, which Android binds as a string. */
+export const INTEGER_PARAMETER = 'CAST(? AS INTEGER)';
+
+export const formatPlaceholders = (count: number): string =>
+  Array(count).fill('?').join(', ');
+
+export const splitIntoPages = <Item>(
+  items: Item[],
+  pageSize: number,
+): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / pageSize) }, (_, pageIndex) =>
+    items.slice(pageIndex * pageSize, (pageIndex + 1) * pageSize),
+  );
+
+export const buildInsert = (
+  table: string,
+  columns: Columns,
+  command: 'INSERT' | 'INSERT OR IGNORE' | 'INSERT OR REPLACE' = 'INSERT',
+): SqlStatement => {
+  const names = Object.keys(columns).map(name => `"${name}"`);
+  return {
+    sql: `${command} INTO ${table} (${names.join(', ')}) VALUES (${formatPlaceholders(names.length)})`,
+    parameters: Object.values(columns),
+  };
+};
+
+export const buildUpdate = (
+  table: string,
+  id: SqlValue,
+  columns: Columns,
+): SqlStatement => {
+  const assignments = Object.keys(columns).map(name => `"${name}" = ?`);
+  return {
+    sql: `UPDATE ${table} SET ${assignments.join(', ')} WHERE id = ?`,
+    parameters: [...Object.values(columns), id],
+  };
+};
+
+export const buildDelete = (
+  table: string,
+  value: SqlValue,
+  column = 'id',
+): SqlStatement => ({
+  sql: `DELETE FROM ${table} WHERE ${column} = ?`,
+  parameters: [value],
+});
+
+export const queryFirstRow = async <Row>(
+  database: Database,
+  sql: string,
+  parameters?: SqlValue[],
+): Promise<Row | null> =>
+  (await database.queryRows<Row>(sql, parameters))[0] ?? null;
+
+/** Returns `record`, or throws if the lookup of `id` found none. */
+export const requireRecord = <Row>(
+  record: Row | null,
+  parameterName: string,
+  id: string,
+): Row => {
+  if (record === null) {
+    throw new RangeError(
+      `${parameterName} must identify a stored record, received ${id}`,
+    );
+  }
+  return record;
+};
+
+type PagedQuery = {
+  table: string;
+  columns: string;
+  /** Requires an index on `column` alone, whose entries are then in rowid order. */
+  filter?: { column: string; value: string };
+  pageSize?: number;
+};
+
+/** Reads every matching row in insertion order, one page per round trip. */
+export const queryInPages = async <Row>(
+  database: Database,
+  { table, columns, filter, pageSize = SMALL_ROW_PAGE_SIZE }: PagedQuery,
+): Promise<Row[]> => {
+  const condition = filter ? `${filter.column} = ? AND` : '';
+  const rows: Row[] = [];
+  let lastRowId = 0;
+  for (;;) {
+    const page = await database.queryRows<Row & { pageRowId: number }>(
+      `SELECT rowid AS pageRowId, ${columns} FROM ${table}
+       WHERE ${condition} rowid > ${INTEGER_PARAMETER}
+       ORDER BY rowid LIMIT ${pageSize}`,
+      filter ? [filter.value, lastRowId] : [lastRowId],
+    );
+    for (const { pageRowId, ...row } of page) {
+      rows.push(row as Row);
+      lastRowId = pageRowId;
+    }
+    if (page.length < pageSize) {
+      return rows;
+    }
+  }
+};
+
+/** Sorts `rows` in place. Of two rows with equal keys, the later one comes first. */
+export const sortDescending = <Row>(
+  rows: Row[],
+  getKey: (row: Row) => string,
+): Row[] =>
+  rows.reverse().sort((first, second) => {
+    const firstKey = getKey(first);
+    const secondKey = getKey(second);
+    return Number(firstKey < secondKey) - Number(firstKey > secondKey);
+  });
