@@ -1,0 +1,86 @@
+import type { LocationFix } from '../../models';
+import type {
+  LocationErrorCode,
+  LocationListener,
+  LocationSource,
+} from '../../services/dependencies';
+import type { FakeProcess } from './fake-process';
+
+export const createFakeLocation = () => {
+  const foregroundListeners = new Set<LocationListener>();
+  const backgroundListeners = new Set<LocationListener>();
+  /** The native tracking service, which survives a kill. */
+  let isTrackingEnabled = false;
+  let areServicesEnabled = true;
+
+  const getListeners = () => [...foregroundListeners, ...backgroundListeners];
+
+  const controls = {
+    failsToStartTracking: false,
+    failsToStopTracking: false,
+    /** Delivers `fix` to every running watch, in any app state. */
+    emitFix: (fix: LocationFix) => {
+      if (areServicesEnabled) {
+        getListeners().forEach(listener => listener.onFix(fix));
+      }
+    },
+    emitError: (code: LocationErrorCode) =>
+      getListeners().forEach(listener => listener.onError(code)),
+    /** The device's location switch. */
+    setServicesEnabled: (isEnabled: boolean) => {
+      areServicesEnabled = isEnabled;
+      if (!isEnabled) {
+        controls.emitError('services-disabled');
+      }
+    },
+    /** The system ends tracking without notifying the app. */
+    endBackgroundTracking: () => {
+      isTrackingEnabled = false;
+      backgroundListeners.clear();
+    },
+    isWatchingForeground: () => foregroundListeners.size > 0,
+    isTrackingInBackground: () => isTrackingEnabled,
+  };
+
+  const createSource = ({
+    guardCall,
+    addListener,
+  }: FakeProcess): LocationSource => {
+    const startWatch = (
+      listeners: Set<LocationListener>,
+      listener: LocationListener,
+    ) => {
+      Promise.resolve().then(() => {
+        if (!areServicesEnabled && listeners.has(listener)) {
+          listener.onError('services-disabled');
+        }
+      });
+      return addListener(listeners, listener);
+    };
+    return {
+      watchForeground: listener => {
+        if (controls.isWatchingForeground()) {
+          throw new Error('watchForeground was called while a watch exists');
+        }
+        return startWatch(foregroundListeners, listener);
+      },
+      startBackgroundTracking: guardCall(listener => {
+        if (controls.failsToStartTracking) {
+          throw new Error('The tracking service did not start');
+        }
+        backgroundListeners.clear();
+        isTrackingEnabled = true;
+        startWatch(backgroundListeners, listener);
+      }),
+      stopBackgroundTracking: guardCall(() => {
+        if (controls.failsToStopTracking) {
+          throw new Error('The tracking service did not stop');
+        }
+        controls.endBackgroundTracking();
+      }),
+      isBackgroundTrackingActive: guardCall(() => backgroundListeners.size > 0),
+    };
+  };
+
+  return { controls, createSource };
+};

@@ -1,0 +1,48 @@
+import type {
+  LocationPermissions,
+  PermissionClient,
+} from '../../services/dependencies';
+import type { FakeProcess } from './fake-process';
+
+const createGrants = (): LocationPermissions => ({
+  foreground: 'granted',
+  background: 'granted',
+});
+
+export const createFakePermissions = () => {
+  const controls = {
+    /** What a check reports. */
+    location: createGrants(),
+    /** What the user chooses when a `requestable` permission is requested. */
+    answers: createGrants(),
+    photoSources: { camera: true, library: true },
+    requestCounts: { foreground: 0, background: 0 },
+    openSettingsCount: 0,
+  };
+
+  const requestLocation = (permission: keyof LocationPermissions) => {
+    const { location, answers } = controls;
+    controls.requestCounts[permission] += 1;
+    const answer =
+      location[permission] === 'requestable'
+        ? answers[permission]
+        : location[permission];
+    // As on Android, a check after a refusal reports `requestable` again.
+    if (answer !== 'denied') {
+      Object.assign(location, { [permission]: answer });
+    }
+    return { ...location, [permission]: answer };
+  };
+
+  const createClient = ({ guardCall }: FakeProcess): PermissionClient => ({
+    checkLocation: guardCall(() => ({ ...controls.location })),
+    requestForegroundLocation: guardCall(() => requestLocation('foreground')),
+    requestBackgroundLocation: guardCall(() => requestLocation('background')),
+    requestPhotoSource: guardCall(source => controls.photoSources[source]),
+    openSettings: guardCall(() => {
+      controls.openSettingsCount += 1;
+    }),
+  });
+
+  return { controls, createClient };
+};

@@ -1,0 +1,117 @@
+import { readReplayResult } from '../../dev/replay/replay-result';
+import type { FindDraft } from '../../models';
+import { createServices } from '../../services';
+import { createFakeDevice } from '../fakes/fake-device';
+import type { FakeDevice } from '../fakes/fake-device';
+import { ORIGIN } from '../fakes/scripted-fixes';
+
+export const EVENT_INPUT = {
+  name: 'Morning pass',
+  date: '2026-09-05',
+  swathM: 1.5,
+};
+export const LAND_INPUT = { name: 'North Field', note: '', center: null };
+
+const devices = new Set<FakeDevice>();
+
+// The services log a failed background task, so a warning that a test has not taken fails it.
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
+
+afterEach(() => {
+  devices.forEach(device => device.killApp());
+  devices.clear();
+  expect(jest.mocked(console.warn).mock.calls.splice(0)).toEqual([]);
+});
+
+/** Returns and forgets the messages of the warnings so far. */
+export const takeWarnings = () =>
+  jest
+    .mocked(console.warn)
+    .mock.calls.splice(0)
+    .map(([message]) => message);
+
+/** Starts the services on `device`, with one land and one planned event. */
+export const createTestApp = async (device = createFakeDevice()) => {
+  devices.add(device);
+  const services = await createServices(device.launchApp());
+  const landId = await services.lands.createLand(LAND_INPUT);
+  const eventId = await services.events.createEvent(landId, EVENT_INPUT);
+
+  const app = {
+    ...services,
+    device,
+    landId,
+    eventId,
+    /** Kills the process and replaces the services with those of a new one. */
+    relaunchApp: async () => {
+      Object.assign(app, await createServices(device.launchApp()));
+    },
+    getEvent: async (id = eventId) => (await app.events.getEvent(id))!,
+    getLand: async () => (await app.lands.getLand(landId))!,
+    getRecordingState: () => app.recording.store.getState(),
+    /** The figures in the database, once the services are idle. */
+    readStoredFigures: async (id = eventId) => {
+      await app.waitForIdle();
+      const result = await readReplayResult(
+        await device.storage.getDatabase(),
+        {
+          eventId: id,
+          endTimeMs: device.clock.getTimeMs(),
+        },
+      );
+      return result.figures;
+    },
+    countRows: async (table: string): Promise<number> =>
+      (
+        await device.storage.queryRows(`SELECT COUNT(*) AS count FROM ${table}`)
+      )[0].count,
+    /** Records one pass along a straight line. */
+    recordLine: async (
+      from: [number, number],
+      to: [number, number],
+      id = eventId,
+    ) => {
+      await app.recording.recordEvent(id);
+      await device.walkLine(from, to);
+      await app.recording.stopEvent(id);
+      await app.waitForIdle();
+    },
+    createDraft: (overrides: Partial<FindDraft> = {}): FindDraft => ({
+      findId: null,
+      eventId,
+      position: ORIGIN,
+      type: 'coin',
+      customLabel: '',
+      notes: '',
+      markerColor: '#a87400',
+      markerIcon: 'coins',
+      isMarkerCustomized: false,
+      photos: [],
+      ...overrides,
+    }),
+    saveFindWithPhotos: async (
+      photoCount: number,
+      overrides: Partial<FindDraft> = {},
+    ) => {
+      const draft = app.createDraft(overrides);
+      device.picker.queuedResults.push(
+        device.picker.createPickedResult(photoCount),
+      );
+      const { photos } = await app.finds.addPhotos(draft, 'library');
+      return { findId: await app.finds.saveFind({ ...draft, photos }), photos };
+    },
+  };
+  return app;
+};
+
+export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
+
+/** Area of a straight swath with round ends. */
+export const getLineAreaM2 = (lengthM: number, swathM = EVENT_INPUT.swathM) =>
+  lengthM * swathM + Math.PI * (swathM / 2) ** 2;
+
+/** An asymmetric matcher for a number within 1% of `expected`. */
+export const matchApproximately = (expected: number) =>
+  expect.closeTo(expected, -Math.log10(2 * Math.max(expected * 0.01, 1e-6)));
