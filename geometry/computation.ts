@@ -4,6 +4,9 @@ const TIME_SLICE_MS = 8;
 /** Vertices, or work of a similar cost, between two suspension points. */
 const STEP_COST = 400;
 
+export const waitForTimer = (): Promise<void> =>
+  new Promise(resolve => setTimeout(resolve, 0));
+
 export const completeComputation = <Result>(
   computation: Computation<Result>,
 ): Result => {

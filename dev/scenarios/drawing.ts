@@ -1,0 +1,66 @@
+import { area, bboxClip, multiPolygon } from '@turf/turf';
+import type { BBox, Position } from 'geojson';
+import type { RenderBudget } from '../../geometry/chunk-drawing';
+import { countVertices } from '../../geometry/rings';
+import type {
+  RenderChunk,
+  RenderPolygon,
+  Viewport,
+} from '../../geometry/types';
+import type { Bounds, Coordinate } from '../../models';
+
+export type ScreenSize = { widthDp: number; heightDp: number };
+
+export const PHONE_SCREEN: ScreenSize = { widthDp: 390, heightDp: 844 };
+/** The bounding box of `PHONE_SCREEN` at a heading of 45°. */
+export const ROTATED_SCREEN: ScreenSize = { widthDp: 873, heightDp: 873 };
+
+export const createViewport = (
+  { lat, lng }: Coordinate,
+  zoom: number,
+  { widthDp, heightDp }: ScreenSize = PHONE_SCREEN,
+): Viewport => {
+  const degreesPerDp = 360 / (256 * 2 ** zoom);
+  const halfWidth = (widthDp / 2) * degreesPerDp;
+  const halfHeight =
+    (heightDp / 2) * degreesPerDp * Math.cos((lat * Math.PI) / 180);
+  return {
+    zoom,
+    bounds: {
+      west: lng - halfWidth,
+      south: lat - halfHeight,
+      east: lng + halfWidth,
+      north: lat + halfHeight,
+    },
+  };
+};
+
+export const getPolygons = (chunks: RenderChunk[]): RenderPolygon[] =>
+  chunks.flatMap(chunk => chunk.polygons);
+
+export const getRenderCost = (chunks: RenderChunk[]): RenderBudget => {
+  const polygons = getPolygons(chunks);
+  return {
+    polygonCount: polygons.length,
+    vertexCount: polygons.reduce(
+      (sum, { outer, holes }) => sum + outer.length + countVertices(holes),
+      0,
+    ),
+  };
+};
+
+/** The coordinates of a GeoJSON MultiPolygon. */
+export const toPositions = (polygons: RenderPolygon[]): Position[][][] =>
+  polygons.map(({ outer, holes }) =>
+    [outer, ...holes].map(ring =>
+      [...ring, ring[0]].map(({ lat, lng }) => [lng, lat]),
+    ),
+  );
+
+export const getAreaInBoundsM2 = (
+  positions: Position[][][],
+  { west, south, east, north }: Bounds,
+): number => {
+  const bbox: BBox = [west, south, east, north];
+  return area(bboxClip(multiPolygon(positions), bbox));
+};
