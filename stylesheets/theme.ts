@@ -26,6 +26,7 @@ const LIGHT_THEME = {
   mapBackground: '#e9eee4',
   mapGrid: 'rgba(60, 80, 60, 0.14)',
   mapPath: '#8f2d00',
+  mapLabel: 'rgba(255, 255, 255, 0.8)',
 };
 
 export type Theme = typeof LIGHT_THEME;
@@ -52,6 +53,7 @@ const DARK_THEME: Theme = {
   mapBackground: '#222a27',
   mapGrid: 'rgba(220, 240, 220, 0.1)',
   mapPath: '#ffd9bd',
+  mapLabel: 'rgba(9, 9, 9, 0.72)',
 };
 
 export const MAP_COLORS = {
@@ -61,6 +63,7 @@ export const MAP_COLORS = {
   position: '#0b6fa4',
   stalePosition: '#5f6b73',
   accuracyFill: 'rgba(11, 111, 164, 0.16)',
+  cluster: '#26343d',
   markerRing: '#ffffff',
   selectedMarkerRing: '#3fb9f2',
 };

@@ -8,6 +8,7 @@ import { commonStyles, useTheme } from '../../stylesheets/theme';
 import { Button } from './Button';
 import { CircleAlertIcon } from './icons';
 import { MessageView } from './MessageView';
+import { Screen } from './Screen';
 
 /** Shown while `query` has no data. Null data means a deleted record, which closes the screen. */
 export const QueryFallback = ({
@@ -45,3 +46,13 @@ export const QueryFallback = ({
     />
   );
 };
+
+export const QueryFallbackScreen = ({
+  query,
+}: {
+  query: UseQueryResult;
+}): ReactElement => (
+  <Screen>
+    <QueryFallback query={query} />
+  </Screen>
+);

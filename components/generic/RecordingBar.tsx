@@ -20,13 +20,19 @@ const Timer = ({ recording }: { recording: ActiveRecording }): ReactElement => (
   </AppText>
 );
 
-export const RecordingBar = (): ReactElement | null => {
+/** Returns to the recording event's map. Hidden on that map, whose event is `openEventId`. */
+export const RecordingBar = ({
+  openEventId,
+}: {
+  openEventId?: string;
+}): ReactElement | null => {
   const { t } = useTranslation();
   const styles = useStyles();
   const openEventMap = useOpenEventMap();
   const recording = useVisibleStore(
     useServices().recording.store,
-    state => state.activeRecording,
+    ({ activeRecording }) =>
+      activeRecording?.eventId === openEventId ? null : activeRecording,
   );
   return (
     recording && (

@@ -1,9 +1,9 @@
 import type { Bounds, Coordinate, MapStyle } from '../../models';
 import type { FindMarker } from '../../models/read-models';
 import type { FootprintScope } from '../../services/types';
+import type { MapPadding } from './camera';
 
 export type FootprintOverlay = {
-  /** `other-events` is drawn in the secondary colour. */
   scope: FootprintScope;
   /** Simplified GeoJSON, drawn until the tiles have loaded. */
   outlineGeoJson: string | null;
@@ -19,10 +19,10 @@ export type MapViewProps = {
    */
   bounds: Bounds | null;
   mapStyle: MapStyle;
-  /** Height in dp of the controls that cover each edge. */
-  padding?: { top: number; bottom: number };
-  /** Bottom layer first. */
-  footprints?: FootprintOverlay[];
+  padding?: MapPadding;
+  footprint?: FootprintOverlay;
+  /** Drawn underneath `footprint`, in the secondary colour. */
+  otherFootprint?: FootprintOverlay;
   /** The pass whose path is drawn. */
   passId?: string | null;
   markers?: FindMarker[];

@@ -41,6 +41,7 @@ export const en = {
   },
   errors: {
     readTitle: 'This couldn’t be loaded',
+    markers: 'The finds on this land couldn’t be loaded.',
     readMessage: 'Nothing has been changed. Try again.',
     save: 'Couldn’t save. Check that your phone has free storage, then try again.',
     deleteTitle: 'Couldn’t delete',
@@ -63,7 +64,6 @@ export const en = {
   },
   form: {
     name: 'Name',
-    required: 'This can’t be empty.',
     nameRequired: 'Enter a name.',
     maxLength:
       'Use {{maxLength, number}} characters or fewer. This has {{length, number}}.',
@@ -144,6 +144,7 @@ export const en = {
     title: 'Passes',
     name: 'Pass {{index}}',
     empty: 'No passes yet. Press Record on the map to start one.',
+    selectHint: 'Select a pass to see its route.',
     addedArea: '+{{area}} new',
   },
   recording: {
@@ -196,7 +197,7 @@ export const en = {
     weak: 'Signal too weak to record',
     unavailable: 'No GPS',
     denied:
-      'Location access is off. Allow it for Swathmap to use your position.',
+      'Swathmap can’t use your location. In settings, turn location on and allow it for Swathmap.',
     approximate:
       'Swathmap only has your approximate location. Turn on precise location to use your position.',
     'services-disabled':
@@ -217,6 +218,8 @@ export const en = {
     compass: 'Compass',
     offline: 'Map imagery unavailable offline',
     unavailable: 'Map imagery unavailable',
+    readError:
+      'Some covered ground couldn’t be loaded. Go back and open this again.',
     scale: 'Scale: {{length}}',
     position: 'Your position',
     pin: 'Land centre',
@@ -233,7 +236,6 @@ export const en = {
     timeSearching: 'Time searching',
     distanceWalked: 'Distance walked',
     swath: 'Swath width',
-    footprint: 'Ground covered',
     noFinds: 'Nothing pinned yet. Use Add find on the map.',
     backToMap: 'Back to map',
     reopen: 'Reopen',

@@ -1,0 +1,35 @@
+import type { Key, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { MapViewProps } from './map-view-props';
+import { MapStyleButton, useMapStyle } from './MapStyleButton';
+import { MapView } from './MapView';
+
+type Props = Omit<MapViewProps, 'mapStyle'> & {
+  /** A new value fits `bounds` again, even after the user has moved the map. */
+  cameraKey?: Key;
+  style: StyleProp<ViewStyle>;
+};
+
+/** A map inside a screen's content, with its own style switcher. */
+export const EmbeddedMap = ({
+  cameraKey,
+  style,
+  ...mapProps
+}: Props): ReactElement => {
+  const [mapStyle, setMapStyle] = useMapStyle();
+  return (
+    <View style={style}>
+      <MapView key={cameraKey} {...mapProps} mapStyle={mapStyle} />
+      <MapStyleButton
+        value={mapStyle}
+        onChange={setMapStyle}
+        style={styles.button}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { position: 'absolute', top: 10, right: 10 },
+});

@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+import { createThemedStyles } from '../../stylesheets/theme';
+import { useServices } from '../generic/app-context';
+import { AppText } from '../generic/AppText';
+import type { MapCamera } from './camera';
+import { ScaleBar } from './ScaleBar';
+
+type Props = {
+  cameraStore: StoreApi<MapCamera>;
+  bottomDp: number;
+  hasImagery: boolean;
+  hasReadError: boolean;
+};
+
+/** The scale bar, below any note about what the map cannot show. */
+export const MapCaptions = memo(
+  ({ cameraStore, bottomDp, hasImagery, hasReadError }: Props) => {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const isOnline = useStore(
+      useServices().deviceStore,
+      device => device.isOnline,
+    );
+    const notes = [
+      hasReadError && t('map.readError'),
+      !isOnline && t('map.offline'),
+      isOnline && !hasImagery && t('map.unavailable'),
+    ].filter(note => note !== false);
+    return (
+      <View style={[styles.captions, { bottom: bottomDp }]}>
+        {notes.map(note => (
+          <View key={note} style={styles.note}>
+            <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+              {note}
+            </AppText>
+          </View>
+        ))}
+        <ScaleBar cameraStore={cameraStore} />
+      </View>
+    );
+  },
+);
+
+const useStyles = createThemedStyles(theme => ({
+  captions: {
+    position: 'absolute',
+    left: 8,
+    right: 72,
+    // Keeps the provider's logo visible, as its terms require.
+    marginBottom: 36,
+    alignItems: 'flex-start',
+    gap: 8,
+    pointerEvents: 'none',
+  },
+  note: {
+    maxWidth: '100%',
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: 6,
+    backgroundColor: theme.mapLabel,
+  },
+}));

@@ -1,0 +1,72 @@
+import { useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { usePlatformComponents } from '../generic/app-context';
+import { useStableCallback } from '../generic/stable-references';
+import type { CameraController } from './camera-controller';
+import { GridMap } from './grid/GridMap';
+import type { MapSurfaceHandle, MapSurfaceProps } from './map-surface';
+
+const PROVIDER_READY_TIMEOUT_MS = 1500;
+
+type Props = Omit<
+  MapSurfaceProps,
+  'ref' | 'initialCamera' | 'onReady' | 'onCameraChange'
+> & {
+  controller: CameraController;
+  renderCaptions: (hasImagery: boolean) => ReactNode;
+};
+
+/** The provider's map, covered by `GridMap` when it has no key or is late in becoming ready. */
+export const MapSurfaces = ({
+  controller,
+  renderCaptions,
+  ...props
+}: Props): ReactElement => {
+  const { ProviderMap } = usePlatformComponents();
+  const [providerStatus, setProviderStatus] = useState<
+    'loading' | 'ready' | 'unavailable'
+  >(ProviderMap ? 'loading' : 'unavailable');
+  const [providerHandle, setProviderHandle] = useState<MapSurfaceHandle | null>(
+    null,
+  );
+  const [gridHandle, setGridHandle] = useState<MapSurfaceHandle | null>(null);
+  const handleReady = useStableCallback(() => setProviderStatus('ready'));
+
+  useEffect(() => {
+    if (providerStatus !== 'loading') {
+      return undefined;
+    }
+    const timeoutId = setTimeout(
+      () => setProviderStatus('unavailable'),
+      PROVIDER_READY_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [providerStatus]);
+
+  const activeHandle = providerStatus === 'ready' ? providerHandle : gridHandle;
+  useEffect(
+    () => controller.attachSurface(activeHandle),
+    [activeHandle, controller],
+  );
+
+  const surfaceProps = {
+    ...props,
+    initialCamera: controller.store.getState(),
+    onCameraChange: controller.store.setState,
+  };
+  return (
+    <>
+      {ProviderMap && (
+        <ProviderMap
+          {...surfaceProps}
+          ref={setProviderHandle}
+          onReady={handleReady}
+        />
+      )}
+      {providerStatus === 'unavailable' && (
+        <GridMap {...surfaceProps} ref={setGridHandle} />
+      )}
+      {renderCaptions(providerStatus !== 'unavailable')}
+    </>
+  );
+};

@@ -1,0 +1,192 @@
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { LayoutRectangle } from 'react-native';
+import { clusterMarkers } from '../../geometry/marker-clusters';
+import { createThemedStyles } from '../../stylesheets/theme';
+import { getFindName } from '../../translation/find-name';
+import { useServices } from '../generic/app-context';
+import { useShowDialog } from '../generic/DialogProvider';
+import { useIsVisible } from '../generic/live-state';
+import { useGpsStatus, usePositionWatch } from '../generic/location-hooks';
+import {
+  useStableCallback,
+  useStableValue,
+} from '../generic/stable-references';
+import { fitCamera, MAX_ZOOM } from './camera';
+import type { MapLayout } from './camera';
+import { createCameraController } from './camera-controller';
+import type { MapViewProps } from './map-view-props';
+import { MapCaptions } from './MapCaptions';
+import { MapSurfaces } from './MapSurfaces';
+import { useFootprintChunks, usePathLines } from './overlay-hooks';
+import { useViewport } from './use-viewport';
+
+/** A pressed cluster of up to this many finds is listed; a larger one is zoomed into. */
+const MAX_LISTED_FIND_COUNT = 6;
+/** Share of the polygon and vertex budget; `otherFootprint` has the rest. */
+const FOOTPRINT_BUDGET_SHARE = 0.6;
+
+const MeasuredMap = ({
+  layout,
+  mapStyle,
+  markers,
+  passId = null,
+  selectedFindId = null,
+  pin = null,
+  isFollowing,
+  isCompassOn,
+  ...props
+}: MapViewProps & { layout: MapLayout }): ReactElement => {
+  const { t } = useTranslation();
+  const { location } = useServices();
+  const showDialog = useShowDialog();
+  const isVisible = useIsVisible();
+  const { fix, quality } = useGpsStatus();
+
+  const bounds = useStableValue(props.bounds);
+  const [controller] = useState(() =>
+    createCameraController(fitCamera(bounds, layout)),
+  );
+  useLayoutEffect(
+    () => controller.fitBounds(bounds, layout),
+    [bounds, controller, layout],
+  );
+  useEffect(
+    () =>
+      controller.setFollowTarget(
+        isFollowing && fix ? { lat: fix.lat, lng: fix.lng } : null,
+      ),
+    [controller, fix, isFollowing],
+  );
+  useEffect(() => {
+    if (!isCompassOn) {
+      controller.setHeading(0);
+    }
+    return isCompassOn && isVisible
+      ? location.watchHeading(controller.setHeading)
+      : undefined;
+  }, [controller, isCompassOn, isVisible, location]);
+
+  const viewport = useViewport(controller.store, layout);
+  const drawnViewport = isVisible ? viewport : null;
+  const [hasReadError, setHasReadError] = useState(false);
+  const handleReadError = useStableCallback(() => setHasReadError(true));
+  const otherFootprintChunks = useFootprintChunks(
+    props.otherFootprint,
+    1 - FOOTPRINT_BUDGET_SHARE,
+    drawnViewport,
+    handleReadError,
+  );
+  const footprintChunks = useFootprintChunks(
+    props.footprint,
+    FOOTPRINT_BUDGET_SHARE,
+    drawnViewport,
+    handleReadError,
+  );
+  const pathLines = usePathLines(passId, drawnViewport, handleReadError);
+  const clusters = useMemo(
+    () => clusterMarkers(markers ?? [], viewport),
+    [markers, viewport],
+  );
+  const position = useMemo(
+    () => fix && { ...fix, isStale: quality === 'waiting' },
+    [fix, quality],
+  );
+
+  const handleClusterPress = (clusterKey: string): void => {
+    const cluster = clusters.find(({ key }) => key === clusterKey);
+    if (!cluster) {
+      return;
+    }
+    const findCount = cluster.markers.length;
+    if (findCount === 1) {
+      props.onMarkerPress?.(cluster.markers[0].id);
+    } else if (
+      findCount > MAX_LISTED_FIND_COUNT &&
+      controller.store.getState().zoom < MAX_ZOOM - 1
+    ) {
+      props.onDrag?.();
+      controller.zoomInAt(cluster.coordinate);
+    } else {
+      showDialog({
+        title: t('counts.finds', { count: findCount }),
+        items: cluster.markers.map(marker => ({
+          label: getFindName(marker),
+          onPress: () => props.onMarkerPress?.(marker.id),
+        })),
+      });
+    }
+  };
+
+  return (
+    <MapSurfaces
+      controller={controller}
+      layout={layout}
+      mapStyle={mapStyle}
+      isVisible={isVisible}
+      overlays={{
+        otherFootprintChunks,
+        footprintChunks,
+        pathLines,
+        clusters,
+        selectedFindId,
+        pin,
+        position,
+      }}
+      onGestureStart={controller.startGesture}
+      onGestureEnd={useStableCallback(() => {
+        if (controller.endGesture()) {
+          props.onDrag?.();
+        }
+      })}
+      onPress={useStableCallback(() => props.onPress?.())}
+      onLongPress={useStableCallback(coordinate =>
+        props.onLongPress?.(coordinate),
+      )}
+      onClusterPress={useStableCallback(handleClusterPress)}
+      renderCaptions={hasImagery => (
+        <MapCaptions
+          cameraStore={controller.store}
+          bottomDp={layout.padding.bottom}
+          hasImagery={hasImagery}
+          hasReadError={hasReadError}
+        />
+      )}
+    />
+  );
+};
+
+/** The app's only map. Fills its parent, and keeps foreground fixes running while it is visible. */
+export const MapView = ({
+  padding = { top: 0, bottom: 0 },
+  ...props
+}: MapViewProps): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [frame, setFrame] = useState<LayoutRectangle | null>(null);
+  const layout = useStableValue(
+    frame && { width: frame.width, height: frame.height, padding },
+  );
+  usePositionWatch();
+  return (
+    <View
+      role="group"
+      aria-label={t('map.label')}
+      style={styles.map}
+      onLayout={({ nativeEvent }) => {
+        // A hidden screen can report an empty frame.
+        if (nativeEvent.layout.width > 0) {
+          setFrame(nativeEvent.layout);
+        }
+      }}
+    >
+      {layout && <MeasuredMap {...props} layout={layout} />}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(theme => ({
+  map: { flex: 1, overflow: 'hidden', backgroundColor: theme.mapBackground },
+}));

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+import { getRoundLength } from '../../models/units';
+import { createThemedStyles } from '../../stylesheets/theme';
+import { formatQuantity } from '../../translation/measurements';
+import { useUnits } from '../generic/app-context';
+import { AppText } from '../generic/AppText';
+import { getMetresPerDp } from './camera';
+import type { MapCamera } from './camera';
+
+export const MAX_SCALE_LENGTH_DP = 120;
+
+export const ScaleBar = ({
+  cameraStore,
+}: {
+  cameraStore: StoreApi<MapCamera>;
+}): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const metresPerDp = useStore(cameraStore, ({ center, zoom }) =>
+    Number(getMetresPerDp(center.lat, zoom).toPrecision(3)),
+  );
+  const length = getRoundLength(MAX_SCALE_LENGTH_DP * metresPerDp, useUnits());
+  const label = formatQuantity(length);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('map.scale', { length: label })}
+      style={styles.container}
+    >
+      <AppText variant="badge" allowFontScaling={false}>
+        {label}
+      </AppText>
+      <View style={[styles.bar, { width: length.lengthM / metresPerDp }]} />
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(theme => ({
+  container: {
+    alignItems: 'center',
+    padding: 5,
+    paddingTop: 1,
+    borderRadius: 6,
+    backgroundColor: theme.mapLabel,
+  },
+  bar: {
+    height: 6,
+    marginTop: -2,
+    borderWidth: 2,
+    borderTopWidth: 0,
+    borderColor: theme.text,
+  },
+}));

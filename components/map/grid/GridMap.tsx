@@ -1,0 +1,121 @@
+import { useEffect, useImperativeHandle, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Circle, G } from 'react-native-svg';
+import { createStore, useStore } from 'zustand';
+import { createThemedStyles, MAP_COLORS } from '../../../stylesheets/theme';
+import { useStableCallback } from '../../generic/stable-references';
+import {
+  getMetresPerDp,
+  panCamera,
+  toCoordinate,
+  toScreenPoint,
+  zoomCamera,
+} from '../camera';
+import type { MapCamera } from '../camera';
+import type { MapSurfaceProps } from '../map-surface';
+import { createGridGesture } from './grid-gesture';
+import type { GridGestureEvent } from './grid-gesture';
+import { GridLines } from './GridLines';
+import { GridMarkers } from './GridMarkers';
+import { GridShapes } from './GridShapes';
+
+type Props = Omit<MapSurfaceProps, 'onReady'> & {
+  /** SVG content beneath the grid, north-up, with the camera's centre at (0, 0). */
+  renderBackground?: (camera: MapCamera) => ReactNode;
+};
+
+/** A map without imagery: every overlay on a grid of known size. Needs no key and no network. */
+export const GridMap = ({
+  ref,
+  layout,
+  overlays,
+  onCameraChange,
+  ...props
+}: Props): ReactElement => {
+  const styles = useStyles();
+  const [cameraStore] = useState(() => createStore(() => props.initialCamera));
+  const camera = useStore(cameraStore);
+  useEffect(
+    () => cameraStore.subscribe(state => onCameraChange(state)),
+    [cameraStore, onCameraChange],
+  );
+  // Never animated: each frame would rasterize the whole SVG again.
+  useImperativeHandle(
+    ref,
+    () => ({ moveCamera: changes => cameraStore.setState(changes) }),
+    [cameraStore],
+  );
+
+  const handleGesture = useStableCallback((event: GridGestureEvent): void => {
+    switch (event.type) {
+      case 'start':
+        return props.onGestureStart();
+      case 'end':
+        return props.onGestureEnd();
+      case 'pan':
+        return cameraStore.setState(state =>
+          panCamera(state, event.offset, layout),
+        );
+      case 'zoom':
+        return cameraStore.setState(state =>
+          zoomCamera(state, event.scale, event.focus, layout),
+        );
+      case 'press':
+        return props.onPress();
+      case 'long-press':
+        return props.onLongPress(toCoordinate(event.point, camera, layout));
+    }
+  });
+  const [gesture] = useState(() => createGridGesture(handleGesture));
+
+  const { position } = overlays;
+  const center = toScreenPoint(camera.center, camera, layout);
+  const positionPoint = position && toScreenPoint(position, camera, layout);
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.map]}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <Svg
+            width={layout.width}
+            height={layout.height}
+            style={styles.drawing}
+          >
+            <G
+              transform={`translate(${center.x} ${center.y}) rotate(${-camera.headingDeg})`}
+            >
+              {props.renderBackground?.(camera)}
+              <GridLines
+                camera={camera}
+                radiusDp={Math.ceil(Math.hypot(layout.width, layout.height))}
+              />
+              <GridShapes camera={camera} overlays={overlays} />
+            </G>
+            {positionPoint && (
+              <Circle
+                cx={positionPoint.x}
+                cy={positionPoint.y}
+                r={
+                  position.accuracyM / getMetresPerDp(position.lat, camera.zoom)
+                }
+                fill={MAP_COLORS.accuracyFill}
+              />
+            )}
+          </Svg>
+        </View>
+      </GestureDetector>
+      <GridMarkers
+        camera={camera}
+        layout={layout}
+        overlays={overlays}
+        onClusterPress={props.onClusterPress}
+      />
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(theme => ({
+  map: { backgroundColor: theme.mapBackground },
+  drawing: { pointerEvents: 'none' },
+}));

@@ -1,0 +1,158 @@
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import NativeMapView, { PROVIDER_GOOGLE } from 'react-native-maps';
+import type { Camera, Details, Region } from 'react-native-maps';
+import { MAX_ZOOM, MIN_ZOOM } from '../../components/map/camera';
+import type { MapCamera } from '../../components/map/camera';
+import type { MapSurfaceProps } from '../../components/map/map-surface';
+import { MAP_COLORS, useTheme } from '../../stylesheets/theme';
+import { fromLatLng, toLatLng } from './coordinates';
+import { GoogleClusters, GooglePin, GooglePosition } from './GoogleMarkers';
+import { GoogleFootprint, GooglePath } from './GoogleShapes';
+
+const ANIMATION_DURATION_MS = 250;
+
+/** Omits absent keys: the native side reads every key that is present. */
+const toNativeCamera = ({
+  center,
+  zoom,
+  headingDeg,
+}: Partial<MapCamera>): Partial<Camera> => ({
+  ...(center && { center: toLatLng(center) }),
+  ...(zoom !== undefined && { zoom }),
+  ...(headingDeg !== undefined && { heading: headingDeg }),
+});
+
+/** react-native-maps with the Google provider. Mounting it without an API key crashes the app. */
+export const GoogleMap = ({
+  ref,
+  layout,
+  overlays,
+  ...props
+}: MapSurfaceProps): ReactElement => {
+  const theme = useTheme();
+  const mapRef = useRef<NativeMapView>(null);
+  const movementRef = useRef({
+    count: 0,
+    isGesture: false,
+    isReadingCamera: false,
+  });
+  const [initialCamera] = useState(
+    () => ({ ...toNativeCamera(props.initialCamera), pitch: 0 }) as Camera,
+  );
+  const mapPadding = useMemo(
+    () => ({ ...layout.padding, left: 0, right: 0 }),
+    [layout.padding],
+  );
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      moveCamera: (changes, isAnimated) =>
+        isAnimated
+          ? mapRef.current?.animateCamera(toNativeCamera(changes), {
+              duration: ANIMATION_DURATION_MS,
+            })
+          : // `animateCamera` reads a duration of 0 as 500 ms.
+            mapRef.current?.setCamera(toNativeCamera(changes)),
+    }),
+    [],
+  );
+
+  // Region events carry neither zoom nor heading.
+  const reportCamera = async (): Promise<void> => {
+    movementRef.current.isReadingCamera = true;
+    // `getCamera` rejects once the native view is detached, when there is nothing to report.
+    const camera = await mapRef.current?.getCamera().catch(() => null);
+    movementRef.current.isReadingCamera = false;
+    if (camera?.zoom !== undefined) {
+      props.onCameraChange({
+        center: fromLatLng(camera.center),
+        zoom: camera.zoom,
+        headingDeg: camera.heading,
+      });
+    }
+  };
+
+  const handleMovementStart = (
+    _region: Region,
+    { isGesture }: Details,
+  ): void => {
+    movementRef.current.count += 1;
+    if (isGesture && !movementRef.current.isGesture) {
+      movementRef.current.isGesture = true;
+      props.onGestureStart();
+    }
+  };
+
+  const handleMovement = (): void => {
+    if (!movementRef.current.isReadingCamera) {
+      reportCamera();
+    }
+  };
+
+  const handleMovementEnd = async (): Promise<void> => {
+    const { count } = movementRef.current;
+    await reportCamera();
+    if (movementRef.current.isGesture && movementRef.current.count === count) {
+      movementRef.current.isGesture = false;
+      props.onGestureEnd();
+    }
+  };
+
+  return (
+    <NativeMapView
+      ref={mapRef}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      initialCamera={initialCamera}
+      mapType={props.mapStyle}
+      mapPadding={mapPadding}
+      paddingAdjustmentBehavior="never"
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      showsCompass={false}
+      showsIndoors={false}
+      showsMyLocationButton={false}
+      onMapReady={props.onReady}
+      onRegionChangeStart={handleMovementStart}
+      onRegionChange={handleMovement}
+      onRegionChangeComplete={handleMovementEnd}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press') {
+          props.onPress();
+        }
+      }}
+      onLongPress={({ nativeEvent }) =>
+        props.onLongPress(fromLatLng(nativeEvent.coordinate))
+      }
+    >
+      <GoogleFootprint
+        chunks={overlays.otherFootprintChunks}
+        fillColor={MAP_COLORS.otherEventsFill}
+        zIndex={1}
+      />
+      <GoogleFootprint
+        chunks={overlays.footprintChunks}
+        fillColor={MAP_COLORS.footprintFill}
+        zIndex={2}
+      />
+      <GooglePath lines={overlays.pathLines} color={theme.mapPath} />
+      {/* The only overlay that is updated while mounted, so it remounts after navigation. */}
+      {props.isVisible && overlays.position && (
+        <GooglePosition position={overlays.position} />
+      )}
+      <GoogleClusters
+        clusters={overlays.clusters}
+        selectedFindId={overlays.selectedFindId}
+        onClusterPress={props.onClusterPress}
+      />
+      {overlays.pin && <GooglePin {...overlays.pin} />}
+    </NativeMapView>
+  );
+};
