@@ -55,12 +55,10 @@ export const useOpenEventMap = (): ((target: EventMapTarget) => void) => {
   return useCallback(
     target =>
       navigation.dispatch(state => {
-        const routes = getEventMapRoutes(target).map(
-          route =>
-            state.routes.find(mountedRoute =>
-              isSameScreen(route, mountedRoute),
-            ) ?? route,
-        );
+        const routes = getEventMapRoutes(target).map(route => ({
+          ...route,
+          key: state.routes.find(mounted => isSameScreen(route, mounted))?.key,
+        }));
         return CommonActions.reset({ index: routes.length - 1, routes });
       }),
     [navigation],

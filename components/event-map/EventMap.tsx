@@ -1,0 +1,176 @@
+import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Land } from '../../models';
+import type { EventDetail, FindMarker } from '../../models/read-models';
+import { commonStyles } from '../../stylesheets/theme';
+import { FindPreview } from '../finds/FindPreview';
+import { useServices } from '../generic/app-context';
+import { CompassIcon, LocateFixedIcon } from '../generic/icons';
+import { useServiceQuery } from '../generic/queries';
+import { createFootprintOverlay } from '../map/footprint-overlay';
+import { MapButton } from '../map/MapButton';
+import { MapStyleButton, useMapStyle } from '../map/MapStyleButton';
+import { MapView } from '../map/MapView';
+import { useAppNavigation } from '../navigation';
+import { EventSheet, ESTIMATED_SHEET_HEIGHT_DP } from './EventSheet';
+import { LiveFigures } from './LiveFigures';
+import { MapControls, TITLE_BAR_HEIGHT_DP } from './MapControls';
+import { RecordingControls } from './RecordingControls';
+import { SheetDetails } from './SheetDetails';
+import { useEventCamera } from './use-event-camera';
+
+type Props = {
+  event: EventDetail;
+  land: Land;
+  markers: FindMarker[];
+  initialFindId: string | null;
+};
+
+export const EventMap = ({
+  event,
+  land,
+  markers,
+  initialFindId,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { location } = useServices();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const { id: eventId, landId } = event;
+
+  const camera = useEventCamera(event, land, markers);
+  const [mapStyle, setMapStyle] = useMapStyle();
+  const [isCompassOn, setIsCompassOn] = useState(false);
+  const [isOtherCoverageShown, setIsOtherCoverageShown] = useState(true);
+  const [isSheetExpanded, setIsSheetExpanded] = useState(false);
+  const [sheetHeightDp, setSheetHeightDp] = useState(
+    ESTIMATED_SHEET_HEIGHT_DP + insets.bottom,
+  );
+  const [selectedPassId, setSelectedPassId] = useState<string | null>(null);
+  const [pressedFindId, setPressedFindId] = useState(initialFindId);
+  const selectedFindId = markers.some(({ id }) => id === pressedFindId)
+    ? pressedFindId
+    : null;
+  const drawnPassId =
+    selectedPassId ??
+    event.passes.find(pass => pass.endedAt === null)?.id ??
+    null;
+
+  const { data: otherFootprint } = useServiceQuery(
+    ['other-footprint', eventId],
+    async ({ events }) => {
+      const otherEvents = (await events.listEvents(landId)).filter(
+        other => other.id !== eventId && other.passCount > 0,
+      );
+      return (
+        createFootprintOverlay(
+          { type: 'other-events', landId, eventId },
+          otherEvents,
+          null,
+        ) ?? null
+      );
+    },
+  );
+
+  useEffect(() => {
+    location.requestForegroundAccess();
+  }, [location]);
+
+  return (
+    <View style={commonStyles.fill}>
+      <MapView
+        bounds={camera.bounds}
+        mapStyle={mapStyle}
+        padding={{
+          top: insets.top + TITLE_BAR_HEIGHT_DP,
+          bottom: sheetHeightDp,
+        }}
+        footprint={createFootprintOverlay(
+          { type: 'event', eventId },
+          [event],
+          event.footprintGeoJson,
+        )}
+        otherFootprint={(isOtherCoverageShown && otherFootprint) || undefined}
+        passId={drawnPassId}
+        markers={markers}
+        selectedFindId={selectedFindId}
+        isFollowing={camera.isFollowing}
+        isCompassOn={isCompassOn}
+        onDrag={() => camera.setIsFollowing(false)}
+        onPress={() => setPressedFindId(null)}
+        onLongPress={position =>
+          navigation.navigate('FindForm', { eventId, position })
+        }
+        onMarkerPress={findId => {
+          setIsSheetExpanded(false);
+          setPressedFindId(findId);
+        }}
+      />
+      <MapControls
+        event={event}
+        bottomDp={sheetHeightDp}
+        areButtonsHidden={isSheetExpanded || selectedFindId !== null}
+      >
+        <MapStyleButton value={mapStyle} onChange={setMapStyle} />
+        <MapButton
+          label={t('map.follow')}
+          icon={LocateFixedIcon}
+          isOn={camera.isFollowing}
+          onPress={() => camera.setIsFollowing(!camera.isFollowing)}
+        />
+        <MapButton
+          label={t('map.compass')}
+          icon={CompassIcon}
+          isOn={isCompassOn}
+          onPress={() => setIsCompassOn(!isCompassOn)}
+        />
+      </MapControls>
+      <EventSheet
+        isExpanded={isSheetExpanded}
+        onExpandedChange={setIsSheetExpanded}
+        onHeightChange={setSheetHeightDp}
+        details={
+          selectedFindId === null && (
+            <SheetDetails
+              event={event}
+              drawnPassId={drawnPassId}
+              onPassPress={passId =>
+                setSelectedPassId(passId === drawnPassId ? null : passId)
+              }
+              otherCoverageSwitch={
+                otherFootprint
+                  ? {
+                      value: isOtherCoverageShown,
+                      onChange: setIsOtherCoverageShown,
+                    }
+                  : null
+              }
+            />
+          )
+        }
+      >
+        {selectedFindId === null ? (
+          <>
+            <LiveFigures event={event} />
+            <RecordingControls
+              event={event}
+              onRecordingStart={() => {
+                camera.applyFollowDefault();
+                setSelectedPassId(null);
+                setIsSheetExpanded(false);
+              }}
+            />
+          </>
+        ) : (
+          <FindPreview
+            findId={selectedFindId}
+            onClose={() => setPressedFindId(null)}
+          />
+        )}
+      </EventSheet>
+    </View>
+  );
+};

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useServiceQuery } from '../generic/queries';
+import { QueryFallbackScreen } from '../generic/QueryFallback';
+import type { ScreenProps } from '../navigation';
+import { EventMap } from './EventMap';
+
+export const EventMapScreen = ({
+  route,
+}: ScreenProps<'EventMap'>): ReactElement => {
+  const { eventId, findId } = route.params;
+  const query = useServiceQuery(
+    ['event-map', eventId],
+    async ({ events, lands, finds }) => {
+      const [event, markers] = await Promise.all([
+        events.getEvent(eventId),
+        finds.listEventMarkers(eventId),
+      ]);
+      const land = event && (await lands.getLand(event.landId));
+      return event && land && { event, land, markers };
+    },
+  );
+  return query.data && !query.isError ? (
+    <EventMap {...query.data} initialFindId={findId ?? null} />
+  ) : (
+    <QueryFallbackScreen query={query} />
+  );
+};

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import type { EventDetail } from '../../models/read-models';
+import {
+  createThemedStyles,
+  FLOATING_SHADOW,
+  SIZES,
+} from '../../stylesheets/theme';
+import { formatDistance } from '../../translation/measurements';
+import { useServices, useUnits } from '../generic/app-context';
+import { Caption, Heading } from '../generic/AppText';
+import { isAccessBlocked, useGpsStatus } from '../generic/location-hooks';
+import { StatusLabel } from '../generic/StatusLabel';
+
+const MAX_FONT_SCALE = 1.3;
+
+const GpsQualityLabel = (): ReactElement => {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { fix, quality } = useGpsStatus();
+  const isBlocked = useStore(useServices().location.store, state =>
+    isAccessBlocked(state.access),
+  );
+  const problem = isBlocked ? 'unavailable' : quality !== 'good' && quality;
+  return (
+    <Caption
+      color={problem ? 'paused' : 'secondaryText'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
+      {problem
+        ? t(`location.${problem}`)
+        : fix &&
+          t('location.accuracy', {
+            accuracy: formatDistance(fix.accuracyM, units),
+          })}
+    </Caption>
+  );
+};
+
+export const TitleChip = ({ event }: { event: EventDetail }): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.chip}>
+      <Heading
+        variant="strong"
+        color="text"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {event.name}
+      </Heading>
+      <View style={styles.details}>
+        <View style={styles.status}>
+          <StatusLabel status={event.status} />
+          {event.passCount > 0 && (
+            <Caption
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >{`· ${t('passes.name', { index: event.passCount })}`}</Caption>
+          )}
+        </View>
+        <GpsQualityLabel />
+      </View>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(theme => ({
+  chip: {
+    flex: 1,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: SIZES.radius,
+    backgroundColor: theme.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  status: { flexDirection: 'row', gap: 4 },
+}));

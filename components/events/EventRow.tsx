@@ -1,0 +1,108 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { parseCalendarDate } from '../../models/calendar-date';
+import type { EventOverview } from '../../models/read-models';
+import { createThemedStyles, SIZES } from '../../stylesheets/theme';
+import { formatDate } from '../../translation/locale-formats';
+import { useServices } from '../generic/app-context';
+import { useShowDialog } from '../generic/DialogProvider';
+import { IconButton } from '../generic/IconButton';
+import {
+  ClipboardListIcon,
+  EllipsisVerticalIcon,
+  PencilIcon,
+  TrashIcon,
+} from '../generic/icons';
+import { RebuildProgress } from '../generic/RebuildProgress';
+import { RecordOverview } from '../generic/RecordOverview';
+import { StatusLabel } from '../generic/StatusLabel';
+import { Touchable } from '../generic/Touchable';
+import { useConfirmedDelete } from '../generic/use-confirmed-delete';
+import { useAppNavigation } from '../navigation';
+
+export const EventRow = memo(({ event }: { event: EventOverview }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { events } = useServices();
+  const navigation = useAppNavigation();
+  const showDialog = useShowDialog();
+  const confirmDelete = useConfirmedDelete();
+  const { id: eventId, landId, name } = event;
+  const date = formatDate(parseCalendarDate(event.date));
+  const passes = t('counts.passes', { count: event.passCount });
+
+  const deleteEvent = (): void => {
+    confirmDelete({
+      name,
+      message: t('events.deleteMessage', {
+        passes,
+        finds: t('counts.finds', { count: event.findCount }),
+        photos: t('counts.photos', { count: event.photoCount }),
+      }),
+      deleteRecord: () => events.deleteEvent(eventId),
+    });
+  };
+
+  const openMenu = (): void => {
+    showDialog({
+      title: name,
+      items: [
+        {
+          label: t('events.summary'),
+          icon: ClipboardListIcon,
+          onPress: () => navigation.navigate('EventSummary', { eventId }),
+        },
+        {
+          label: t('common.edit'),
+          icon: PencilIcon,
+          onPress: () => navigation.navigate('EventForm', { landId, eventId }),
+        },
+        {
+          label: t('common.delete'),
+          icon: TrashIcon,
+          isDestructive: true,
+          onPress: deleteEvent,
+        },
+      ],
+    });
+  };
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        style={styles.content}
+        onPress={() => navigation.navigate('EventMap', { eventId })}
+      >
+        <RecordOverview
+          record={event}
+          subtitle={event.passCount > 0 ? `${date} · ${passes}` : date}
+        >
+          <StatusLabel status={event.status} />
+        </RecordOverview>
+        <RebuildProgress eventId={eventId} />
+      </Touchable>
+      <IconButton
+        label={t('events.menu', { name })}
+        icon={EllipsisVerticalIcon}
+        color="secondaryText"
+        onPress={openMenu}
+      />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(theme => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderBottomColor: theme.divider,
+  },
+  content: {
+    flex: 1,
+    gap: 6,
+    paddingVertical: 11,
+    paddingLeft: SIZES.screenPadding,
+  },
+}));

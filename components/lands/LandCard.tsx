@@ -1,0 +1,60 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Timestamp } from '../../models';
+import type { LandOverview } from '../../models/read-models';
+import { createThemedStyles, SIZES } from '../../stylesheets/theme';
+import { i18n } from '../../translation';
+import { formatDate } from '../../translation/locale-formats';
+import { Caption } from '../generic/AppText';
+import { RecordOverview } from '../generic/RecordOverview';
+import { Touchable } from '../generic/Touchable';
+import { useAppNavigation } from '../navigation';
+
+const formatLastVisit = (
+  lastVisitedAt: Timestamp | null,
+  todayMs: number,
+): string => {
+  if (lastVisitedAt === null) {
+    return i18n.t('lands.notVisited');
+  }
+  const date = new Date(lastVisitedAt);
+  switch (differenceInCalendarDays(todayMs, date)) {
+    case 0:
+      return i18n.t('lands.visitedToday');
+    case 1:
+      return i18n.t('lands.visitedYesterday');
+    default:
+      return i18n.t('lands.visitedOn', { date: formatDate(date) });
+  }
+};
+
+export const LandCard = memo(
+  ({ land, todayMs }: { land: LandOverview; todayMs: number }) => {
+    const { t } = useTranslation();
+    const navigation = useAppNavigation();
+    return (
+      <Touchable
+        style={useStyles().card}
+        onPress={() => navigation.navigate('LandDetail', { landId: land.id })}
+      >
+        <RecordOverview
+          record={land}
+          subtitle={t('counts.events', { count: land.eventCount })}
+        >
+          <Caption>{formatLastVisit(land.lastVisitedAt, todayMs)}</Caption>
+        </RecordOverview>
+      </Touchable>
+    );
+  },
+);
+
+const useStyles = createThemedStyles(theme => ({
+  card: {
+    marginBottom: 12,
+    padding: 10,
+    borderRadius: SIZES.radius,
+    borderWidth: 1,
+    borderColor: theme.divider,
+  },
+}));

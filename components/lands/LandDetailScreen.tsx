@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EventList } from '../events/EventList';
+import { PencilIcon } from '../generic/icons';
+import { useServiceQuery } from '../generic/queries';
+import { QueryFallback } from '../generic/QueryFallback';
+import { Screen } from '../generic/Screen';
+import type { ScreenProps } from '../navigation';
+import { LandHeader } from './LandHeader';
+import { LandTotals } from './LandTotals';
+
+export const LandDetailScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'LandDetail'>): ReactElement => {
+  const { t } = useTranslation();
+  const { landId } = route.params;
+  const query = useServiceQuery(
+    ['land', landId],
+    async services => {
+      const [land, events] = await Promise.all([
+        services.lands.getLand(landId),
+        services.events.listEvents(landId),
+      ]);
+      return land && { land, events };
+    },
+    { isPolledWhileRecording: true },
+  );
+  return (
+    <Screen
+      rightAction={{
+        label: t('lands.edit'),
+        icon: PencilIcon,
+        onPress: () => navigation.navigate('LandForm', { landId }),
+      }}
+    >
+      {query.data && !query.isError ? (
+        <EventList
+          events={query.data.events}
+          header={<LandHeader {...query.data} />}
+          footer={<LandTotals {...query.data} />}
+        />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAP_STYLES, UNIT_SYSTEMS } from '../../models';
+import type { UnitSystem } from '../../models';
+import { createSwathEntry, swathEntrySchema } from '../../models/swath-entry';
+import { settingsSchema } from '../../models/validation';
+import { version } from '../../package.json';
+import { decimalSeparator } from '../../translation/locale-formats';
+import { getSwathUnitLabel } from '../../translation/measurements';
+import { ChoiceField } from '../forms/ChoiceField';
+import { Field } from '../forms/Field';
+import { FormScreen } from '../forms/FormScreen';
+import { SwathField } from '../forms/TextField';
+import { useRecordForm } from '../forms/use-record-form';
+import { useServices } from '../generic/app-context';
+import { AppText, Caption } from '../generic/AppText';
+import { Button } from '../generic/Button';
+import { ExternalLinkIcon } from '../generic/icons';
+import { SwitchRow } from '../generic/SwitchRow';
+
+const settingsFormSchema = settingsSchema.extend({
+  defaultSwathM: swathEntrySchema,
+});
+
+export const SettingsScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const { settings, location } = useServices();
+  const saved = settings.store.getState();
+  const { form, updateValues, ...saveControls } = useRecordForm({
+    schema: settingsFormSchema,
+    initialValues: {
+      ...saved,
+      defaultSwathM: createSwathEntry(
+        saved.defaultSwathM,
+        saved.units,
+        decimalSeparator,
+      ),
+    },
+    saveValues: output => settings.updateSettings(output),
+  });
+  const values = form.watch();
+
+  const changeUnits = (units: UnitSystem): void => {
+    const swathM = swathEntrySchema.safeParse(values.defaultSwathM).data;
+    updateValues({
+      units,
+      defaultSwathM:
+        swathM === undefined
+          ? { ...values.defaultSwathM, units }
+          : createSwathEntry(swathM, units, decimalSeparator),
+    });
+  };
+
+  return (
+    <FormScreen title={t('settings.title')} {...saveControls}>
+      <ChoiceField
+        label={t('settings.units')}
+        columnCount={2}
+        options={UNIT_SYSTEMS.map(value => ({
+          value,
+          label: t(`settings.unitSystems.${value}`),
+        }))}
+        value={values.units}
+        onChange={changeUnits}
+      />
+      <SwathField
+        control={form.control}
+        name="defaultSwathM"
+        label={t('settings.defaultSwath', {
+          unit: getSwathUnitLabel(values.units),
+        })}
+        hint={t('form.swathHint')}
+      />
+      <ChoiceField
+        label={t('settings.defaultMapStyle')}
+        columnCount={2}
+        options={MAP_STYLES.map(value => ({
+          value,
+          label: t(`map.styles.${value}`),
+        }))}
+        value={values.defaultMapStyle}
+        onChange={defaultMapStyle => updateValues({ defaultMapStyle })}
+      />
+      <SwitchRow
+        label={t('settings.followDefault')}
+        value={values.followDefault}
+        onChange={followDefault => updateValues({ followDefault })}
+      />
+      <Button
+        label={t('settings.locationPermission')}
+        icon={ExternalLinkIcon}
+        variant="outline"
+        onPress={location.openDeviceSettings}
+      />
+      <Field label={t('settings.about')}>
+        <AppText variant="strong">{t('settings.version', { version })}</AppText>
+        <Caption>{t('settings.storage')}</Caption>
+        <Caption>{t('settings.privacy')}</Caption>
+      </Field>
+    </FormScreen>
+  );
+};

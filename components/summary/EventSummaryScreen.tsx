@@ -1,0 +1,126 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import type { EventDetail, FindSummary } from '../../models/read-models';
+import {
+  commonStyles,
+  createThemedStyles,
+  SIZES,
+} from '../../stylesheets/theme';
+import { PassFigures } from '../events/PassFigures';
+import { useServices } from '../generic/app-context';
+import { Caption, Heading } from '../generic/AppText';
+import { Button } from '../generic/Button';
+import { MapIcon, PencilIcon, RotateCcwIcon } from '../generic/icons';
+import { useServiceQuery } from '../generic/queries';
+import { QueryFallbackScreen } from '../generic/QueryFallback';
+import { RebuildProgress } from '../generic/RebuildProgress';
+import { Screen } from '../generic/Screen';
+import { useSingleFlight } from '../generic/use-single-flight';
+import { useAppNavigation, useOpenEventMap } from '../navigation';
+import type { ScreenProps } from '../navigation';
+import { PhotoStrip } from '../photos/PhotoStrip';
+import { FindTypeBars } from './FindTypeBars';
+import { SummaryFigures } from './SummaryFigures';
+import { SummaryHeader } from './SummaryHeader';
+
+const EventSummary = ({
+  event,
+  findSummary,
+}: {
+  event: EventDetail;
+  findSummary: FindSummary;
+}): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { recording } = useServices();
+  const navigation = useAppNavigation();
+  const openEventMap = useOpenEventMap();
+  const target = { landId: event.landId, eventId: event.id };
+  const reopenEvent = useSingleFlight(async () => {
+    await recording.reopenEvent(event.id);
+    openEventMap(target);
+  });
+  return (
+    <Screen
+      rightAction={{
+        label: t('events.edit'),
+        icon: PencilIcon,
+        onPress: () => navigation.navigate('EventForm', target),
+      }}
+      footer={
+        <View style={commonStyles.wrappingRow}>
+          <Button
+            label={t('summary.backToMap')}
+            icon={MapIcon}
+            onPress={() => openEventMap(target)}
+            style={styles.action}
+          />
+          {event.status === 'finished' && (
+            <Button
+              label={t('summary.reopen')}
+              icon={RotateCcwIcon}
+              variant="outline"
+              onPress={reopenEvent}
+              style={styles.action}
+            />
+          )}
+        </View>
+      }
+    >
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <Heading variant="title">{event.name}</Heading>
+        <SummaryHeader event={event} />
+        <RebuildProgress eventId={event.id} />
+        <SummaryFigures event={event} />
+        <View style={styles.section}>
+          <Heading>{t('counts.finds', { count: event.findCount })}</Heading>
+          {event.findCount === 0 && <Caption>{t('summary.noFinds')}</Caption>}
+          <FindTypeBars typeCounts={findSummary.typeCounts} />
+          <PhotoStrip photos={findSummary.photos} />
+        </View>
+        <View>
+          <Heading>{t('passes.title')}</Heading>
+          {event.passes.length === 0 && (
+            <Caption style={styles.emptyPasses}>{t('passes.empty')}</Caption>
+          )}
+          {event.passes.map(pass => (
+            <View key={pass.id} style={styles.pass}>
+              <PassFigures pass={pass} />
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+};
+
+export const EventSummaryScreen = ({
+  route,
+}: ScreenProps<'EventSummary'>): ReactElement => {
+  const { eventId } = route.params;
+  const query = useServiceQuery(
+    ['event-summary', eventId],
+    async ({ events, finds }) => {
+      const [event, findSummary] = await Promise.all([
+        events.getEvent(eventId),
+        finds.getFindSummary(eventId),
+      ]);
+      return event && { event, findSummary };
+    },
+    { isPolledWhileRecording: true },
+  );
+  return query.data && !query.isError ? (
+    <EventSummary {...query.data} />
+  ) : (
+    <QueryFallbackScreen query={query} />
+  );
+};
+
+const useStyles = createThemedStyles(theme => ({
+  content: { gap: 16, padding: SIZES.screenPadding },
+  section: { gap: 8 },
+  emptyPasses: { marginTop: 8 },
+  pass: { borderBottomWidth: 1, borderBottomColor: theme.divider },
+  action: { flexGrow: 1, minHeight: SIZES.recordingControl },
+}));
