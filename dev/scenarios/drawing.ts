@@ -1,8 +1,10 @@
-import { area, bboxClip, multiPolygon } from '@turf/turf';
-import type { BBox, Position } from 'geojson';
+import { area, bboxClip, earthRadius, multiPolygon } from '@turf/turf';
+import type { Position } from 'geojson';
 import type { RenderBudget } from '../../geometry/chunk-drawing';
+import { parseMultiPolygon } from '../../geometry/multi-polygon';
 import { countVertices } from '../../geometry/rings';
 import type {
+  FootprintTile,
   RenderChunk,
   RenderPolygon,
   Viewport,
@@ -14,6 +16,10 @@ export type ScreenSize = { widthDp: number; heightDp: number };
 export const PHONE_SCREEN: ScreenSize = { widthDp: 390, heightDp: 844 };
 /** The bounding box of `PHONE_SCREEN` at a heading of 45°. */
 export const ROTATED_SCREEN: ScreenSize = { widthDp: 873, heightDp: 873 };
+
+export const getMetersPerDp = (lat: number, zoom: number): number =>
+  (2 * Math.PI * earthRadius * Math.cos((lat * Math.PI) / 180)) /
+  (256 * 2 ** zoom);
 
 export const createViewport = (
   { lat, lng }: Coordinate,
@@ -57,10 +63,11 @@ export const toPositions = (polygons: RenderPolygon[]): Position[][][] =>
     ),
   );
 
+export const getTilePositions = (tiles: FootprintTile[]): Position[][][] =>
+  tiles.flatMap(tile => parseMultiPolygon(tile.geoJson));
+
 export const getAreaInBoundsM2 = (
   positions: Position[][][],
   { west, south, east, north }: Bounds,
-): number => {
-  const bbox: BBox = [west, south, east, north];
-  return area(bboxClip(multiPolygon(positions), bbox));
-};
+): number =>
+  area(bboxClip(multiPolygon(positions), [west, south, east, north]));

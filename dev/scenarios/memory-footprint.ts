@@ -22,10 +22,10 @@ export type MemoryFootprint = {
 };
 
 /** Batches of `batchSize` new points, each preceded by the last point of the previous batch. */
-export const splitIntoBatches = (
-  lines: Coordinate[][],
+export const splitIntoBatches = <Point>(
+  lines: Point[][],
   batchSize: number,
-): Coordinate[][] =>
+): Point[][] =>
   lines.flatMap(line =>
     Array.from(
       { length: Math.ceil((line.length - 1) / batchSize) },
