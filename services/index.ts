@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { logFailure } from './concurrency/background-tasks';
 import type { Database, Dependencies } from './dependencies';
 import { createEventService } from './event-service';
 import { createFindService } from './finds/find-service';
@@ -111,6 +112,11 @@ const startServices = async (
 export const createServices = async (
   dependencies: Dependencies,
 ): Promise<Services> => {
+  // First, so that a startup failure does not leave the tracking of a killed process running.
+  await logFailure(
+    'stop background tracking',
+    dependencies.locationSource.stopBackgroundTracking(),
+  );
   const database = await runStartupStep('open-failed', () =>
     dependencies.openDatabase(),
   );

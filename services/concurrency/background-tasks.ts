@@ -4,15 +4,21 @@ export type BackgroundTasks = {
   waitForIdle: () => Promise<void>;
 };
 
+export const logFailure = (
+  description: string,
+  task: Promise<unknown>,
+): Promise<unknown> =>
+  task.catch(error => console.warn(`Failed to ${description}`, error));
+
 export const createBackgroundTasks = (): BackgroundTasks => {
   const runningTasks = new Set<Promise<void>>();
   return {
     trackTask: (description, task) => {
-      const trackedTask: Promise<void> = task
-        .catch(error => console.warn(`Failed to ${description}`, error))
-        .then(() => {
+      const trackedTask: Promise<void> = logFailure(description, task).then(
+        () => {
           runningTasks.delete(trackedTask);
-        });
+        },
+      );
       runningTasks.add(trackedTask);
       return trackedTask;
     },

@@ -43,7 +43,7 @@ export const createDerivedData = (
   const refreshEvent = async (eventId: string): Promise<void> => {
     const event = await context.eventCache.loadEvent(eventId);
     if (event && event.state.status !== 'recording') {
-      await merger.mergeRemainder(event);
+      await merger.mergePoints(event);
     }
     const mark = await readStaleEventMark(database, eventId);
     // The old outline is a better approximation than a partial one. A refresh follows each rebuild.

@@ -6,6 +6,7 @@ import type { CachedEvent } from '../storage/event-cache';
 import type { FootprintState } from '../types';
 import { mergeNextBatch } from './merge-batch';
 
+/** A merge of more points counts as a rebuild: it shows progress, and no command waits for it. */
 const MAX_AWAITED_POINT_COUNT = 250;
 
 /** Brings an event's tiles up to date with its points, without waiting for a timer. */
@@ -15,8 +16,6 @@ export type FootprintMerger = {
   mergePoints: (event: CachedEvent) => Promise<void>;
   /** `mergePoints` with its progress published in `store`. */
   rebuildFootprint: (event: CachedEvent) => Promise<void>;
-  /** `mergePoints`, or `rebuildFootprint` if too many points remain for a command to wait. */
-  mergeRemainder: (event: CachedEvent) => Promise<void>;
   isRebuilding: (eventId: string) => boolean;
 };
 
@@ -66,7 +65,7 @@ export const createFootprintMerger = (
     }
   };
 
-  const mergePoints = (event: CachedEvent): Promise<void> => {
+  const startMerge = (event: CachedEvent): Promise<void> => {
     const runMerge =
       mergeRunners.get(event) ?? coalesceCalls(() => mergeAllBatches(event));
     mergeRunners.set(event, runMerge);
@@ -80,17 +79,16 @@ export const createFootprintMerger = (
     if (countUnmergedPoints(event) > 0) {
       publishProgress(event);
     }
-    return mergePoints(event);
+    return startMerge(event);
   };
 
   return {
     store,
-    mergePoints,
     rebuildFootprint,
-    mergeRemainder: event =>
+    mergePoints: event =>
       countUnmergedPoints(event) > MAX_AWAITED_POINT_COUNT
         ? rebuildFootprint(event)
-        : mergePoints(event),
+        : startMerge(event),
     isRebuilding,
   };
 };

@@ -18,7 +18,7 @@ import {
 } from '../storage/stale-marks';
 import { buildTileUpsert, EVENT_TILES } from '../storage/tile-queries';
 
-const MERGE_BATCH_SIZE = 25;
+const MERGE_BATCH_SIZE = 100;
 
 type Batch = { passId: string; lastSequence: number; lines: TrackVertex[][] };
 

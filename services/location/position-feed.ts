@@ -18,7 +18,6 @@ export type PositionFeed = {
   watchPosition: () => Unsubscribe;
   /** Replaces the current tracking. Resolves false, and keeps it, if `mode` does not start. */
   startTracking: (tracking: Tracking) => Promise<boolean>;
-  /** Also stops tracking left by a killed process. */
   stopTracking: () => Promise<void>;
   hasTrackingEnded: () => Promise<boolean>;
 };
@@ -36,6 +35,11 @@ export const createPositionFeed = (
 
   const createListener = (mode: TrackingMode): LocationListener => ({
     onFix: fix => {
+      if (mode === 'background' && tracking?.mode !== mode) {
+        // Retries a stop that failed.
+        stopBackgroundTracking();
+        return;
+      }
       accessMonitor.setServicesDisabled(false);
       if (hasValidCoordinates(fix)) {
         const latestFix = { ...fix, receivedAtMs: clock.getTimeMs() };

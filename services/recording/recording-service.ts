@@ -13,7 +13,12 @@ import type { ServiceContext } from '../service-context';
 import type { CachedEvent } from '../storage/event-cache';
 import { readRecordingEventId } from '../storage/event-queries';
 import { requireRecord } from '../storage/sql';
-import type { Interruption, RecordingService, RecordResult } from '../types';
+import type {
+  Interruption,
+  LocationAccess,
+  RecordingService,
+  RecordResult,
+} from '../types';
 import { createRecorder } from './recorder';
 import type { Transition } from './recorder';
 import { getLastPass } from './recording-session';
@@ -29,6 +34,15 @@ type Collaborators = {
   positionFeed: PositionFeed;
   merger: FootprintMerger;
   derivedData: DerivedData;
+};
+
+const getAccessLossCause = (
+  access: LocationAccess,
+): Interruption['cause'] | null => {
+  if (access === 'granted') {
+    return null;
+  }
+  return access === 'services-disabled' ? access : 'permission-lost';
 };
 
 export const createRecordingService = (
@@ -57,7 +71,7 @@ export const createRecordingService = (
     }
     await writeQueue.flushWrites();
     if (event.state.status !== 'recording') {
-      const merge = merger.mergeRemainder(event);
+      const merge = merger.mergePoints(event);
       if (!merger.isRebuilding(event.id)) {
         await merge;
       }
@@ -127,19 +141,18 @@ export const createRecordingService = (
     if (event === null) {
       return null;
     }
-    const { access } = accessMonitor.store.getState();
-    if (access !== 'granted') {
-      const cause = access === 'services-disabled' ? access : 'permission-lost';
-      await recorder.applyTransition(event, applyPause, cause);
-      return event;
-    }
     const mode = getPermittedMode();
-    if (mode === 'background' && (await positionFeed.hasTrackingEnded())) {
-      await stopAtLastPoint(event, 'tracking-ended');
-      return event;
+    const hasTrackingEnded = await positionFeed.hasTrackingEnded();
+    const lossCause = getAccessLossCause(accessMonitor.store.getState().access);
+    if (hasTrackingEnded && (lossCause || mode === 'background')) {
+      await stopAtLastPoint(event, lossCause ?? 'tracking-ended');
+    } else if (lossCause) {
+      await recorder.applyTransition(event, applyPause, lossCause);
+    } else {
+      await recorder.switchTrackingMode(mode);
+      return null;
     }
-    await recorder.switchTrackingMode(mode);
-    return null;
+    return event;
   };
 
   const verifyRecording = (): void => {
@@ -197,7 +210,6 @@ export const createRecordingService = (
       }
     },
     recoverKilledRecording: async () => {
-      await positionFeed.stopTracking();
       const eventId = await readRecordingEventId(database);
       const event = eventId && (await eventCache.loadEvent(eventId));
       if (event) {
