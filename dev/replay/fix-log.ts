@@ -28,12 +28,16 @@ export type FixLogRow = { receivedAtMs: number } & (
 
 type CsvRecord = { lineNumber: number; cells: string[] };
 
-const timeSchema = z.iso
-  .datetime({
-    offset: true,
-    error:
-      'expected an ISO 8601 time with a zone, such as 2026-09-05T09:00:00Z',
-  })
+const timeSchema = z
+  .string()
+  .transform(text => text.replace(' ', 'T'))
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error:
+        'expected an ISO 8601 time with a zone, such as 2026-09-05T09:00:00Z',
+    }),
+  )
   .transform(text => Date.parse(text));
 
 const numberSchema = z
@@ -84,30 +88,37 @@ const createSyntaxError = (
   new SyntaxError(`line ${lineNumber}, column ${column}: ${message}`);
 
 const parseRecords = (text: string): CsvRecord[] => {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: ',' });
+  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'));
+  const quoteError = errors.find(error => error.type === 'Quotes');
   let nextLineNumber = 1;
   const records = data.map(cells => {
     const lineNumber = nextLineNumber;
     nextLineNumber += cells.join('').split('\n').length;
     return { lineNumber, cells: cells.map(cell => cell.trim()) };
   });
-  if (errors.length > 0) {
-    const { lineNumber, cells } = records[errors[0].row ?? 0];
-    throw createSyntaxError(lineNumber, cells.length, errors[0].message);
+  if (quoteError) {
+    const { lineNumber, cells } = records[quoteError.row ?? 0];
+    throw createSyntaxError(lineNumber, cells.length, quoteError.message);
   }
   return records.filter(({ cells }) => cells.some(cell => cell !== ''));
 };
 
-const assertHeader = ({ lineNumber, cells }: CsvRecord): void => {
+const parseHeader = ({ lineNumber, cells }: CsvRecord): string[] => {
+  const header = cells.map(
+    cell =>
+      COLUMNS.find(column => column.toLowerCase() === cell.toLowerCase()) ??
+      cell,
+  );
   for (const column of COLUMNS) {
-    if (cells.filter(cell => cell === column).length !== 1) {
+    if (header.filter(name => name === column).length !== 1) {
       throw createSyntaxError(
         lineNumber,
         column,
-        `expected it once in a comma-separated header, received ${JSON.stringify(cells.join(','))}`,
+        `expected this column once in the header, received ${JSON.stringify(cells)}`,
       );
     }
   }
+  return header;
 };
 
 const parseRow = (
@@ -141,8 +152,7 @@ const parseRow = (
 
 /** Throws a `SyntaxError` that names the line and the column of the first malformed value. */
 export const parseFixLog = (text: string): FixLogRow[] => {
-  const [header = { lineNumber: 1, cells: [] }, ...records] =
-    parseRecords(text);
-  assertHeader(header);
-  return records.map(record => parseRow(header.cells, record));
+  const [firstRecord, ...records] = parseRecords(text);
+  const header = parseHeader(firstRecord ?? { lineNumber: 1, cells: [] });
+  return records.map(record => parseRow(header, record));
 };
