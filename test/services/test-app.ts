@@ -1,9 +1,12 @@
 import { readReplayResult } from '../../dev/replay/replay-result';
 import type { FindDraft } from '../../models';
+import { sumBy } from '../../models/sum';
 import { createServices } from '../../services';
+import type { FootprintScope } from '../../services/types';
 import { createFakeDevice } from '../fakes/fake-device';
 import type { FakeDevice } from '../fakes/fake-device';
 import { ORIGIN } from '../fakes/scripted-fixes';
+import type { Offset } from '../fakes/scripted-fixes';
 
 export const EVENT_INPUT = {
   name: 'Morning pass',
@@ -13,6 +16,7 @@ export const EVENT_INPUT = {
 export const LAND_INPUT = { name: 'North Field', note: '', center: null };
 
 const devices = new Set<FakeDevice>();
+const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
 
 // The services log a failed background task, so a warning that a test has not taken fails it.
 beforeEach(() => {
@@ -22,6 +26,11 @@ beforeEach(() => {
 afterEach(() => {
   devices.forEach(device => device.killApp());
   devices.clear();
+  jest.useRealTimers();
+  // The timers of a killed process must not keep the test worker alive.
+  setTimeoutSpy.mock.results
+    .splice(0)
+    .forEach(({ value }) => clearTimeout(value));
   expect(jest.mocked(console.warn).mock.calls.splice(0)).toEqual([]);
 });
 
@@ -30,7 +39,7 @@ export const takeWarnings = () =>
   jest
     .mocked(console.warn)
     .mock.calls.splice(0)
-    .map(([message]) => message);
+    .map(args => args.join(': '));
 
 /** Starts the services on `device`, with one land and one planned event. */
 export const createTestApp = async (device = createFakeDevice()) => {
@@ -67,12 +76,13 @@ export const createTestApp = async (device = createFakeDevice()) => {
       (
         await device.storage.queryRows(`SELECT COUNT(*) AS count FROM ${table}`)
       )[0].count,
+    readScopeAreaM2: async (scope: FootprintScope) => {
+      const source = app.footprints.getTileSource(scope);
+      const tiles = await source.readTiles(await source.listTileIndexes());
+      return sumBy(tiles, tile => tile.areaM2);
+    },
     /** Records one pass along a straight line. */
-    recordLine: async (
-      from: [number, number],
-      to: [number, number],
-      id = eventId,
-    ) => {
+    recordLine: async (from: Offset, to: Offset, id = eventId) => {
       await app.recording.recordEvent(id);
       await device.walkLine(from, to);
       await app.recording.stopEvent(id);

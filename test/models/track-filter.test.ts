@@ -1,0 +1,99 @@
+import fc from 'fast-check';
+import type { LocationFix } from '../../models';
+import { getCurrentFix, getGpsQuality } from '../../models/gps-quality';
+import { getCountedDistanceM, getDistanceM } from '../../models/track-distance';
+import { createTrackFilter } from '../../models/track-filter';
+import { createFix, ORIGIN } from '../fakes/scripted-fixes';
+
+const filterFixes = <Fix extends LocationFix>(fixes: Fix[]) => {
+  const filterFix = createTrackFilter<Fix>();
+  return fixes.flatMap(fix => filterFix(fix));
+};
+
+// A fix is written `eastM@seconds`. In the result, `|` starts a segment.
+test.each([
+  ['spacing below 1 m', '0@0 0.6@1 1.2@2', '|0 1.2'],
+  ['a speed above 3 m/s', '0@0 2.9@1 6@2 8@3', '|0 2.9 8'],
+  ['a gap above 60 s', '0@0 10@60 20@121', '|0 10 |20'],
+  ['standing still for minutes', '0@0 0.1@50 0.2@100 0.1@150 2@151', '|0 2'],
+  ['a jump after standing still', '0@0 0.1@50 40@51 2@52', '|0 2'],
+  ['two outliers in a row', '0@0 50@1 52@2 4@3', '|0 4'],
+  [
+    'three consistent rejected fixes',
+    '0@0 50@1 52@2 54@3 56@4',
+    '|0 |50 52 54 56',
+  ],
+  ['three scattered outliers', '0@0 50@1 90@2 20@3 4@4 6@5 8@6', '|0 |4 6 8'],
+  ['repeated timestamps', '0@0 2@0 4@0 6@0 2@1', '|0 2'],
+  [
+    'every fix delivered twice',
+    '0@0 50@1 50@1 52@2 52@2 54@3 54@3',
+    '|0 |50 52 54',
+  ],
+])('filters %s', (_, script, expected) => {
+  const fixes = script.split(' ').map(step => {
+    const [eastM, timeS] = step.split('@').map(Number);
+    return { ...createFix([eastM, 0], timeS * 1000), eastM };
+  });
+  const points = filterFixes(fixes).map(
+    point => `${point.isSegmentStart ? '|' : ''}${point.fix.eastM}`,
+  );
+  expect(points.join(' ')).toBe(expected);
+});
+
+test('for any fixes, every stored edge is at least 1 m long and at most 3 m/s fast', () => {
+  const step = fc.tuple(
+    fc.integer({ min: -8, max: 8 }),
+    fc.constantFrom(-5, 0, 1, 1, 2, 30, 61),
+  );
+  fc.assert(
+    fc.property(fc.array(step, { minLength: 40 }), steps => {
+      let [eastM, timeS] = [0, 0];
+      const points = filterFixes(
+        steps.map(([stepM, stepS]) =>
+          createFix([(eastM += stepM * 0.7), 0], (timeS += stepS) * 1000),
+        ),
+      );
+      points.forEach(({ fix, isSegmentStart }, index) => {
+        if (!isSegmentStart) {
+          const previousFix = points[index - 1].fix;
+          const distanceM = getDistanceM(previousFix, fix);
+          expect(distanceM).toBeGreaterThanOrEqual(1);
+          expect(distanceM).toBeLessThanOrEqual(
+            (3 * (fix.timestampMs - previousFix.timestampMs)) / 1000,
+          );
+        }
+      });
+    }),
+    { seed: 20260905 },
+  );
+});
+
+test.each([
+  [0.1, 7.9, null],
+  [0.1, 8.1, 8.1],
+  [0.15, 2, 2],
+  [0, 2, 2],
+  [null, 2, 2],
+])(
+  'at a reported speed of %p m/s, a step of %d m counts as %p',
+  (speedMps, eastM, expected) => {
+    expect(
+      getCountedDistanceM(ORIGIN, createFix([eastM, 0], 0, { speedMps })),
+    ).toEqual(expected && expect.closeTo(expected));
+  },
+);
+
+test.each([
+  [25, 14_999, 'good'],
+  [25.1, 0, 'weak'],
+  [-1, 0, 'weak'],
+  [4, 15_000, 'waiting'],
+])(
+  'a fix accurate to %d m and received %d ms ago is %s',
+  (accuracyM, ageMs, expected) => {
+    const fix = { ...createFix([0, 0], -1e9, { accuracyM }), receivedAtMs: 0 };
+    expect(getGpsQuality(fix, ageMs)).toBe(expected);
+    expect(getCurrentFix(fix, ageMs)).toBe(expected === 'good' ? fix : null);
+  },
+);

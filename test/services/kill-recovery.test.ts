@@ -1,0 +1,151 @@
+import { createServices } from '../../services';
+import { expectConsistentStorage } from './storage-invariants';
+import {
+  createTestApp,
+  EVENT_INPUT,
+  getLineAreaM2,
+  matchApproximately,
+} from './test-app';
+import type { TestApp } from './test-app';
+
+const runFullScenario = async (app: TestApp) => {
+  const { recording, events, lands, finds, device, eventId, landId } = app;
+  await recording.recordEvent(eventId);
+  await device.walkLine([0, 0], [10, 0]);
+  await recording.pauseEvent(eventId);
+  const { findId, photos } = await app.saveFindWithPhotos(3);
+  await finds.saveFind(app.createDraft({ findId, photos: photos.slice(1) }));
+  await recording.recordEvent(eventId);
+  await device.walkLine([10, 1], [6, 1]);
+  await events.updateEvent(eventId, { ...EVENT_INPUT, swathM: 3 });
+  await recording.finishEvent(eventId);
+  const secondEventId = await events.createEvent(landId, EVENT_INPUT);
+  await app.recordLine([0, 0], [0, 5], secondEventId);
+  await app.saveFindWithPhotos(1, { eventId: secondEventId });
+  await events.updateEvent(secondEventId, { ...EVENT_INPUT, swathM: 0.5 });
+  await app.waitForIdle();
+  await events.deleteEvent(eventId);
+  await app.waitForIdle();
+  await lands.deleteLand(landId);
+};
+
+const readUserData = ({ device }: TestApp) =>
+  Promise.all(
+    [
+      'SELECT id, name, centerLat, centerLng FROM lands',
+      'SELECT id, name, swathM, finishedAt FROM events',
+      'SELECT id, startedAt, distanceM FROM passes',
+      'SELECT * FROM track_points',
+      'SELECT * FROM finds',
+      'SELECT * FROM photos',
+      'SELECT * FROM find_draft',
+    ].map(sql => device.storage.queryRows(sql)),
+  );
+
+/** Resolves false if the scenario ends before its write number `writeNumber`. */
+const killAfterWrite = (app: TestApp, writeNumber: number) =>
+  new Promise<boolean>((resolve, reject) => {
+    let writeCount = 0;
+    app.device.storage.onWrite = () => {
+      writeCount += 1;
+      if (writeCount === writeNumber) {
+        app.device.killApp();
+        resolve(true);
+      }
+    };
+    runFullScenario(app).then(() => resolve(false), reject);
+  });
+
+test('a kill after any write of a full scenario loses and orphans nothing', async () => {
+  let writeNumber = 0;
+  let wasKilled;
+  do {
+    writeNumber += 1;
+    const app = await createTestApp();
+    wasKilled = await killAfterWrite(app, writeNumber);
+    const committedData = await readUserData(app);
+    // The scenario keeps the killed services, so it cannot continue on the new ones.
+    const relaunchedApp = {
+      ...app,
+      ...(await createServices(app.device.launchApp())),
+    };
+    app.device.storage.onWrite = () => {};
+    await expectConsistentStorage(relaunchedApp);
+    expect(await readUserData(app)).toEqual(committedData);
+  } while (wasKilled);
+  expect(writeNumber).toBeGreaterThan(50);
+});
+
+test('a launch after a kill stops the tracking service and reports the paused event', async () => {
+  const app = await createTestApp();
+  await app.recording.recordEvent(app.eventId);
+  await app.device.walkLine([0, 0], [10, 0]);
+  app.device.clock.advanceTime(3_600_000);
+  await app.relaunchApp();
+  expect(app.device.location.isTrackingInBackground()).toBe(false);
+  expect(app.getRecordingState().interruption).toEqual({
+    cause: 'process-killed',
+    eventId: app.eventId,
+    eventName: 'Morning pass',
+    landId: app.landId,
+    pausedAt: '2026-09-05T09:00:08.000Z',
+  });
+});
+
+test('a pass with no point after the latest Record ends at that Record', async () => {
+  const app = await createTestApp();
+  await app.recording.recordEvent(app.eventId);
+  await app.device.walkLine([0, 0], [10, 0]);
+  await app.recording.pauseEvent(app.eventId);
+  app.device.clock.advanceTime(60_000);
+  await app.recording.recordEvent(app.eventId);
+  app.device.clock.advanceTime(60_000);
+  await app.relaunchApp();
+  expect(await app.readStoredFigures()).toMatchObject({
+    durationS: 68,
+    activeDurationS: 8,
+  });
+});
+
+test.each<[string, (app: TestApp) => unknown]>([
+  ['dismissed', app => app.recording.dismissInterruption()],
+  ['recorded', app => app.recording.recordEvent(app.eventId)],
+  ['finished', app => app.recording.finishEvent(app.eventId)],
+  ['deleted', app => app.lands.deleteLand(app.landId)],
+])('the interruption is cleared when it is %s', async (_, runAction) => {
+  const app = await createTestApp();
+  await app.recording.recordEvent(app.eventId);
+  await app.relaunchApp();
+  expect(app.getRecordingState().interruption).not.toBeNull();
+  await runAction(app);
+  expect(app.getRecordingState().interruption).toBeNull();
+});
+
+test('a rebuild that is killed continues from its last batch, with progress', async () => {
+  const app = await createTestApp();
+  await app.recordLine([0, 0], [500, 0]);
+  await new Promise<void>(resolve => {
+    app.footprints.store.subscribe(({ rebuildProgress }) => {
+      if (rebuildProgress[app.eventId]) {
+        app.device.killApp();
+        resolve();
+      }
+    });
+    app.events.updateEvent(app.eventId, { ...EVENT_INPUT, swathM: 3 });
+  });
+  await app.relaunchApp();
+  const fractions = [
+    app.footprints.store.getState().rebuildProgress[app.eventId],
+  ];
+  app.footprints.store.subscribe(state =>
+    fractions.push(state.rebuildProgress[app.eventId]),
+  );
+  await expectConsistentStorage(app);
+  expect(fractions.find(fraction => fraction !== undefined)).toBeCloseTo(
+    0.25,
+    1,
+  );
+  expect((await app.getEvent()).coveredAreaM2).toEqual(
+    matchApproximately(getLineAreaM2(500, 3)),
+  );
+});

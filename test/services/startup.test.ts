@@ -1,0 +1,195 @@
+import { readFileSync } from 'node:fs';
+import { createServiceLoader, createServices } from '../../services';
+import { StartupError } from '../../services/startup-error';
+import { migrateDatabase } from '../../services/storage/migrate-database';
+import { MIGRATIONS } from '../../services/storage/migrations';
+import { createFakeDevice } from '../fakes/fake-device';
+import type { FakeDevice } from '../fakes/fake-device';
+import { expectConsistentStorage } from './storage-invariants';
+import { createTestApp, getLineAreaM2, matchApproximately } from './test-app';
+
+const createDeviceWithVersion1 = async () => {
+  const device = createFakeDevice();
+  const database = await device.storage.getDatabase();
+  database.executeScript(
+    readFileSync(require.resolve('../fixtures/schema-version-1.sql'), 'utf8'),
+  );
+  return device;
+};
+
+const readSchema = ({ storage }: FakeDevice) =>
+  storage.queryRows('SELECT type, name, sql FROM sqlite_master ORDER BY name');
+
+const readContents = async (device: FakeDevice) => {
+  const schema = await readSchema(device);
+  const tables = schema.filter(({ type }) => type === 'table');
+  return [
+    schema,
+    await Promise.all(
+      tables.map(({ name }) =>
+        device.storage.queryRows(`SELECT * FROM ${name}`),
+      ),
+    ),
+  ];
+};
+
+test('a fresh install has no data and the default settings', async () => {
+  const services = await createServices(createFakeDevice().launchApp());
+  expect(await services.lands.listLands()).toEqual([]);
+  expect(services.settings.store.getState()).toEqual({
+    units: 'metric',
+    defaultSwathM: 1.5,
+    defaultMapStyle: 'standard',
+    followDefault: true,
+  });
+});
+
+describe('a database of schema version 1', () => {
+  test('has the schema that the first migration creates', async () => {
+    const device = createFakeDevice();
+    await migrateDatabase(
+      await device.storage.getDatabase(),
+      MIGRATIONS.slice(0, 1),
+    );
+    expect(await readSchema(device)).toEqual(
+      await readSchema(await createDeviceWithVersion1()),
+    );
+  });
+
+  test('opens whole, recovers its recording and takes another pass', async () => {
+    const device = await createDeviceWithVersion1();
+    ['photo-1.jpg', 'photo-2.jpg', 'photo-3.jpg'].forEach(name =>
+      device.storage.photoFiles.set(name, 'camera'),
+    );
+    const app = await createTestApp(device);
+    await expectConsistentStorage(app);
+    expect(await app.lands.getLand('land-1')).toMatchObject({
+      name: "O'Brien's field 🌾",
+      note: 'Ask at the farm',
+      centerLat: 52.2,
+      eventCount: 4,
+      findCount: 2,
+      photoCount: 2,
+    });
+    expect(await app.events.listEvents('land-1')).toMatchObject([
+      {
+        name: 'Killed',
+        status: 'paused',
+        passCount: 1,
+        durationS: 8,
+        coveredAreaM2: matchApproximately(getLineAreaM2(10)),
+      },
+      { name: 'Paused', status: 'paused', passCount: 1, durationS: 68 },
+      { name: 'Planned', status: 'planned', passCount: 0 },
+      {
+        name: 'Finished',
+        status: 'finished',
+        passCount: 2,
+        distanceM: matchApproximately(10),
+      },
+    ]);
+    expect(await app.countRows('track_points')).toBe(29);
+    expect(await app.finds.getFind('find-1')).toMatchObject({
+      type: 'coin',
+      notes: 'Silver sixpence',
+      photos: [{ localUri: 'photo-1.jpg' }, { localUri: 'photo-2.jpg' }],
+    });
+    expect((await app.finds.getFind('find-2'))?.customLabel).toBe(
+      'Musket ball',
+    );
+    expect(await app.finds.getStoredDraft()).toMatchObject({
+      type: 'relic',
+      photos: [{ localUri: 'photo-3.jpg' }],
+    });
+    expect(app.settings.store.getState()).toMatchObject({
+      units: 'imperial',
+      defaultMapStyle: 'satellite',
+    });
+    expect(app.getRecordingState().interruption?.eventName).toBe('Killed');
+
+    await app.recordLine([0, 20], [10, 20], 'event-1');
+    await expectConsistentStorage(app);
+    expect((await app.getEvent('event-1')).passCount).toBe(3);
+  });
+});
+
+test('a failed migration leaves the database untouched, and a corrected one then applies', async () => {
+  const device = await createDeviceWithVersion1();
+  const database = await device.storage.getDatabase();
+  const expected = await readContents(device);
+  const migration = [
+    'ALTER TABLE lands ADD COLUMN owner TEXT',
+    "UPDATE lands SET owner = 'unknown'",
+  ];
+  await expect(
+    migrateDatabase(database, [
+      MIGRATIONS[0],
+      [...migration, 'DELETE FROM missing_table'],
+    ]),
+  ).rejects.toMatchObject({
+    reason: 'migration-failed',
+    message: 'no such table: missing_table',
+  });
+  expect(await readContents(device)).toEqual(expected);
+  await migrateDatabase(database, [MIGRATIONS[0], migration]);
+  await migrateDatabase(database, [MIGRATIONS[0], migration]);
+  expect(await device.storage.queryRows('SELECT owner FROM lands')).toEqual([
+    { owner: 'unknown' },
+  ]);
+});
+
+test('a database from a newer version is refused and left untouched', async () => {
+  const device = await createDeviceWithVersion1();
+  await device.storage.queryRows('INSERT INTO schema_versions VALUES (999)');
+  const expected = await readContents(device);
+  const startup = createServices(device.launchApp());
+  await expect(startup).rejects.toBeInstanceOf(StartupError);
+  await expect(startup).rejects.toMatchObject({ reason: 'newer-schema' });
+  expect(await readContents(device)).toEqual(expected);
+});
+
+test('tracking left by a killed process stops even if the database does not open', async () => {
+  const app = await createTestApp();
+  await app.recording.recordEvent(app.eventId);
+  app.device.storage.failsToOpen = true;
+  await expect(app.relaunchApp()).rejects.toMatchObject({
+    reason: 'open-failed',
+  });
+  expect(app.device.location.isTrackingInBackground()).toBe(false);
+});
+
+test.each([
+  ['open-failed', { failsToOpen: true }],
+  ['migration-failed', { isDiskFull: true }],
+  [
+    'recovery-failed',
+    {
+      onDatabaseCall: (type: string, [{ sql }]: { sql: string }[]) =>
+        type === 'read' &&
+        sql.includes("'recording'") &&
+        Promise.reject(new Error('disk I/O error')),
+    },
+  ],
+])(
+  'after %s the loader retries, with one connection and one set of listeners',
+  async (reason, fault) => {
+    const device = createFakeDevice();
+    const loadServices = createServiceLoader(device.launchApp());
+    Object.assign(device.storage, fault);
+    await expect(loadServices()).rejects.toMatchObject({ reason });
+    Object.assign(device.storage, {
+      failsToOpen: false,
+      isDiskFull: false,
+      onDatabaseCall: () => {},
+    });
+    const [first, second] = await Promise.all([loadServices(), loadServices()]);
+    expect(second).toBe(first);
+    expect(await loadServices()).toBe(first);
+    expect(device.storage.openCount).toBe(1);
+    expect(device.countListeners()).toEqual({
+      appState: 1,
+      connectivity: 1,
+      heading: 0,
+    });
+  },
+);
