@@ -2,7 +2,7 @@ import type { Dependencies } from '../services/dependencies';
 import { appStateSource } from './app-state-source';
 import { createConnectivitySource } from './connectivity-source';
 import { openDatabase } from './database';
-import { createHeadingSource } from './heading-source';
+import { headingSource } from './heading-source';
 import { createBackgroundTracker } from './location/background-tracker';
 import { createForegroundWatcher } from './location/foreground-watcher';
 import { permissionClient } from './permission-client';
@@ -16,7 +16,7 @@ export const createNativeDependencies = (): Dependencies => ({
     ...createForegroundWatcher(),
     ...createBackgroundTracker(),
   },
-  headingSource: createHeadingSource(),
+  headingSource,
   permissionClient,
   photoPicker: createPhotoPicker(),
   photoStorage,

@@ -19,9 +19,6 @@ const PICKER_OPTIONS: OptionsCommon = {
   presentationStyle: 'fullScreen',
 };
 
-/** A picker that never calls back, as after its Activity is destroyed, blocks others this long. */
-const LAUNCH_LOCK_TIMEOUT_MS = 60_000;
-
 /** A UUID and an extension, with a prefix on Android. */
 const TEMPORARY_FILE_PATTERN =
   /^(rn_image_picker_lib_temp_[\da-f-]{36}\.\w+|[\dA-F-]{36}\.(jpg|png|gif))$/;
@@ -71,37 +68,24 @@ const deleteTemporaryFiles = async (retainedUris: string[]): Promise<void> => {
   );
 };
 
+/** The native module keeps one callback, so `pickPhotos` calls must not overlap. */
 export const createPhotoPicker = (): PhotoPicker => {
   // The caller owns these files, and may still be importing them during a later pick.
   const returnedUris: string[] = [];
   const startupCleanup = deleteTemporaryFiles(returnedUris);
-  let lockExpiresAtMs = 0;
 
   return {
     pickPhotos: async (source, maxCount) => {
-      // The native module holds one callback, which a second launch would overwrite.
-      if (Date.now() < lockExpiresAtMs) {
-        return { status: 'cancelled' };
+      await startupCleanup;
+      const response = await (source === 'camera'
+        ? launchCamera(PICKER_OPTIONS)
+        : launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: maxCount }));
+      const result = toPickResult(response);
+      if (result.status === 'picked') {
+        returnedUris.push(...result.photos.map(photo => photo.temporaryUri));
       }
-      lockExpiresAtMs = Date.now() + LAUNCH_LOCK_TIMEOUT_MS;
-      try {
-        await startupCleanup;
-        const result = toPickResult(
-          await (source === 'camera'
-            ? launchCamera(PICKER_OPTIONS)
-            : launchImageLibrary({
-                ...PICKER_OPTIONS,
-                selectionLimit: maxCount,
-              })),
-        );
-        if (result.status === 'picked') {
-          returnedUris.push(...result.photos.map(photo => photo.temporaryUri));
-        }
-        await deleteTemporaryFiles(returnedUris);
-        return result;
-      } finally {
-        lockExpiresAtMs = 0;
-      }
+      await deleteTemporaryFiles(returnedUris);
+      return result;
     },
   };
 };

@@ -1,4 +1,5 @@
 import { emitNativeEvent, installNativeModules } from './native-modules';
+import { createTrackingModule } from './tracking-module';
 
 const LOCATION = {
   coords: {
@@ -16,21 +17,8 @@ const AUTHORIZED_PROVIDER = {
   accuracyAuthorization: 0,
 };
 
-const loadTracker = ({ enabled = false } = {}) => {
-  const state = { enabled, isReady: false };
-  const callNames = [];
-  const createMethod = (name, stateChange) =>
-    jest.fn(async () => {
-      callNames.push(name);
-      return { ...Object.assign(state, stateChange) };
-    });
-  const nativeModule = {
-    ready: createMethod('ready', { isReady: true }),
-    start: createMethod('start', { enabled: true }),
-    stop: createMethod('stop', { enabled: false }),
-    changePace: createMethod('changePace', {}),
-    getState: async () => ({ ...state }),
-  };
+const loadTracker = options => {
+  const { nativeModule, state, callNames } = createTrackingModule(options);
   installNativeModules('android', { RNBackgroundGeolocation: nativeModule });
   const tracker =
     require('../../native/location/background-tracker').createBackgroundTracker();

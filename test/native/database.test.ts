@@ -1,34 +1,16 @@
-import initSqlJs from 'sql.js';
 import { installNativeModules } from './native-modules';
+import { createSqliteModule } from './sqlite-module';
 
 const INSERT_NOTE = 'INSERT INTO notes (text) VALUES (?)';
 
-/** Like the Java and Objective-C modules, runs every statement of a call even after one fails. */
-const loadAdapter = async ({ rewriteSql = sql => sql } = {}) => {
-  const sqlite = new (await initSqlJs()).Database();
-  const executeStatement = ({ sql, params }) => {
-    try {
-      const rows = [];
-      sqlite.each(rewriteSql(sql), params, row => rows.push(row));
-      // Android omits `rows` when there are none.
-      return { type: 'success', result: rows.length > 0 ? { rows } : {} };
-    } catch (error) {
-      return { type: 'error', result: { message: error.message } };
-    }
-  };
-  const open = jest.fn((_options, onSuccess) => setImmediate(onSuccess));
-  installNativeModules('android', {
-    SQLite: {
-      open,
-      backgroundExecuteSqlBatch: ({ executes }, onSuccess) =>
-        setImmediate(() => onSuccess(executes.map(executeStatement))),
-    },
-  });
-  return { open, openDatabase: require('../../native/database').openDatabase };
+const loadAdapter = options => {
+  const SQLite = createSqliteModule(options);
+  installNativeModules('android', { SQLite });
+  return { open: SQLite.open, ...require('../../native/database') };
 };
 
 const openNotesDatabase = async () => {
-  const database = await (await loadAdapter()).openDatabase();
+  const database = await loadAdapter().openDatabase();
   await database.executeBatch([
     { sql: 'CREATE TABLE notes (id INTEGER PRIMARY KEY, text TEXT NOT NULL)' },
   ]);
@@ -45,7 +27,7 @@ const openNotesDatabase = async () => {
 
 describe('openDatabase', () => {
   it('opens the file in the directory that iOS excludes from backup', async () => {
-    const { open, openDatabase } = await loadAdapter();
+    const { open, openDatabase } = loadAdapter();
     await openDatabase();
     expect(open.mock.calls[0][0]).toMatchObject({
       name: 'swathmap.db',
@@ -54,7 +36,7 @@ describe('openDatabase', () => {
   });
 
   it('rejects if the file cannot be opened, and succeeds on a retry', async () => {
-    const { open, openDatabase } = await loadAdapter();
+    const { open, openDatabase } = loadAdapter();
     open.mockImplementationOnce((_options, _onSuccess, onError) =>
       setImmediate(onError),
     );
@@ -66,7 +48,7 @@ describe('openDatabase', () => {
   });
 
   it('rejects if foreign keys stay off', async () => {
-    const { openDatabase } = await loadAdapter({
+    const { openDatabase } = loadAdapter({
       rewriteSql: sql => sql.replace('= ON', '= OFF'),
     });
     await expect(openDatabase()).rejects.toThrow(
@@ -75,7 +57,7 @@ describe('openDatabase', () => {
   });
 
   it('tolerates a refusal of write-ahead logging', async () => {
-    const { openDatabase } = await loadAdapter({
+    const { openDatabase } = loadAdapter({
       rewriteSql: sql => (sql.includes('WAL') ? 'invalid' : sql),
     });
     const database = await openDatabase();
