@@ -24,7 +24,7 @@ type ChunkCache = {
   invalidateNode: (node: ChunkNode) => void;
 };
 
-const PAGE_TILE_COUNT = 24;
+const PAGE_TILE_COUNT = 64;
 /** In vertices, of about 60 bytes each. */
 const MAX_CACHE_SIZE = 120_000;
 

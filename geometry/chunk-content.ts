@@ -18,12 +18,15 @@ export type ChunkContent =
 export const CHUNK_SIZE_DP = 224;
 export const GRID_SIZE = 48;
 const MAX_RING_VERTEX_COUNT = 8000;
-const MIN_SWATH_DP = 0.5;
+const MIN_SWATH_DP = 0.35;
 const TOLERANCE_DP = 0.3;
 
 /** Units of y per dp when the chunk at `rect` is `CHUNK_SIZE_DP` large. */
 export const getChunkUnitsPerDp = ({ minY, maxY }: GridRect): number =>
   ((maxY - minY) * Math.sqrt(getXScale((minY + maxY) / 2))) / CHUNK_SIZE_DP;
+
+export const isSwathVisible = (rect: GridRect, swathM: number): boolean =>
+  swathM * UNITS_PER_METER >= MIN_SWATH_DP * getChunkUnitsPerDp(rect);
 
 /** The tolerance is at most a third of the swath, so that the two sides of a track never cross. */
 export const simplifyChunkRings = (
@@ -74,7 +77,7 @@ export function* mergeContents(
   if (
     children.every(child => child.type === 'rings') &&
     countVertices(childRings) <= MAX_RING_VERTEX_COUNT &&
-    swathM * UNITS_PER_METER >= MIN_SWATH_DP * getChunkUnitsPerDp(rect)
+    isSwathVisible(rect, swathM)
   ) {
     const halves = yield* stitchRings(childRings, {
       axis: 'x',

@@ -1,6 +1,7 @@
 import {
   getChunkUnitsPerDp,
   GRID_SIZE,
+  isSwathVisible,
   simplifyChunkRings,
   toCoverageGrid,
 } from './chunk-content';
@@ -34,13 +35,17 @@ type DetailLevel =
 /** In descending detail. The last is one polygon of at most 12 vertices. */
 const DETAIL_LEVELS: DetailLevel[] = [
   { type: 'rings', toleranceDp: 0, maxAreaGrowth: 0 },
-  { type: 'rings', toleranceDp: 0.8, maxAreaGrowth: 0.02 },
+  { type: 'rings', toleranceDp: 1, maxAreaGrowth: 0.02 },
   ...[1, 2, 3, 4, 6, 12, 24, GRID_SIZE].map(ratio => ({
     type: 'grid' as const,
     gridSize: GRID_SIZE / ratio,
   })),
 ];
-const MIN_LINE_WIDTH_DP = 1;
+/** Divides a chunk's cost once per level that it has lost, so that neighbors have similar detail. */
+const REDUCTION_PENALTY = 1.4;
+/** In a chunk with less coverage, tracks too thin to see are widened to `MIN_LINE_WIDTH_DP`. */
+const MAX_FAINT_COVERAGE = 0.01;
+const MIN_LINE_WIDTH_DP = 1.5;
 const MESH_TOLERANCE_DP = 1;
 
 function* buildRings(
@@ -66,8 +71,12 @@ function* buildRings(
   const gridSize = detail.type === 'grid' ? detail.gridSize : GRID_SIZE;
   const grid = yield* toCoverageGrid(content, gridSize);
   const unitsPerDp = getChunkUnitsPerDp(content.rect);
+  const isFaint =
+    !isSwathVisible(content.rect, swathM) &&
+    grid.cells.reduce((sum, cell) => sum + (cell?.area ?? 0), 0) <
+      MAX_FAINT_COVERAGE * grid.cells.length;
   return yield* buildMesh(yield* coarsenGrid(grid, grid.rowCount / gridSize), {
-    minLineWidth: MIN_LINE_WIDTH_DP * unitsPerDp,
+    minLineWidth: isFaint ? MIN_LINE_WIDTH_DP * unitsPerDp : 0,
     tolerance: MESH_TOLERANCE_DP * unitsPerDp,
   });
 }
@@ -121,9 +130,11 @@ const findIndexToReduce = (
     return -1;
   }
   const costs = candidates.map(({ cost, detailIndex }) =>
-    detailIndex < DETAIL_LEVELS.length - 1 ? cost[measure] : 0,
+    detailIndex < DETAIL_LEVELS.length - 1
+      ? cost[measure] / REDUCTION_PENALTY ** detailIndex
+      : 0,
   );
-  return costs.indexOf(Math.max(1, ...costs));
+  return costs.indexOf(Math.max(Number.MIN_VALUE, ...costs));
 };
 
 /** Draws each chunk at full detail, then reduces the most expensive one until all fit `budget`. */

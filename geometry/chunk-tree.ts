@@ -16,10 +16,10 @@ export type ChunkNode = TileIndex & { level: number; children: ChunkNode[] };
 /** The cells of one level that cover a viewport. */
 export type ChunkSelection = GridRect & { level: number };
 
-const MARGIN_DP = 48;
+const MARGIN_DP = 40;
 /** Cells of 11°, across which the ground length of a unit of x is still nearly constant. */
-const MAX_LEVEL = 16;
-const MAX_CHUNK_COUNT = 40;
+const MAX_LEVEL = 17;
+const MAX_CHUNK_COUNT = 52;
 
 export const createRootNode = (): ChunkNode => ({
   x: 0,

@@ -1,6 +1,6 @@
 import type { Computation } from './types';
 
-const TIME_SLICE_MS = 8;
+const TIME_SLICE_MS = 10;
 /** Vertices, or work of a similar cost, between two suspension points. */
 const STEP_COST = 400;
 
@@ -50,14 +50,14 @@ export const runComputation = <Result>(
 export function* mapInSteps<Item, Result>(
   items: Item[],
   getCost: (item: Item) => number,
-  transform: (item: Item) => Result,
+  transform: (item: Item, index: number) => Result,
 ): Computation<Result[]> {
   const results: Result[] = [];
   const runStep = (): void => {
     for (let cost = 0; cost < STEP_COST && results.length < items.length;) {
       const item = items[results.length];
       cost += getCost(item);
-      results.push(transform(item));
+      results.push(transform(item, results.length));
     }
   };
   while (results.length < items.length) {

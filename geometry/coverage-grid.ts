@@ -14,6 +14,9 @@ export type CoverageCell = {
   east: number;
   south: number;
   north: number;
+  /** Length of the footprint's boundary along each axis, which gives the direction of its tracks. */
+  boundaryX: number;
+  boundaryY: number;
 };
 
 export type GridLayout = {
@@ -53,6 +56,8 @@ const createEdgeSums = (): EdgeSums => ({
   east: 0,
   south: 0,
   north: 0,
+  boundaryX: 0,
+  boundaryY: 0,
   deltaX: 0,
   deltaY: 0,
   deltaMomentY: 0,
@@ -64,7 +69,7 @@ function* sumEdges(
   { rect, columnCount, rowCount }: GridLayout,
 ): Computation<(EdgeSums | null)[]> {
   const cells = createArray<EdgeSums | null>(columnCount * rowCount, null);
-  const { floor, min } = Math;
+  const { abs, floor, min } = Math;
   const addPart = (
     startX: number,
     startY: number,
@@ -86,13 +91,16 @@ function* sumEdges(
     sums.deltaX += deltaX;
     sums.deltaY += deltaY;
     sums.deltaMomentY += (deltaY * (y0 + y1)) / 2;
-    // An edge on the border of `rect` is a cut through covered ground.
+    // An axis-parallel edge is a cut through covered ground, at the border of a tile or of `rect`.
     if (deltaX === 0) {
       sums.west -= startX === 0 ? deltaY : 0;
       sums.east += startX === columnCount ? deltaY : 0;
     } else if (deltaY === 0) {
       sums.south += startY === 0 ? deltaX : 0;
       sums.north -= startY === rowCount ? deltaX : 0;
+    } else {
+      sums.boundaryX += abs(deltaX);
+      sums.boundaryY += abs(deltaY);
     }
   };
   const addEdge = (
@@ -164,6 +172,8 @@ export function* rasterizeRings(
           east: limitFraction(sums.east + eastLength),
           south: limitFraction(sums.south + northLength - sums.deltaX),
           north: limitFraction(sums.north + northLength),
+          boundaryX: sums.boundaryX,
+          boundaryY: sums.boundaryY,
         };
       }
       eastLength += sums.deltaY;
@@ -213,6 +223,8 @@ export function* downsampleGrids(
           east: 0,
           south: 0,
           north: 0,
+          boundaryX: 0,
+          boundaryY: 0,
         });
         sum.area += cell.area / areaRatio;
         sum.momentX += (cell.momentX + cell.area * offsetX) / areaRatio / ratio;
@@ -221,6 +233,8 @@ export function* downsampleGrids(
         sum.east += offsetX === ratio - 1 ? cell.east / ratio : 0;
         sum.south += offsetY === 0 ? cell.south / ratio : 0;
         sum.north += offsetY === ratio - 1 ? cell.north / ratio : 0;
+        sum.boundaryX += cell.boundaryX / ratio;
+        sum.boundaryY += cell.boundaryY / ratio;
       }
     }
   };

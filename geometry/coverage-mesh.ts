@@ -5,8 +5,11 @@
  * single track stays a line, and partly searched ground becomes a mesh with the same share of holes.
  */
 import { clampValue } from './bounds';
+import { mapInSteps } from './computation';
 import type { CoverageCell, CoverageGrid } from './coverage-grid';
 import { traceMask } from './mask-tracing';
+import { createMeshNodes } from './mesh-nodes';
+import type { MeshNode } from './mesh-nodes';
 import { getRingArea } from './rings';
 import type { Ring } from './rings';
 import { simplifyRings } from './simplification';
@@ -16,132 +19,111 @@ import type { Computation } from './types';
 
 /** Lengths in units of y. */
 type MeshOptions = {
-  /** A single track is widened to this, up to the size of a cell, so that it stays visible. */
+  /** A single track is widened to this so that it stays visible. */
   minLineWidth: number;
   tolerance: number;
 };
 
-type MeshNode = GridRect & { tolerance: number };
-type MeshPoint = GridPoint & { tolerance: number };
+/** A corner of `node`: -1 is its west or south side. */
+type MeshPoint = GridPoint & {
+  node: MeshNode;
+  sideX: -1 | 1;
+  sideY: -1 | 1;
+  tolerance: number;
+};
 
 /** A hole below this fraction of a cell is filled. */
 const MIN_HOLE_AREA = 0.04;
+const MAX_SMALL_HOLE_LENGTH = 60;
 
-/** Half the distance between two centroids, or the whole distance to the border of the grid. */
-const getLinkLength = (
-  distanceToSide: number,
-  neighborDistance: number | null,
-): number =>
-  neighborDistance === null
-    ? distanceToSide
-    : (distanceToSide + neighborDistance) / 2;
-
-const getCentroidX = (cell: CoverageCell): number => cell.momentX / cell.area;
-const getCentroidY = (cell: CoverageCell): number => cell.momentY / cell.area;
-
-/** The node's width and height, as fractions of the cell, at which it and its links have `cell.area`. */
-const solveNodeSize = (
-  { cells, columnCount, rowCount }: CoverageGrid,
-  cell: CoverageCell,
-  column: number,
-  row: number,
-): { width: number; height: number; linkCount: number } => {
-  const linkCountX = (cell.west > 0 ? 1 : 0) + (cell.east > 0 ? 1 : 0);
-  const linkCountY = (cell.south > 0 ? 1 : 0) + (cell.north > 0 ? 1 : 0);
-  const linkCount = linkCountX + linkCountY;
-  if (cell.area > 0.999) {
-    return { width: 1, height: 1, linkCount };
+/** The nearest node along `ring`, in the direction of `step`, that differs from the one at `index`. */
+const findAdjacentNode = (
+  ring: MeshPoint[],
+  index: number,
+  step: -1 | 1,
+): MeshNode => {
+  const { node } = ring[index];
+  for (let distance = 1; distance < ring.length; distance++) {
+    const other =
+      ring[(index + step * distance + ring.length) % ring.length].node;
+    if (other !== node) {
+      return other;
+    }
   }
-  const index = row * columnCount + column;
-  const west = column > 0 ? cells[index - 1] : null;
-  const east = column < columnCount - 1 ? cells[index + 1] : null;
-  const south = row > 0 ? cells[index - columnCount] : null;
-  const north = row < rowCount - 1 ? cells[index + columnCount] : null;
-  const x = getCentroidX(cell);
-  const y = getCentroidY(cell);
-  const lengthX =
-    (cell.west > 0 ? getLinkLength(x, west && 1 - getCentroidX(west)) : 0) +
-    (cell.east > 0 ? getLinkLength(1 - x, east && getCentroidX(east)) : 0);
-  const lengthY =
-    (cell.south > 0 ? getLinkLength(y, south && 1 - getCentroidY(south)) : 0) +
-    (cell.north > 0 ? getLinkLength(1 - y, north && getCentroidY(north)) : 0);
-  // area = overlap × width × height + lengthX × height + lengthY × width
-  const overlap = 1 - linkCount / 2;
-  const aspectRatio =
-    (Math.max(cell.south, cell.north) || cell.area) /
-    (Math.max(cell.west, cell.east) || cell.area);
-  const linearTerm = lengthX + lengthY * aspectRatio;
-  const discriminant =
-    linearTerm * linearTerm + 4 * overlap * aspectRatio * cell.area;
-  const height =
-    (2 * cell.area) / (linearTerm + Math.sqrt(Math.max(0, discriminant)));
-  const width = height * aspectRatio;
-  if (width < 1 && height < 1) {
-    return { width, height, linkCount };
-  }
-  return width > height
-    ? { width: 1, height: cell.area, linkCount }
-    : { width: cell.area, height: 1, linkCount };
+  return node;
 };
 
-function* createNodes(
-  grid: CoverageGrid,
-  options: MeshOptions,
-): Computation<(MeshNode | null)[]> {
-  const { rect, columnCount, rowCount, cells } = grid;
-  const cellWidth = (rect.maxX - rect.minX) / columnCount;
-  const cellHeight = (rect.maxY - rect.minY) / rowCount;
-  const { min, max, round } = Math;
-  const nodes: (MeshNode | null)[] = [];
-  const addRow = (row: number): void => {
-    const groundWidth =
-      cellWidth * getXScale(rect.minY + (row + 0.5) * cellHeight);
-    for (let column = 0; column < columnCount; column++) {
-      const cell = cells[row * columnCount + column];
-      if (!cell) {
-        nodes.push(null);
-        continue;
+/** A value on the border stays there, where the next chunk continues the line. */
+const moveInside = (
+  value: number,
+  target: number,
+  min: number,
+  max: number,
+): number =>
+  value === min || value === max
+    ? value
+    : clampValue(Math.round(target), min, max);
+
+/** Moves the vertices of thin parts to half of `lineWidth` from their node's center. */
+const widenRing = (
+  ring: MeshPoint[],
+  rect: GridRect,
+  lineWidth: number,
+  cellSize: number,
+): Computation<MeshPoint[]> => {
+  const xScale = getXScale(ring[0].y);
+  return mapInSteps(
+    ring,
+    () => 1,
+    (point, index) => {
+      const { node } = point;
+      if (node.thickness * cellSize >= lineWidth) {
+        return point;
       }
-      const size = solveNodeSize(grid, cell, column, row);
-      const minSize = size.linkCount <= 2 ? options.minLineWidth : 0;
-      const width = min(1, max(size.width, minSize / groundWidth));
-      const height = min(1, max(size.height, minSize / cellHeight));
-      const left =
-        column + clampValue(getCentroidX(cell) - width / 2, 0, 1 - width);
-      const bottom =
-        row + clampValue(getCentroidY(cell) - height / 2, 0, 1 - height);
-      nodes.push({
-        minX: round(rect.minX + left * cellWidth),
-        minY: round(rect.minY + bottom * cellHeight),
-        maxX: round(rect.minX + (left + width) * cellWidth),
-        maxY: round(rect.minY + (bottom + height) * cellHeight),
-        tolerance: min(
-          options.tolerance,
-          max(width * groundWidth, height * cellHeight) / 2,
+      const previous = findAdjacentNode(ring, index, -1);
+      const next = findAdjacentNode(ring, index, 1);
+      // At the end of a line the ring turns back, and the corners move diagonally.
+      const isEnd = previous === next;
+      const normalX = isEnd
+        ? point.sideX
+        : next.minY + next.maxY - previous.minY - previous.maxY;
+      const normalY = isEnd
+        ? point.sideY
+        : (previous.minX + previous.maxX - next.minX - next.maxX) * xScale;
+      const scale = lineWidth / (Math.hypot(normalX, normalY) || 1);
+      return {
+        ...point,
+        x: moveInside(
+          point.x,
+          (node.minX + node.maxX + (normalX * scale) / xScale) / 2,
+          rect.minX,
+          rect.maxX,
         ),
-      });
-    }
-  };
-  for (let row = 0; row < rowCount; row++) {
-    addRow(row);
-    yield;
-  }
-  return nodes;
-}
+        y: moveInside(
+          point.y,
+          (node.minY + node.maxY + normalY * scale) / 2,
+          rect.minY,
+          rect.maxY,
+        ),
+        tolerance: lineWidth / 4,
+      };
+    },
+  );
+};
 
 export function* buildMesh(
   grid: CoverageGrid,
   options: MeshOptions,
 ): Computation<Ring[]> {
   const { rect, columnCount, rowCount, cells } = grid;
-  const nodes = yield* createNodes(grid, options);
+  const nodes = yield* createMeshNodes(grid);
+  const cellArea =
+    ((rect.maxX - rect.minX) * (rect.maxY - rect.minY)) / cells.length;
+  const cellSize = Math.sqrt(cellArea * getXScale((rect.minY + rect.maxY) / 2));
   // In the mask a node has two odd indexes, a link has one, and the gap between four links has none.
   const width = 2 * columnCount + 1;
   const height = 2 * rowCount + 1;
   const pixels = new Uint8Array(width * height);
-  const minHoleArea =
-    (MIN_HOLE_AREA * (rect.maxX - rect.minX) * (rect.maxY - rect.minY)) /
-    cells.length;
 
   const getCorner = (x: number, y: number): MeshPoint => {
     const column = clampValue(Math.floor((x - 1) / 2), 0, columnCount - 1);
@@ -164,7 +146,10 @@ export function* buildMesh(
             : y % 2
               ? node.minY
               : node.maxY,
-      tolerance: node.tolerance,
+      node,
+      sideX: x % 2 ? -1 : 1,
+      sideY: y % 2 ? -1 : 1,
+      tolerance: Math.min(options.tolerance, (node.thickness * cellSize) / 2),
     };
   };
 
@@ -182,7 +167,7 @@ export function* buildMesh(
         getCorner(x + 1, y + 1),
         getCorner(x, y + 1),
       ];
-      pixels[index] = getRingArea(gap) < minHoleArea ? 1 : 0;
+      pixels[index] = getRingArea(gap) < MIN_HOLE_AREA * cellArea ? 1 : 0;
     }
   };
 
@@ -217,6 +202,19 @@ export function* buildMesh(
     fillRow(row);
     yield;
   }
-  const rings = yield* traceMask({ pixels, width, height }, getCorner);
+  const rings: MeshPoint[][] = [];
+  for (const ring of yield* traceMask({ pixels, width, height }, getCorner)) {
+    // Tracing starts an outer ring at a west corner and a hole at an east corner.
+    const isOuter = ring[0].sideX === -1 || ring[0].x === rect.minX;
+    // Widening the sides of small holes would overstate the coverage of a dense network.
+    const isWidened =
+      options.minLineWidth > 0 &&
+      (isOuter || ring.length > MAX_SMALL_HOLE_LENGTH);
+    rings.push(
+      isWidened
+        ? yield* widenRing(ring, rect, options.minLineWidth, cellSize)
+        : ring,
+    );
+  }
   return yield* simplifyRings(rings, rect, point => point.tolerance);
 }

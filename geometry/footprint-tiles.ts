@@ -1,19 +1,19 @@
-import { area, buffer as bufferGeometry, lineString } from '@turf/turf';
+import { area } from '@turf/turf';
 import type { Position } from 'geojson';
 import type { Coordinate } from '../models';
-import { unwrapLongitude } from './bounds';
+import { bufferPiece, findTouchedTiles, splitLine } from './line-pieces';
 import {
   EXACT_DECIMAL_COUNT,
   parseRings,
   toMultiPolygon,
-  toRing,
 } from './multi-polygon';
-import { unionRings } from './ring-union';
+import { coversRect, unionRegions } from './ring-union';
 import {
   countClosedVertices,
   fillSmallestHoles,
   getRingArea,
   mapRings,
+  sumRingAreas,
   translateRings,
 } from './rings';
 import type { Ring } from './rings';
@@ -22,12 +22,7 @@ import {
   getCellRect,
   getTileKey,
   getWrapOffset,
-  getXScale,
   intersectsRect,
-  ROOT_LEVEL,
-  TILE_SIZE,
-  toGridPoint,
-  UNITS_PER_METER,
 } from './tile-grid';
 import type { Computation, FootprintTile, TileIndex } from './types';
 
@@ -42,64 +37,8 @@ export type SwathBuffer = {
   swathM: number;
 };
 
-const PIECE_EDGE_COUNT = 9;
-const TILE_COLUMN_COUNT = 2 ** ROOT_LEVEL;
 /** Leaves room for the other columns of a 64 kB row. */
 const MAX_TILE_BYTE_COUNT = 63_000;
-
-const findTouchedTiles = (
-  positions: Position[],
-  swathM: number,
-): Map<string, TileIndex> => {
-  const tileIndexes = new Map<string, TileIndex>();
-  const points = positions.map(position =>
-    toGridPoint(position[0], position[1]),
-  );
-  // The added 5 cm cover rounding and the curvature of a long edge.
-  const radiusY = (swathM / 2 + 0.05) * UNITS_PER_METER;
-  const radiusX = radiusY / getXScale(points[0].y);
-  const addTiles = (
-    centerX: number,
-    centerY: number,
-    rangeX: number,
-    rangeY: number,
-  ): void => {
-    for (
-      let x = Math.floor((centerX - rangeX) / TILE_SIZE);
-      x * TILE_SIZE <= centerX + rangeX;
-      x++
-    ) {
-      for (
-        let y = Math.floor((centerY - rangeY) / TILE_SIZE);
-        y * TILE_SIZE <= centerY + rangeY;
-        y++
-      ) {
-        const tileIndex = { x: (x + TILE_COLUMN_COUNT) % TILE_COLUMN_COUNT, y };
-        tileIndexes.set(getTileKey(tileIndex), tileIndex);
-      }
-    }
-  };
-  points.slice(1).forEach((end, index) => {
-    const start = points[index];
-    // The bounding box of a long diagonal edge consists mostly of tiles that the edge misses.
-    const partCount =
-      1 +
-      Math.floor(
-        Math.hypot(end.x - start.x, end.y - start.y) / (TILE_SIZE / 4),
-      );
-    const stepX = (end.x - start.x) / partCount;
-    const stepY = (end.y - start.y) / partCount;
-    for (let part = 0.5; part < partCount; part++) {
-      addTiles(
-        start.x + stepX * part,
-        start.y + stepY * part,
-        Math.abs(stepX) / 2 + radiusX,
-        Math.abs(stepY) / 2 + radiusY,
-      );
-    }
-  });
-  return tileIndexes;
-};
 
 /** A line with fewer than two points adds nothing. */
 export const bufferLines = (
@@ -112,42 +51,12 @@ export const bufferLines = (
     );
   }
   const tileIndexes = new Map<string, TileIndex>();
-  const pieces: LinePiece[] = [];
-  lines.forEach(line => {
-    for (let start = 0; start < line.length - 1; start += PIECE_EDGE_COUNT) {
-      const positions = line
-        .slice(start, start + PIECE_EDGE_COUNT + 1)
-        .map(({ lat, lng }) => [unwrapLongitude(lng, line[start].lng), lat]);
-      const touchedTiles = findTouchedTiles(positions, swathM);
-      touchedTiles.forEach((tileIndex, key) => tileIndexes.set(key, tileIndex));
-      pieces.push({ positions, tileKeys: Array.from(touchedTiles.keys()) });
-    }
+  const pieces = lines.flatMap(splitLine).map(positions => {
+    const touchedTiles = findTouchedTiles(positions, swathM);
+    touchedTiles.forEach((tileIndex, key) => tileIndexes.set(key, tileIndex));
+    return { positions, tileKeys: Array.from(touchedTiles.keys()) };
   });
   return { tileIndexes: Array.from(tileIndexes.values()), pieces, swathM };
-};
-
-const bufferPiece = ({ positions }: LinePiece, swathM: number): Ring[] => {
-  const geometry = bufferGeometry(lineString(positions), swathM / 2, {
-    units: 'meters',
-    steps: swathM > 2 ? 8 : 4,
-  })?.geometry;
-  if (!geometry) {
-    return [];
-  }
-  const polygons =
-    geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-  return polygons.flatMap(polygon =>
-    polygon.map((ringPositions, index) => {
-      const ring = toRing(
-        ringPositions.map(position => [
-          unwrapLongitude(position[0], positions[0][0]),
-          position[1],
-        ]),
-      );
-      const isOuter = index === 0;
-      return getRingArea(ring) > 0 === isOuter ? ring : ring.reverse();
-    }),
-  );
 };
 
 /** A tile above `MAX_TILE_BYTE_COUNT` has hundreds of holes, and loses the smallest of them. */
@@ -172,30 +81,39 @@ function* createTile(
   return { x, y, geoJson, areaM2: area(multiPolygon) };
 }
 
-const sumRingAreas = (rings: Ring[]): number =>
-  rings.reduce((sum, ring) => sum + getRingArea(ring), 0);
-
-/** Returns null when `bufferRings` add no area to the tile. */
+/** Returns null when `regions` add no area to the tile. */
 function* mergeIntoTile(
   tileIndex: TileIndex,
-  bufferRings: Ring[],
+  regions: Ring[][],
   existingTile: FootprintTile | undefined,
 ): Computation<FootprintTile | null> {
   const tileRect = getCellRect(tileIndex);
-  const addedRings = bufferRings.flatMap(ring =>
-    translateRings([ring], getWrapOffset(ring[0].x, tileRect.minX), 0),
+  const existingRings = existingTile
+    ? yield* parseRings(existingTile.geoJson)
+    : [];
+  if (coversRect(existingRings, tileRect)) {
+    return null;
+  }
+  const addedRegions = regions.map(rings =>
+    translateRings(rings, getWrapOffset(rings[0][0].x, tileRect.minX), 0),
   );
-  const addedRects = addedRings.map(getBoundingRect);
+  const addedRings =
+    addedRegions.length === 1
+      ? addedRegions[0]
+      : yield* unionRegions(addedRegions, tileRect);
+  // Rings away from the added ones, which are most of a tile's holes, bypass Clipper.
+  const addedRects = yield* mapRings(
+    addedRings.filter(ring => getRingArea(ring) > 0),
+    getBoundingRect,
+  );
   const affectedRings: Ring[] = [];
   const unaffectedRings: Ring[] = [];
-  if (existingTile) {
-    yield* mapRings(yield* parseRings(existingTile.geoJson), ring => {
-      const rect = getBoundingRect(ring);
-      const isAffected = addedRects.some(added => intersectsRect(added, rect));
-      (isAffected ? affectedRings : unaffectedRings).push(ring);
-    });
-  }
-  const union = yield* unionRings(affectedRings.concat(addedRings), tileRect);
+  yield* mapRings(existingRings, ring => {
+    const rect = getBoundingRect(ring);
+    const isAffected = addedRects.some(added => intersectsRect(added, rect));
+    (isAffected ? affectedRings : unaffectedRings).push(ring);
+  });
+  const union = yield* unionRegions([affectedRings, addedRings], tileRect);
   return sumRingAreas(union) > sumRingAreas(affectedRings)
     ? yield* createTile(tileIndex, unaffectedRings.concat(union))
     : null;
@@ -206,12 +124,12 @@ export function* mergeBuffer(
   buffer: SwathBuffer,
   existingTiles: FootprintTile[],
 ): Computation<FootprintTile[]> {
-  const ringsByTile = new Map<string, Ring[]>(
+  const regionsByTile = new Map<string, Ring[][]>(
     buffer.tileIndexes.map(tileIndex => [getTileKey(tileIndex), []]),
   );
   for (const piece of buffer.pieces) {
-    const rings = bufferPiece(piece, buffer.swathM);
-    piece.tileKeys.forEach(key => ringsByTile.get(key)?.push(...rings));
+    const rings = bufferPiece(piece.positions, buffer.swathM);
+    piece.tileKeys.forEach(key => regionsByTile.get(key)?.push(rings));
     yield;
   }
   const tilesByKey = new Map(
@@ -222,7 +140,7 @@ export function* mergeBuffer(
     const key = getTileKey(tileIndex);
     const tile = yield* mergeIntoTile(
       tileIndex,
-      ringsByTile.get(key) ?? [],
+      regionsByTile.get(key) ?? [],
       tilesByKey.get(key),
     );
     if (tile) {
@@ -240,21 +158,19 @@ export function* unionTiles(
   if (cellCount !== 1) {
     throw new RangeError(`tiles must belong to 1 cell, received ${cellCount}`);
   }
-  const [largestTile, ...otherTiles] = [...tiles].sort(
-    (first, second) => second.areaM2 - first.areaM2,
-  );
-  if (otherTiles.length === 0) {
-    return largestTile;
+  if (tiles.length === 1) {
+    return tiles[0];
   }
-  let union = yield* parseRings(largestTile.geoJson);
-  for (const tile of otherTiles) {
-    if (sumRingAreas(union) === TILE_SIZE ** 2) {
-      break;
+  const regions: Ring[][] = [];
+  for (const tile of tiles) {
+    const rings = yield* parseRings(tile.geoJson);
+    if (coversRect(rings, getCellRect(tile))) {
+      return tile;
     }
-    union = yield* unionRings(
-      union.concat(yield* parseRings(tile.geoJson)),
-      getCellRect(tile),
-    );
+    regions.push(rings);
   }
-  return yield* createTile(largestTile, union);
+  return yield* createTile(
+    tiles[0],
+    yield* unionRegions(regions, getCellRect(tiles[0])),
+  );
 }

@@ -173,10 +173,10 @@ export const clusterMarkers = <Marker extends IdentifiedCoordinate>(
   const southWest = projectCoordinate({ lat: bounds.south, lng: bounds.west });
   const northEast = projectCoordinate({ lat: bounds.north, lng: bounds.east });
   const margin = MARGIN_DP / getWorldSizeDp(zoom);
-  const minX = southWest.x - margin;
-  const minY = southWest.y - margin;
-  const width = northEast.x + margin - minX;
-  const height = northEast.y + margin - minY;
+  const centerX = (southWest.x + northEast.x) / 2;
+  const centerY = (southWest.y + northEast.y) / 2;
+  const width = northEast.x - southWest.x + 2 * margin;
+  const height = northEast.y - southWest.y + 2 * margin;
   const sizeKey = `${width.toPrecision(2)}:${height.toPrecision(2)}`;
   for (let step = Math.round(zoom / ZOOM_STEP); ; step--) {
     const grouping = getGrouping(markers, step * ZOOM_STEP);
@@ -187,11 +187,15 @@ export const clusterMarkers = <Marker extends IdentifiedCoordinate>(
       };
     }
     if (grouping.peak.count <= MAX_PEAK_COUNT) {
+      // A group whose first marker is off screen can have others on screen.
+      const reach = Math.max(
+        0,
+        RADIUS_DP / getWorldSizeDp(step * ZOOM_STEP) - margin,
+      );
       const visibleGroups = grouping.groups.filter(
         ({ x, y }) =>
-          y >= minY &&
-          y <= minY + height &&
-          x - minX - Math.floor(x - minX) <= width,
+          Math.abs(y - centerY) <= height / 2 + reach &&
+          Math.abs(x - centerX - Math.round(x - centerX)) <= width / 2 + reach,
       );
       if (visibleGroups.length <= MAX_CLUSTER_COUNT) {
         return visibleGroups.map(getCluster);

@@ -38,7 +38,7 @@ type Piece = {
 
 type PathSelection = GridRect & { zoom: number };
 
-export const PATH_BUDGET = { lineCount: 150, vertexCount: 6000 };
+const PATH_BUDGET = { lineCount: 150, vertexCount: 6000 };
 const TAIL_EDGE_COUNT = 32;
 const PIECE_EDGE_COUNT = 256;
 /** The latest pieces keep full detail when older ones are coarsened to fit the budget. */

@@ -1,7 +1,7 @@
 import { Clipper64, ClipType, FillRule } from 'clipper2-ts';
 import { stitchRings } from './ring-stitching';
 import type { Seam } from './ring-stitching';
-import { countVertices, mapRings, translateRings } from './rings';
+import { countVertices, mapRings, sumRingAreas, translateRings } from './rings';
 import type { Ring } from './rings';
 import type { GridRect } from './tile-grid';
 import type { Computation } from './types';
@@ -63,10 +63,7 @@ const clipToHalfPlane = (
 };
 
 /** The non-zero union of `rings` inside `rect`. Large inputs are halved, and the halves stitched. */
-export function* unionRings(
-  rings: Ring[],
-  rect: GridRect,
-): Computation<Ring[]> {
+function* unionRings(rings: Ring[], rect: GridRect): Computation<Ring[]> {
   const width = rect.maxX - rect.minX;
   const height = rect.maxY - rect.minY;
   if (
@@ -79,8 +76,8 @@ export function* unionRings(
   }
   const seam: Seam =
     width >= height
-      ? { axis: 'x', position: rect.minX + width / 2 }
-      : { axis: 'y', position: rect.minY + height / 2 };
+      ? { axis: 'x', position: rect.minX + Math.floor(width / 2) }
+      : { axis: 'y', position: rect.minY + Math.floor(height / 2) };
   function* unionHalf(
     side: -1 | 1,
     border: keyof GridRect,
@@ -96,4 +93,28 @@ export function* unionRings(
   const lowerHalf = yield* unionHalf(-1, seam.axis === 'x' ? 'maxX' : 'maxY');
   const upperHalf = yield* unionHalf(1, seam.axis === 'x' ? 'minX' : 'minY');
   return yield* stitchRings(lowerHalf.concat(upperHalf), seam);
+}
+
+export const coversRect = (rings: Ring[], rect: GridRect): boolean =>
+  sumRingAreas(rings) === (rect.maxX - rect.minX) * (rect.maxY - rect.minY);
+
+/**
+ * The union of `regions` inside `rect`. Many regions are merged pairwise, because halving `rect`
+ * does not separate regions that overlap.
+ */
+export function* unionRegions(
+  regions: Ring[][],
+  rect: GridRect,
+): Computation<Ring[]> {
+  const rings = regions.flat();
+  if (regions.length <= 2 || countVertices(rings) <= MAX_CLIPPER_VERTEX_COUNT) {
+    return yield* unionRings(rings, rect);
+  }
+  const middleIndex = Math.floor(regions.length / 2);
+  const firstHalf = yield* unionRegions(regions.slice(0, middleIndex), rect);
+  if (coversRect(firstHalf, rect)) {
+    return firstHalf;
+  }
+  const secondHalf = yield* unionRegions(regions.slice(middleIndex), rect);
+  return yield* unionRings(firstHalf.concat(secondHalf), rect);
 }

@@ -32,6 +32,9 @@ export const getRingArea = (ring: Ring): number => {
   return doubleArea / 2;
 };
 
+export const sumRingAreas = (rings: Ring[]): number =>
+  rings.reduce((sum, ring) => sum + getRingArea(ring), 0);
+
 export const translateRings = (
   rings: Ring[],
   offsetX: number,

@@ -14,8 +14,9 @@ export type GridRect = {
 };
 
 /** A cell of level `n` is 2^n tiles wide; the root cell spans every longitude. */
-export const ROOT_LEVEL = 21;
-export const TILE_SIZE = 2 ** 14;
+export const ROOT_LEVEL = 22;
+/** 9.5 m north to south. At twice that, a patch crisscrossed with a 0.3 m swath exceeds 64 kB. */
+export const TILE_SIZE = 2 ** 13;
 /** A power of two, so that the antimeridian is a cell border at every level. */
 export const WORLD_SIZE = TILE_SIZE * 2 ** ROOT_LEVEL;
 export const UNITS_PER_DEGREE = WORLD_SIZE / 360;
