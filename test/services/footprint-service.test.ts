@@ -5,6 +5,7 @@ import { expectConsistentStorage } from './storage-invariants';
 import {
   createTestApp,
   EVENT_INPUT,
+  expireTimeSlices,
   getLineAreaM2,
   matchApproximately,
 } from './test-app';
@@ -73,6 +74,30 @@ test('the last of several overlapping swath edits wins while fixes arrive', asyn
   await expectConsistentStorage(app);
   expect((await app.getLand()).coveredAreaM2).toEqual(matchLineArea(100, 2));
 });
+
+test.each([1, 2, 3])(
+  'a swath edit during database call %d of a rebuild discards the old width',
+  async callNumber => {
+    const editSwath = (swathM: number) =>
+      app.events.updateEvent(app.eventId, { ...EVENT_INPUT, swathM });
+    const dateSpy = expireTimeSlices();
+    await editSwath(10);
+    await new Promise(resolve => {
+      let callCount = 0;
+      app.device.storage.onDatabaseCall = () => {
+        callCount += 1;
+        if (callCount === callNumber) {
+          resolve(editSwath(0.3));
+        }
+        return waitForNextTask();
+      };
+    });
+    dateSpy.mockRestore();
+    expect((await app.readStoredFigures()).coveredAreaM2).toEqual(
+      matchLineArea(50, 0.3),
+    );
+  },
+);
 
 describe('with a second, half-overlapping event', () => {
   let secondId: string;

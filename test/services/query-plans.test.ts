@@ -5,6 +5,13 @@ import type { TestApp } from './test-app';
 const LARGE_TABLE_SCAN =
   /^SCAN (passes|track_points|finds|photos|event_tiles|land_tiles|stale_land_tiles|events$)|AUTOMATIC/;
 
+type PlanStep = { sql: string; detail: string };
+
+/** A scan of a large table, or a sort of every row to return one page. */
+const isUnboundedStep = ({ sql, detail }: PlanStep) =>
+  LARGE_TABLE_SCAN.test(detail) ||
+  (sql.includes('LIMIT') && detail.includes('TEMP B-TREE'));
+
 let app: TestApp;
 
 beforeEach(async () => {
@@ -20,7 +27,7 @@ const capturePlanSteps = async (runScenario: () => Promise<void>) => {
     batch.forEach(statement => statements.set(statement.sql, statement));
   await runScenario();
   await app.waitForIdle();
-  const steps: { sql: string; detail: string }[] = [];
+  const steps: PlanStep[] = [];
   for (const { sql, parameters } of statements.values()) {
     const rows = await app.device.storage.queryRows(
       `EXPLAIN QUERY PLAN ${sql}`,
@@ -48,15 +55,7 @@ test('launch, lists and the summary read no track point or tile and scan no larg
   expect(
     steps.filter(({ detail }) => /track_points|_tiles/.test(detail)),
   ).toEqual([]);
-  expect(steps.filter(({ detail }) => LARGE_TABLE_SCAN.test(detail))).toEqual(
-    [],
-  );
-  expect(
-    steps.filter(
-      ({ sql, detail }) =>
-        sql.includes('LIMIT') && detail.includes('TEMP B-TREE'),
-    ),
-  ).toEqual([]);
+  expect(steps.filter(isUnboundedStep)).toEqual([]);
 });
 
 test('recording, recovery, drawing, a rebuild and deletion scan no large table and sort no page', async () => {
@@ -80,15 +79,7 @@ test('recording, recovery, drawing, a rebuild and deletion scan no large table a
     await app.waitForIdle();
     await app.lands.deleteLand(landId);
   });
-  expect(steps.filter(({ detail }) => LARGE_TABLE_SCAN.test(detail))).toEqual(
-    [],
-  );
-  expect(
-    steps.filter(
-      ({ sql, detail }) =>
-        sql.includes('LIMIT') && detail.includes('TEMP B-TREE'),
-    ),
-  ).toEqual([]);
+  expect(steps.filter(isUnboundedStep)).toEqual([]);
 });
 
 test('every foreign key cascades through an index, except in the one-row draft table', async () => {

@@ -4,6 +4,7 @@ import { expectConsistentStorage } from './storage-invariants';
 import {
   createTestApp,
   EVENT_INPUT,
+  expireTimeSlices,
   getLineAreaM2,
   matchApproximately,
 } from './test-app';
@@ -131,11 +132,7 @@ test.each<[string, () => Promise<void>]>([
 
 test('with timers suspended, points, merges, a rebuild, retries and Pause all complete', async () => {
   jest.useFakeTimers();
-  // Every time slice has expired, so each computation yields at each step.
-  let timeMs = 0;
-  const dateSpy = jest
-    .spyOn(Date, 'now')
-    .mockImplementation(() => (timeMs += 100));
+  const dateSpy = expireTimeSlices();
   const { device, recording, eventId } = app;
   await recording.recordEvent(eventId);
   await device.walkLine([0, 0], [10, 0]);

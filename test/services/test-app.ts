@@ -125,3 +125,9 @@ export const getLineAreaM2 = (lengthM: number, swathM = EVENT_INPUT.swathM) =>
 /** An asymmetric matcher for a number within 1% of `expected`. */
 export const matchApproximately = (expected: number) =>
   expect.closeTo(expected, -Math.log10(2 * Math.max(expected * 0.01, 1e-6)));
+
+/** Makes every computation yield at each step, until the returned spy is restored. */
+export const expireTimeSlices = () => {
+  let timeMs = 0;
+  return jest.spyOn(Date, 'now').mockImplementation(() => (timeMs += 100));
+};
