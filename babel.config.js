@@ -3,6 +3,5 @@ module.exports = {
   plugins: [
     // clipper2-ts and zod use `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
-    'react-native-worklets/plugin',
   ],
 };

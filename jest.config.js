@@ -1,7 +1,6 @@
 const TRANSFORMED_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
-  '@gorhom',
   'lucide-react-native',
   'standard-navigation',
   'clipper2-ts',
@@ -11,7 +10,6 @@ const TRANSFORMED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

@@ -75,7 +75,9 @@ export const SIZES = {
   recordingControl: 56,
 };
 
-export const FLOATING_SHADOW = '0 1px 5px rgba(0, 0, 0, 0.3)';
+/** The first shadow outlines a control on a dark map. */
+export const FLOATING_SHADOW =
+  '0 0 0 1px rgba(255, 255, 255, 0.14), 0 1px 5px rgba(0, 0, 0, 0.3)';
 
 export const commonStyles = StyleSheet.create({
   fill: { flex: 1 },

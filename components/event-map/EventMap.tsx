@@ -78,11 +78,16 @@ export const EventMap = ({
   useEffect(() => {
     location.requestForegroundAccess();
   }, [location]);
+  useEffect(
+    () => navigation.addListener('blur', () => setIsSheetExpanded(false)),
+    [navigation],
+  );
 
   return (
     <View style={commonStyles.fill}>
       <MapView
         bounds={camera.bounds}
+        fitRequestCount={camera.fitRequestCount}
         mapStyle={mapStyle}
         padding={{
           top: insets.top + TITLE_BAR_HEIGHT_DP,
@@ -112,7 +117,7 @@ export const EventMap = ({
       <MapControls
         event={event}
         bottomDp={sheetHeightDp}
-        areButtonsHidden={isSheetExpanded || selectedFindId !== null}
+        areButtonsHidden={isSheetExpanded}
       >
         <MapStyleButton value={mapStyle} onChange={setMapStyle} />
         <MapButton
@@ -137,9 +142,10 @@ export const EventMap = ({
             <SheetDetails
               event={event}
               drawnPassId={drawnPassId}
-              onPassPress={passId =>
-                setSelectedPassId(passId === drawnPassId ? null : passId)
-              }
+              onPassPress={passId => {
+                setSelectedPassId(passId === drawnPassId ? null : passId);
+                camera.fitFootprint();
+              }}
               otherCoverageSwitch={
                 otherFootprint
                   ? {

@@ -1,11 +1,11 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { clamp } from 'es-toolkit/math';
+import { useEffect, useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
-  commonStyles,
   createThemedStyles,
   FLOATING_SHADOW,
   SIZES,
@@ -13,22 +13,25 @@ import {
 import { Touchable } from '../generic/Touchable';
 
 /** The collapsed height until it has been measured. */
-export const ESTIMATED_SHEET_HEIGHT_DP = 196;
+export const ESTIMATED_SHEET_HEIGHT_DP = 188;
 
-const EXPANDED_HEIGHT_FRACTION = 0.62;
-const MIN_DETAILS_HEIGHT_DP = 170;
+const DETAILS_HEIGHT_FRACTION = 0.35;
+const MAX_DETAILS_HEIGHT_DP = 330;
 const HANDLE_HEIGHT_DP = 28;
+/** A released drag is judged by where its velocity would carry it in this time. */
+const FLING_DURATION_S = 0.2;
 
 type Props = {
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
-  /** Receives the height of the current snap point. */
+  /** Receives the height at which the sheet comes to rest. */
   onHeightChange: (heightDp: number) => void;
   /** Revealed by expanding; false makes the sheet fixed. */
   details: ReactElement | false;
   children: ReactNode;
 };
 
+/** `children` keep their natural height, so the recording controls are never cut off. */
 export const EventSheet = ({
   isExpanded,
   onExpandedChange,
@@ -39,52 +42,65 @@ export const EventSheet = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const sheetRef = useRef<BottomSheet>(null);
-  const [containerHeightDp, setContainerHeightDp] = useState(0);
   const [headerHeightDp, setHeaderHeightDp] = useState(
     ESTIMATED_SHEET_HEIGHT_DP,
   );
+  const [isDragging, setIsDragging] = useState(false);
+  const [revealedHeight] = useState(() => new Animated.Value(0));
+  const detailsHeightDp = Math.min(
+    MAX_DETAILS_HEIGHT_DP,
+    Math.round(useWindowDimensions().height * DETAILS_HEIGHT_FRACTION),
+  );
+  const restingHeightDp = isExpanded ? detailsHeightDp : 0;
   const isExpandable = details !== false;
 
-  const snapPoints = useMemo(() => {
-    const collapsedDp = headerHeightDp + insets.bottom;
-    return [
-      collapsedDp,
-      Math.max(
-        collapsedDp + MIN_DETAILS_HEIGHT_DP,
-        Math.round(containerHeightDp * EXPANDED_HEIGHT_FRACTION),
-      ),
-    ];
-  }, [containerHeightDp, headerHeightDp, insets.bottom]);
-  const snapIndex = isExpanded ? 1 : 0;
-  useEffect(() => sheetRef.current?.snapToIndex(snapIndex), [snapIndex]);
   useEffect(
-    () => onHeightChange(snapPoints[snapIndex]),
-    [onHeightChange, snapIndex, snapPoints],
+    () => onHeightChange(headerHeightDp + restingHeightDp + insets.bottom),
+    [headerHeightDp, insets.bottom, onHeightChange, restingHeightDp],
+  );
+  useEffect(() => {
+    revealedHeight.stopAnimation(heightDp => {
+      if (!isDragging && heightDp !== restingHeightDp) {
+        Animated.timing(revealedHeight, {
+          toValue: restingHeightDp,
+          duration: 180,
+          useNativeDriver: false,
+        }).start();
+      }
+    });
+  }, [isDragging, restingHeightDp, revealedHeight]);
+
+  const drag = useMemo(
+    () =>
+      Gesture.Pan()
+        .enabled(isExpandable)
+        .activeOffsetY([-10, 10])
+        .onStart(() => setIsDragging(true))
+        .onUpdate(({ translationY }) =>
+          revealedHeight.setValue(
+            clamp(restingHeightDp - translationY, 0, detailsHeightDp),
+          ),
+        )
+        .onEnd(({ translationY, velocityY }) => {
+          onExpandedChange(
+            restingHeightDp - translationY - velocityY * FLING_DURATION_S >
+              detailsHeightDp / 2,
+          );
+          // Deferred past the press that releasing the handle can also produce.
+          setTimeout(() => setIsDragging(false));
+        }),
+    [
+      detailsHeightDp,
+      isExpandable,
+      onExpandedChange,
+      restingHeightDp,
+      revealedHeight,
+    ],
   );
 
   return (
-    <View
-      style={[StyleSheet.absoluteFill, styles.container]}
-      onLayout={({ nativeEvent }) =>
-        setContainerHeightDp(nativeEvent.layout.height || containerHeightDp)
-      }
-    >
-      <BottomSheet
-        ref={sheetRef}
-        snapPoints={snapPoints}
-        enableDynamicSizing={false}
-        enableContentPanningGesture={isExpandable}
-        animateOnMount={false}
-        handleComponent={null}
-        backgroundComponent={null}
-        // The default makes the whole sheet one element for VoiceOver.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        style={styles.sheet}
-        onChange={index => onExpandedChange(index === 1)}
-      >
+    <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+      <GestureDetector gesture={drag}>
         <View
           style={styles.header}
           onLayout={({ nativeEvent }) =>
@@ -100,27 +116,29 @@ export const EventSheet = ({
               )}
               aria-expanded={isExpanded}
               style={styles.handle}
-              onPress={() => onExpandedChange(!isExpanded)}
+              onPress={
+                isDragging ? undefined : () => onExpandedChange(!isExpanded)
+              }
             >
               <View style={styles.handleBar} />
             </Touchable>
           )}
           <View style={styles.headerContent}>{children}</View>
         </View>
-        <BottomSheetScrollView
-          style={commonStyles.fill}
-          contentContainerStyle={{ paddingBottom: insets.bottom }}
-        >
-          {isExpanded && details}
-        </BottomSheetScrollView>
-      </BottomSheet>
+      </GestureDetector>
+      <Animated.View style={{ height: revealedHeight }}>
+        {(isExpanded || isDragging) && <ScrollView>{details}</ScrollView>}
+      </Animated.View>
     </View>
   );
 };
 
 const useStyles = createThemedStyles(theme => ({
-  container: { pointerEvents: 'box-none' },
   sheet: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
     borderTopLeftRadius: 18,
     borderTopRightRadius: 18,
     backgroundColor: theme.surface,

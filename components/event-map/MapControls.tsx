@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, useColorScheme, View } from 'react-native';
+import { ScrollView, StatusBar, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { EventDetail } from '../../models/read-models';
@@ -38,7 +38,7 @@ const ForegroundOnlyBanner = (): ReactElement | null => {
         onPress: location.openDeviceSettings,
       }}
       onDismiss={() => setIsDismissed(true)}
-      style={styles.floating}
+      style={styles.banner}
     />
   );
 };
@@ -87,12 +87,14 @@ export const MapControls = ({
           />
           <TitleChip event={event} />
         </View>
-        <RecordingNotices
-          openEventId={event.id}
-          bannerStyle={styles.floating}
-        />
-        <LocationAccessBanner style={styles.floating} />
-        {isForegroundOnly && <ForegroundOnlyBanner />}
+        <ScrollView style={styles.banners} bounces={false}>
+          <RecordingNotices
+            openEventId={event.id}
+            bannerStyle={styles.banner}
+          />
+          <LocationAccessBanner style={styles.banner} />
+          {isForegroundOnly && <ForegroundOnlyBanner />}
+        </ScrollView>
         {!areButtonsHidden && (
           <>
             <View style={styles.buttons}>{children}</View>
@@ -102,7 +104,7 @@ export const MapControls = ({
               onPress={() =>
                 navigation.navigate('FindForm', { eventId: event.id })
               }
-              style={[styles.floating, styles.addFind]}
+              style={styles.addFind}
             />
           </>
         )}
@@ -120,7 +122,7 @@ const useStyles = createThemedStyles(theme => ({
     pointerEvents: 'box-none',
   },
   statusBarBackground: { backgroundColor: theme.mapLabel },
-  content: { flex: 1, gap: 10, padding: 12, pointerEvents: 'box-none' },
+  content: { flex: 1, padding: 12, pointerEvents: 'box-none' },
   // Wraps into a row when banners leave too little height for a column.
   buttons: {
     flex: 1,
@@ -130,8 +132,11 @@ const useStyles = createThemedStyles(theme => ({
     gap: 10,
     pointerEvents: 'box-none',
   },
-  floating: { boxShadow: FLOATING_SHADOW },
+  banners: { flexGrow: 0, marginBottom: 10 },
+  banner: { marginTop: 8, borderWidth: 1, borderColor: theme.divider },
   addFind: {
+    marginTop: 10,
+    boxShadow: FLOATING_SHADOW,
     alignSelf: 'flex-end',
     minHeight: SIZES.recordingControl,
     paddingHorizontal: 20,

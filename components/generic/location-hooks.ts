@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { Coordinate } from '../../models';
-import { getCurrentFix, getGpsQuality } from '../../models/gps-quality';
+import { getGpsQuality } from '../../models/gps-quality';
 import type { LocationAccess, ReceivedFix } from '../../services/types';
 import { useServices } from './app-context';
 import { useClockSelector, useIsVisible, useVisibleStore } from './live-state';
@@ -33,10 +33,11 @@ export const useGpsStatus = (): {
   return { fix, quality };
 };
 
-/** Each time that `isWaiting` becomes true, calls `onPosition` once with a recent, accurate position. */
+/** Each time that `isWaiting` becomes true, calls `onPosition` once with a recent position. */
 export const useNextPosition = (
   isWaiting: boolean,
   onPosition: (position: Coordinate) => void,
+  { isWeakFixAccepted = false } = {},
 ): void => {
   const { location, clock } = useServices();
   const emitPosition = useEffectEvent(onPosition);
@@ -46,11 +47,12 @@ export const useNextPosition = (
       return undefined;
     }
     const checkFix = (): void => {
-      const fix = getCurrentFix(
-        location.store.getState().latestFix,
-        clock.getTimeMs(),
-      );
-      if (fix) {
+      const fix = location.store.getState().latestFix;
+      const quality = getGpsQuality(fix, clock.getTimeMs());
+      if (
+        fix &&
+        (quality === 'good' || (quality === 'weak' && isWeakFixAccepted))
+      ) {
         unsubscribe();
         emitPosition({ lat: fix.lat, lng: fix.lng });
       }
@@ -58,5 +60,5 @@ export const useNextPosition = (
     const unsubscribe = location.store.subscribe(checkFix);
     checkFix();
     return unsubscribe;
-  }, [clock, isWaiting, location]);
+  }, [clock, isWaiting, isWeakFixAccepted, location]);
 };

@@ -37,13 +37,13 @@ export const LandCenterField = ({
   const [positionRequest, setPositionRequest] = useState<
     'default' | 'user' | null
   >(isDefaultedToPosition ? 'default' : null);
-  const [view, setView] = useState({ center: value, key: 0 });
+  const [view, setView] = useState({ center: value, fitRequestCount: 0 });
 
   useNextPosition(positionRequest !== null, position => {
     onChange(position, positionRequest === 'user');
     setView({
       center: position,
-      key: view.key + (positionRequest === 'user' ? 1 : 0),
+      fitRequestCount: view.fitRequestCount + 1,
     });
     setPositionRequest(null);
   });
@@ -51,7 +51,7 @@ export const LandCenterField = ({
   return (
     <Field label={t('lands.center')}>
       <EmbeddedMap
-        cameraKey={view.key}
+        fitRequestCount={view.fitRequestCount}
         bounds={getPointBounds(view.center)}
         pin={value}
         onLongPress={center => {

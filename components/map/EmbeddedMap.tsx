@@ -1,4 +1,4 @@
-import type { Key, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { MapViewProps } from './map-view-props';
@@ -6,21 +6,15 @@ import { MapStyleButton, useMapStyle } from './MapStyleButton';
 import { MapView } from './MapView';
 
 type Props = Omit<MapViewProps, 'mapStyle'> & {
-  /** A new value fits `bounds` again, even after the user has moved the map. */
-  cameraKey?: Key;
   style: StyleProp<ViewStyle>;
 };
 
 /** A map inside a screen's content, with its own style switcher. */
-export const EmbeddedMap = ({
-  cameraKey,
-  style,
-  ...mapProps
-}: Props): ReactElement => {
+export const EmbeddedMap = ({ style, ...mapProps }: Props): ReactElement => {
   const [mapStyle, setMapStyle] = useMapStyle();
   return (
     <View style={style}>
-      <MapView key={cameraKey} {...mapProps} mapStyle={mapStyle} />
+      <MapView {...mapProps} mapStyle={mapStyle} />
       <MapStyleButton
         value={mapStyle}
         onChange={setMapStyle}

@@ -30,6 +30,7 @@ const FOOTPRINT_BUDGET_SHARE = 0.6;
 
 const MeasuredMap = ({
   layout,
+  fitRequestCount,
   mapStyle,
   markers,
   passId = null,
@@ -50,8 +51,12 @@ const MeasuredMap = ({
     createCameraController(fitCamera(bounds, layout)),
   );
   useLayoutEffect(
+    () => controller.resumeFitting(),
+    [controller, fitRequestCount],
+  );
+  useLayoutEffect(
     () => controller.fitBounds(bounds, layout),
-    [bounds, controller, layout],
+    [bounds, controller, fitRequestCount, layout],
   );
   useEffect(
     () =>

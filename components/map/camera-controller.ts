@@ -13,7 +13,8 @@ export type CameraController = {
   /** The camera that the surface last reported or was sent. */
   store: StoreApi<MapCamera>;
   attachSurface: (surface: MapSurfaceHandle | null) => void;
-  /** Has no effect once the user or Follow has moved the camera. */
+  resumeFitting: () => void;
+  /** Has no effect once the user or Follow has moved the camera, until `resumeFitting`. */
   fitBounds: (bounds: Bounds | null, layout: MapLayout) => void;
   /** Null stops following. */
   setFollowTarget: (target: Coordinate | null) => void;
@@ -56,6 +57,9 @@ export const createCameraController = (
       surface = nextSurface;
       gestureStartZoom = null;
       jumpCamera(followTarget ? { center: followTarget } : {});
+    },
+    resumeFitting: () => {
+      isFitting = true;
     },
     fitBounds: (bounds, layout) => {
       if (isFitting) {

@@ -18,6 +18,8 @@ export type MapViewProps = {
    * camera. Bounds of one point open at field scale; null shows the world.
    */
   bounds: Bounds | null;
+  /** A new value fits `bounds` again, even after the camera has been moved. */
+  fitRequestCount?: number;
   mapStyle: MapStyle;
   padding?: MapPadding;
   footprint?: FootprintOverlay;

@@ -325,6 +325,6 @@ export const en = {
     storage:
       'Your lands, events, finds and photos exist only on this phone. They are not backed up to the cloud, and deleting the app deletes them.',
     privacy:
-      'There is no account, and we collect nothing. Map imagery comes from Google Maps, which receives the area you view, a device identifier, and usage and diagnostic data.',
+      'There is no account, and we collect nothing. Map imagery comes from Google Maps, which receives the area you view, device and user identifiers, and usage and diagnostic data.',
   },
 } as const;

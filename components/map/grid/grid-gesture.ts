@@ -27,7 +27,6 @@ export const createGridGesture = (
   };
 
   const pan = Gesture.Pan()
-    .runOnJS(true)
     .minDistance(6)
     .averageTouches(true)
     .onStart(handleStart)
@@ -36,7 +35,6 @@ export const createGridGesture = (
     )
     .onEnd(handleEnd);
   const pinch = Gesture.Pinch()
-    .runOnJS(true)
     .onStart(handleStart)
     .onChange(({ scaleChange, focalX, focalY }) =>
       emitEvent({
@@ -46,12 +44,10 @@ export const createGridGesture = (
       }),
     )
     .onEnd(handleEnd);
-  const longPress = Gesture.LongPress()
-    .runOnJS(true)
-    .onStart(({ x, y }) => emitEvent({ type: 'long-press', point: { x, y } }));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .onStart(() => emitEvent({ type: 'press' }));
+  const longPress = Gesture.LongPress().onStart(({ x, y }) =>
+    emitEvent({ type: 'long-press', point: { x, y } }),
+  );
+  const tap = Gesture.Tap().onStart(() => emitEvent({ type: 'press' }));
 
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, tap);
 };
