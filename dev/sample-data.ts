@@ -1,0 +1,179 @@
+import { chunk } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import uuid from 'react-native-uuid';
+import { FIND_TYPES } from '../models';
+import type { Coordinate } from '../models';
+import { toCalendarDate } from '../models/calendar-date';
+import { DEFAULT_MARKERS } from '../models/markers';
+import { toTimestamp } from '../models/timestamp';
+import { getDistanceM } from '../models/track-distance';
+import type { Database, SqlStatement } from '../services/dependencies';
+import { buildInsert } from '../services/storage/sql';
+import { generateLandTracks } from './scenarios';
+import { createRandom } from './scenarios/random';
+
+const WEEK_MS = 7 * 24 * 3600 * 1000;
+const EVENT_NAMES = [
+  'First visit',
+  'South strip',
+  'After ploughing',
+  'Along the hedge',
+  'Morning pass',
+];
+
+type SampleSize = {
+  name: string;
+  eventCount: number;
+  pointCount: number;
+  findCount: number;
+};
+
+export const SAMPLE_SIZES = {
+  small: { name: 'Paddock', eventCount: 1, pointCount: 200, findCount: 2 },
+  field: {
+    name: 'North Field',
+    eventCount: 4,
+    pointCount: 2400,
+    findCount: 16,
+  },
+  day: { name: 'Long Acre', eventCount: 1, pointCount: 20_000, findCount: 40 },
+  years: {
+    name: 'Manor Farm',
+    eventCount: 50,
+    pointCount: 200_000,
+    findCount: 2000,
+  },
+} satisfies Record<string, SampleSize>;
+
+export type SampleSizeName = keyof typeof SAMPLE_SIZES;
+
+type SampleEvent = {
+  landId: string;
+  name: string;
+  startMs: number;
+  track: Coordinate[];
+  findCount: number;
+  seed: number;
+};
+
+const getLengthM = (line: Coordinate[]): number =>
+  sumBy(line.slice(1), (point, index) => getDistanceM(line[index], point));
+
+/** A finished event of two passes, at one point per second. */
+const buildEventStatements = ({
+  landId,
+  name,
+  startMs,
+  track,
+  findCount,
+  seed,
+}: SampleEvent): SqlStatement[] => {
+  const random = createRandom(seed);
+  const eventId = uuid.v4();
+  const getPointTimestamp = (pointIndex: number): string =>
+    toTimestamp(startMs + pointIndex * 1000);
+  const passLines = chunk(track, Math.ceil(track.length * 0.6));
+
+  const passStatements = passLines.flatMap((line, passIndex) => {
+    const passId = uuid.v4();
+    const firstIndex = passIndex * passLines[0].length;
+    const startedAt = getPointTimestamp(firstIndex);
+    return [
+      buildInsert('passes', {
+        id: passId,
+        eventId,
+        index: passIndex + 1,
+        startedAt,
+        resumedAt: startedAt,
+        endedAt: getPointTimestamp(firstIndex + line.length),
+        pausedDurationS: 0,
+        distanceM: getLengthM(line),
+      }),
+      ...line.map((point, index) =>
+        buildInsert('track_points', {
+          ...point,
+          id: uuid.v4(),
+          passId,
+          sequence: firstIndex + index + 1,
+          segment: passIndex,
+          accuracyM: 4,
+          timestamp: getPointTimestamp(firstIndex + index),
+        }),
+      ),
+    ];
+  });
+
+  const findStatements = Array.from({ length: findCount }, () => {
+    const pointIndex = Math.floor(random.getUniform(0, track.length));
+    const type =
+      FIND_TYPES[Math.floor(random.getUniform(0, 1) ** 2 * FIND_TYPES.length)];
+    const foundAt = getPointTimestamp(pointIndex);
+    return buildInsert('finds', {
+      ...track[pointIndex],
+      ...DEFAULT_MARKERS[type],
+      id: uuid.v4(),
+      eventId,
+      landId,
+      type,
+      customLabel: type === 'custom' ? 'Musket ball' : null,
+      foundAt,
+      updatedAt: foundAt,
+    });
+  });
+
+  return [
+    buildInsert('events', {
+      id: eventId,
+      landId,
+      name,
+      date: toCalendarDate(startMs),
+      swathM: 1.5,
+      status: 'finished',
+      distanceM: sumBy(passLines, getLengthM),
+      durationS: track.length,
+      finishedAt: getPointTimestamp(track.length),
+      createdAt: getPointTimestamp(0),
+    }),
+    ...passStatements,
+    ...findStatements,
+    buildInsert('stale_events', { eventId }),
+  ];
+};
+
+type SampleOptions = {
+  size: SampleSize;
+  origin: Coordinate;
+  seed: number;
+  onProgress: (fraction: number) => void;
+};
+
+/** Inserts a land of weekly events. The app derives their footprints at its next launch. */
+export const insertSampleLand = async (
+  database: Database,
+  { size, origin, seed, onProgress }: SampleOptions,
+): Promise<void> => {
+  const { name, eventCount, pointCount, findCount } = size;
+  const landId = uuid.v4();
+  const firstStartMs = Date.now() - eventCount * WEEK_MS;
+  const createdAt = toTimestamp(firstStartMs);
+  await database.executeBatch([
+    buildInsert('lands', { id: landId, name, createdAt, updatedAt: createdAt }),
+  ]);
+  for (const [index, track] of generateLandTracks(eventCount, {
+    origin,
+    pointCount,
+    seed,
+  }).entries()) {
+    await database.executeBatch(
+      buildEventStatements({
+        landId,
+        name: EVENT_NAMES[index % EVENT_NAMES.length],
+        startMs: firstStartMs + index * WEEK_MS,
+        track,
+        findCount: findCount / eventCount,
+        seed: seed + index,
+      }),
+    );
+    onProgress((index + 1) / eventCount);
+  }
+};

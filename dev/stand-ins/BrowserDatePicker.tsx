@@ -1,0 +1,30 @@
+import type { CSSProperties, ReactElement } from 'react';
+import type { DatePickerProps } from '../../components/generic/date-picker-props';
+import { SIZES, useTheme } from '../../stylesheets/theme';
+
+export const BrowserDatePicker = ({
+  value,
+  accessibilityLabel,
+  onChange,
+}: DatePickerProps): ReactElement => {
+  const theme = useTheme();
+  const style: CSSProperties = {
+    boxSizing: 'border-box',
+    height: SIZES.touchTarget,
+    padding: '0 12px',
+    border: `1px solid ${theme.fieldBorder}`,
+    borderRadius: SIZES.radius,
+    color: theme.text,
+    background: 'none',
+    font: '16px Inter-Regular',
+  };
+  return (
+    <input
+      type="date"
+      aria-label={accessibilityLabel}
+      value={value}
+      onChange={event => onChange(event.target.value)}
+      style={style}
+    />
+  );
+};

@@ -1,0 +1,51 @@
+import { createStore } from 'zustand';
+import { persist } from 'zustand/middleware';
+import type { LocationPermissions } from '../../services/dependencies';
+
+/** The simulated phone. The control panel writes it, and the stand-ins read it. */
+export type Controls = LocationPermissions & {
+  locationSource: 'walker' | 'fix log' | 'browser';
+  /** Simulated seconds per second while recording. */
+  playbackSpeed: number;
+  /** Null is a phone without a magnetometer. */
+  headingDeg: number | null;
+  isLocationOn: boolean;
+  isCameraAllowed: boolean;
+  isLibraryAllowed: boolean;
+  isLocked: boolean;
+  isOffline: boolean;
+  areWritesFailing: boolean;
+  mapProvider: 'ready' | 'never ready' | 'no key';
+};
+
+export const controlStore = createStore<Controls>()(
+  persist(
+    (): Controls => ({
+      foreground: 'granted',
+      background: 'granted',
+      locationSource: 'walker',
+      playbackSpeed: 1,
+      headingDeg: null,
+      isLocationOn: true,
+      isCameraAllowed: true,
+      isLibraryAllowed: true,
+      isLocked: false,
+      isOffline: false,
+      areWritesFailing: false,
+      mapProvider: 'ready',
+    }),
+    { name: 'swathmap-controls' },
+  ),
+);
+
+/** What the preview observes of the app: the simulated searcher walks only while it records. */
+export const recorderStore = createStore(() => ({
+  isRecording: false,
+  hasLaunchTasks: true,
+}));
+
+export const assertStorageWritable = (): void => {
+  if (controlStore.getState().areWritesFailing) {
+    throw new Error('database or disk is full');
+  }
+};

@@ -1,0 +1,35 @@
+import type { Dependencies } from '../../services/dependencies';
+import { openBrowserDatabase } from './browser-database';
+import {
+  browserPhotoPicker,
+  createBrowserPhotoStorage,
+} from './browser-photos';
+import { controlStore } from './controls';
+import { createSimulatedClock } from './simulated-clock';
+import {
+  appStateSource,
+  connectivitySource,
+  headingSource,
+  permissionClient,
+} from './simulated-device';
+import { createSimulatedLocationSource } from './simulated-location';
+
+export const createBrowserDependencies = (): Dependencies => {
+  if (
+    new URLSearchParams(window.location.search).get('location') === 'browser'
+  ) {
+    controlStore.setState({ locationSource: 'browser' });
+  }
+  const clock = createSimulatedClock();
+  return {
+    openDatabase: openBrowserDatabase,
+    locationSource: createSimulatedLocationSource(clock),
+    headingSource,
+    permissionClient,
+    photoPicker: browserPhotoPicker,
+    photoStorage: createBrowserPhotoStorage(),
+    connectivitySource,
+    appStateSource,
+    clock,
+  };
+};
