@@ -1,0 +1,182 @@
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { App } from '../../App';
+import { DEFAULT_MARKERS } from '../../models/markers';
+import { createServiceLoader } from '../../services';
+import { createFakeDevice } from '../fakes/fake-device';
+import { createFakeMap } from '../fakes/FakeMap';
+import { toCoordinate } from '../fakes/scripted-fixes';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+const FakeDatePicker = ({ value, accessibilityLabel, onChange }) => (
+  <TextInput
+    aria-label={accessibilityLabel}
+    value={value}
+    onChangeText={onChange}
+  />
+);
+
+export const findButton = name => screen.findByRole('button', { name });
+
+export const pressControl = async (role, name) => {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => {
+    fireEvent.press(control);
+  });
+};
+
+export const pressButton = name => pressControl('button', name);
+
+export const enterText = async (label, text) => {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+};
+
+/** The number in a figure such as "Covered 77 m²". */
+export const readFigure = label =>
+  parseFloat(
+    screen
+      .getByLabelText(new RegExp(`^${label} \\d`))
+      .props['aria-label'].slice(label.length),
+  );
+
+/** The whole App over the fake device. `app` is reset before each test of the calling file. */
+export const setUpApp = () => {
+  const app = {
+    device: null,
+    map: null,
+    FakeMap: null,
+    services: null,
+
+    /** Also kills the previous process. */
+    launch: async (props = {}) => {
+      app.view?.unmount();
+      const loadServices = createServiceLoader(app.device.launchApp());
+      app.view = render(
+        <App
+          loadServices={loadServices}
+          ProviderMap={app.FakeMap}
+          DatePicker={FakeDatePicker}
+          {...props}
+        />,
+      );
+      await act(async () => {
+        app.services = await loadServices().catch(() => null);
+      });
+    },
+
+    /** Runs `action`, then waits for the services' background work. */
+    perform: async action => {
+      let result;
+      await act(async () => {
+        result = await action();
+        await app.services.waitForIdle();
+      });
+      return result;
+    },
+
+    walkLine: (from, to) => app.perform(() => app.device.walkLine(from, to)),
+    emitPosition: (...args) =>
+      app.perform(() => app.device.emitPosition(...args)),
+
+    layOutMap: async () => {
+      const container = await screen.findByLabelText('Map');
+      await act(async () =>
+        fireEvent(container, 'layout', {
+          nativeEvent: { layout: { width: 390, height: 844 } },
+        }),
+      );
+    },
+
+    createLand: (name = 'North Field') =>
+      app.perform(() =>
+        app.services.lands.createLand({ name, note: '', center: null }),
+      ),
+
+    createEvent: (landId, name = 'Morning pass', date = '2026-09-05') =>
+      app.perform(() =>
+        app.services.events.createEvent(landId, { name, date, swathM: 1.5 }),
+      ),
+
+    createFind: (eventId, type, offsetM, photoCount = 0) =>
+      app.perform(async () => {
+        const draft = {
+          ...DEFAULT_MARKERS[type],
+          findId: null,
+          eventId,
+          type,
+          position: toCoordinate(offsetM),
+          customLabel: '',
+          notes: '',
+          isMarkerCustomized: false,
+          photos: [],
+        };
+        while (draft.photos.length < photoCount) {
+          draft.photos = (
+            await app.services.finds.addPhotos(draft, 'camera')
+          ).photos;
+        }
+        return app.services.finds.saveFind(draft);
+      }),
+
+    recordPass: (eventId, from, to) =>
+      app.perform(async () => {
+        await app.services.recording.recordEvent(eventId);
+        await app.device.walkLine(from, to);
+        await app.services.recording.stopEvent(eventId);
+      }),
+
+    openEvent: async (name = 'Morning pass') => {
+      await pressButton(/^North Field/);
+      await pressButton(new RegExp(`^${name}`));
+      await findButton('Add find');
+      await app.layOutMap();
+    },
+
+    /** Launches, and opens the map of a planned event. */
+    launchOnEventMap: async props => {
+      await app.launch(props);
+      const landId = await app.createLand();
+      const eventId = await app.createEvent(landId);
+      await app.openEvent();
+      return { landId, eventId };
+    },
+
+    startRecording: async () => {
+      await pressButton('Record');
+      await findButton('Pause');
+    },
+
+    countRows: async table =>
+      (
+        await app.device.storage.queryRows(
+          `SELECT COUNT(*) AS count FROM ${table}`,
+        )
+      )[0].count,
+
+    waitForOverlay: name =>
+      waitFor(() =>
+        expect(app.map.props.overlays[name].length).toBeGreaterThan(0),
+      ),
+  };
+
+  beforeEach(() => {
+    Object.assign(app, createFakeMap(), {
+      device: createFakeDevice(),
+      view: null,
+    });
+  });
+  afterEach(() => {
+    app.view?.unmount();
+    app.device.killApp();
+  });
+  return app;
+};
