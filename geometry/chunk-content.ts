@@ -18,8 +18,10 @@ export type ChunkContent =
 export const CHUNK_SIZE_DP = 224;
 export const GRID_SIZE = 48;
 const MAX_RING_VERTEX_COUNT = 8000;
+/** Simplification costs several times as much as stitching, so small chunks defer it to drawing. */
+const MAX_UNSIMPLIFIED_VERTEX_COUNT = 1500;
 const MIN_SWATH_DP = 0.35;
-const TOLERANCE_DP = 0.3;
+export const TOLERANCE_DP = 0.3;
 
 /** Units of y per dp when the chunk at `rect` is `CHUNK_SIZE_DP` large. */
 export const getChunkUnitsPerDp = ({ minY, maxY }: GridRect): number =>
@@ -52,16 +54,17 @@ export function* createTileContent(
   };
 }
 
+/** `gridSize` applies to rings. An existing grid keeps its size of `GRID_SIZE`. */
 export function* toCoverageGrid(
   content: ChunkContent,
-  minGridSize: number,
+  gridSize: number,
 ): Computation<CoverageGrid> {
   return content.type === 'grid'
     ? content.grid
     : yield* rasterizeRings(content.rings, {
         rect: content.rect,
-        columnCount: minGridSize,
-        rowCount: minGridSize,
+        columnCount: gridSize,
+        rowCount: gridSize,
       });
 }
 
@@ -90,7 +93,10 @@ export function* mergeContents(
     return {
       type: 'rings',
       rect,
-      rings: yield* simplifyChunkRings(union, rect, TOLERANCE_DP, swathM),
+      rings:
+        countVertices(union) > MAX_UNSIMPLIFIED_VERTEX_COUNT
+          ? yield* simplifyChunkRings(union, rect, TOLERANCE_DP, swathM)
+          : union,
     };
   }
   const grids: CoverageGrid[] = [];

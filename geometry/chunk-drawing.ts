@@ -1,9 +1,11 @@
+import { sumBy } from '../models/sum';
 import {
   getChunkUnitsPerDp,
   GRID_SIZE,
   isSwathVisible,
   simplifyChunkRings,
   toCoverageGrid,
+  TOLERANCE_DP,
 } from './chunk-content';
 import type { ChunkContent } from './chunk-content';
 import { coarsenGrid } from './coverage-grid';
@@ -34,7 +36,7 @@ type DetailLevel =
 
 /** In descending detail. The last is one polygon of at most 12 vertices. */
 const DETAIL_LEVELS: DetailLevel[] = [
-  { type: 'rings', toleranceDp: 0, maxAreaGrowth: 0 },
+  { type: 'rings', toleranceDp: TOLERANCE_DP, maxAreaGrowth: 0 },
   { type: 'rings', toleranceDp: 1, maxAreaGrowth: 0.02 },
   ...[1, 2, 3, 4, 6, 12, 24, GRID_SIZE].map(ratio => ({
     type: 'grid' as const,
@@ -54,9 +56,6 @@ function* buildRings(
   swathM: number,
 ): Computation<Ring[]> {
   if (content.type === 'rings' && detail.type === 'rings') {
-    if (detail.toleranceDp === 0) {
-      return content.rings;
-    }
     const rings = yield* fillSmallestHoles(content.rings, {
       targetVertexCount: 0,
       maxAreaGrowth: detail.maxAreaGrowth,
@@ -73,7 +72,7 @@ function* buildRings(
   const unitsPerDp = getChunkUnitsPerDp(content.rect);
   const isFaint =
     !isSwathVisible(content.rect, swathM) &&
-    grid.cells.reduce((sum, cell) => sum + (cell?.area ?? 0), 0) <
+    sumBy(grid.cells, cell => cell?.area ?? 0) <
       MAX_FAINT_COVERAGE * grid.cells.length;
   return yield* buildMesh(yield* coarsenGrid(grid, grid.rowCount / gridSize), {
     minLineWidth: isFaint ? MIN_LINE_WIDTH_DP * unitsPerDp : 0,
@@ -123,8 +122,7 @@ const findIndexToReduce = (
   budget: RenderBudget,
 ): number => {
   const measure = (['polygonCount', 'vertexCount'] as const).find(
-    name =>
-      candidates.reduce((sum, { cost }) => sum + cost[name], 0) > budget[name],
+    name => sumBy(candidates, ({ cost }) => cost[name]) > budget[name],
   );
   if (!measure) {
     return -1;

@@ -48,7 +48,7 @@ const createCoverageGrid = (layout: GridLayout): CoverageGrid => ({
   cells: createArray(layout.columnCount * layout.rowCount, null),
 });
 
-const createEdgeSums = (): EdgeSums => ({
+const createEmptyCell = (): EdgeSums => ({
   area: 0,
   momentX: 0,
   momentY: 0,
@@ -78,7 +78,7 @@ function* sumEdges(
   ): void => {
     const column = min(floor((startX + endX) / 2), columnCount - 1);
     const row = min(floor((startY + endY) / 2), rowCount - 1);
-    const sums = (cells[row * columnCount + column] ??= createEdgeSums());
+    const sums = (cells[row * columnCount + column] ??= createEmptyCell());
     const x0 = startX - column;
     const y0 = startY - row;
     const x1 = endX - column;
@@ -153,7 +153,7 @@ export function* rasterizeRings(
   const { columnCount, rowCount } = layout;
   const edgeSums = yield* sumEdges(rings, layout);
   const grid = createCoverageGrid(layout);
-  const emptySums = createEdgeSums();
+  const emptySums = createEmptyCell();
   const northLengths = createArray(columnCount, 0);
   const integrateRow = (row: number): void => {
     let eastLength = 0;
@@ -215,17 +215,8 @@ export function* downsampleGrids(
       const cell = cells[row * columnCount + column];
       if (cell) {
         const offsetX = column % ratio;
-        const sum = (target.cells[firstIndex + (column - offsetX) / ratio] ??= {
-          area: 0,
-          momentX: 0,
-          momentY: 0,
-          west: 0,
-          east: 0,
-          south: 0,
-          north: 0,
-          boundaryX: 0,
-          boundaryY: 0,
-        });
+        const sum = (target.cells[firstIndex + (column - offsetX) / ratio] ??=
+          createEmptyCell());
         sum.area += cell.area / areaRatio;
         sum.momentX += (cell.momentX + cell.area * offsetX) / areaRatio / ratio;
         sum.momentY += (cell.momentY + cell.area * offsetY) / areaRatio / ratio;

@@ -1,4 +1,4 @@
-import { buffer, lineString } from '@turf/turf';
+import { buffer, center, lineString } from '@turf/turf';
 import type { Position } from 'geojson';
 import type { Coordinate } from '../models';
 import { unwrapLongitude } from './bounds';
@@ -15,10 +15,28 @@ import {
 } from './tile-grid';
 import type { TileIndex } from './types';
 
-const MAX_PIECE_EDGE_COUNT = 24;
+/** Odd, so that a straight piece has no point at its center. */
+const MAX_PIECE_EDGE_COUNT = 23;
 /** The time of `turf.buffer` grows with self-intersections: ten points of GPS drift take 50 ms. */
 const MAX_PIECE_TURN_RAD = 3.5;
+const CENTER_SNAP_DEG = 1e-6;
 const TILE_COLUMN_COUNT = 2 ** ROOT_LEVEL;
+
+/**
+ * The projection in `turf.buffer` moves a point within about 7 cm of a line's center onto the
+ * center. Separating the last edge moves the center away.
+ */
+const avoidCenterPoint = (piece: Position[]): Position[][] => {
+  const [lng, lat] = center(lineString(piece)).geometry.coordinates;
+  const hasCenterPoint = piece.some(
+    position =>
+      Math.abs(position[0] - lng) < CENTER_SNAP_DEG &&
+      Math.abs(position[1] - lat) < CENTER_SNAP_DEG,
+  );
+  return hasCenterPoint && piece.length > 2
+    ? [...avoidCenterPoint(piece.slice(0, -1)), piece.slice(-2)]
+    : [piece];
+};
 
 /** Pieces that `bufferPiece` handles in one step. Each has continuous longitudes. */
 export const splitLine = (line: Coordinate[]): Position[][] => {
@@ -42,7 +60,7 @@ export const splitLine = (line: Coordinate[]): Position[][] => {
     }
     piece.push([unwrapLongitude(end.lng, piece[0][0]), end.lat]);
   });
-  return pieces;
+  return pieces.flatMap(avoidCenterPoint);
 };
 
 export const findTouchedTiles = (

@@ -1,3 +1,4 @@
+import { sumBy } from '../models/sum';
 import { clampValue } from './bounds';
 import { completeComputation } from './computation';
 import { coarsenGrid, rasterizeRings } from './coverage-grid';
@@ -133,9 +134,9 @@ function* buildUnionOutline(
     }, 0),
   );
   const meanWidth =
-    (2 * sumRingAreas(rings) * xScale) /
-    perimeters.reduce((sum, length) => sum + length, 0);
-  if (meanWidth < LINE_WIDTH * cellSize) {
+    (2 * sumRingAreas(rings) * xScale) / sumBy(perimeters, length => length);
+  // Cuts at tile borders add to the perimeter, so `meanWidth` is an underestimate.
+  if (meanWidth < 0.75 * LINE_WIDTH * cellSize) {
     return null;
   }
   const union = yield* unionRegions(regions, layout.rect);

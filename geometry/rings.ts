@@ -1,4 +1,5 @@
 import { pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
+import { sumBy } from '../models/sum';
 import { mapInSteps } from './computation';
 import { getBoundingRect, toCoordinate } from './tile-grid';
 import type { GridPoint, GridRect } from './tile-grid';
@@ -11,7 +12,7 @@ export type Ring = GridPoint[];
 export type GridPolygon = Ring[];
 
 export const countVertices = (paths: unknown[][]): number =>
-  paths.reduce((sum, path) => sum + path.length, 0);
+  sumBy(paths, path => path.length);
 
 export const mapRings = <Point, Result>(
   rings: Point[][],
@@ -33,7 +34,7 @@ export const getRingArea = (ring: Ring): number => {
 };
 
 export const sumRingAreas = (rings: Ring[]): number =>
-  rings.reduce((sum, ring) => sum + getRingArea(ring), 0);
+  sumBy(rings, ring => getRingArea(ring));
 
 export const translateRings = (
   rings: Ring[],
@@ -112,8 +113,7 @@ export function* fillSmallestHoles(
   yield;
   const removedRings = new Set<Ring>();
   let vertexCount = countClosedVertices(rings);
-  let remainingArea =
-    maxAreaGrowth * measuredRings.reduce((sum, { area }) => sum + area, 0);
+  let remainingArea = maxAreaGrowth * sumBy(measuredRings, ({ area }) => area);
   const removeRing = ({ ring, area }: MeasuredRing): void => {
     if (!removedRings.has(ring)) {
       removedRings.add(ring);

@@ -10,10 +10,11 @@ import type {
   Viewport,
 } from '../../geometry/types';
 import type { Bounds, Coordinate } from '../../models';
+import { sumBy } from '../../models/sum';
 
-export type ScreenSize = { widthDp: number; heightDp: number };
+type ScreenSize = { widthDp: number; heightDp: number };
 
-export const PHONE_SCREEN: ScreenSize = { widthDp: 390, heightDp: 844 };
+const PHONE_SCREEN: ScreenSize = { widthDp: 390, heightDp: 844 };
 /** The bounding box of `PHONE_SCREEN` at a heading of 45°. */
 export const ROTATED_SCREEN: ScreenSize = { widthDp: 873, heightDp: 873 };
 
@@ -48,9 +49,9 @@ export const getRenderCost = (chunks: RenderChunk[]): RenderBudget => {
   const polygons = getPolygons(chunks);
   return {
     polygonCount: polygons.length,
-    vertexCount: polygons.reduce(
-      (sum, { outer, holes }) => sum + outer.length + countVertices(holes),
-      0,
+    vertexCount: sumBy(
+      polygons,
+      ({ outer, holes }) => outer.length + countVertices(holes),
     ),
   };
 };

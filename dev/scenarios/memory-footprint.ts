@@ -9,6 +9,7 @@ import type {
   TileSource,
 } from '../../geometry/types';
 import type { Coordinate } from '../../models';
+import { sumBy } from '../../models/sum';
 
 /** A footprint whose tiles are kept in memory, in place of the database. */
 export type MemoryFootprint = {
@@ -66,7 +67,7 @@ export const createMemoryFootprint = (): MemoryFootprint => {
       storeTiles(tiles, { type: 'reset' });
     },
     getTiles,
-    getAreaM2: () => getTiles().reduce((sum, tile) => sum + tile.areaM2, 0),
+    getAreaM2: () => sumBy(getTiles(), tile => tile.areaM2),
     getMaxByteCount: () => maxByteCount,
   };
 };

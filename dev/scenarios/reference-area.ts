@@ -1,6 +1,7 @@
 import { earthRadius } from '@turf/turf';
 import { unwrapLongitude } from '../../geometry/bounds';
 import type { Coordinate } from '../../models';
+import { sumBy } from '../../models/sum';
 
 type Point = { x: number; y: number };
 type Interval = { start: number; end: number };
@@ -93,8 +94,8 @@ export const getReferenceAreaM2 = (
       }
     });
   }
-  return Array.from(intervalsByRow.values()).reduce(
-    (sum, intervals) => sum + getUnionLength(intervals) * spacing,
-    0,
+  return sumBy(
+    Array.from(intervalsByRow.values()),
+    intervals => getUnionLength(intervals) * spacing,
   );
 };

@@ -4,6 +4,7 @@ import {
   offsetCoordinate,
   SCENARIO_NAMES,
 } from '../../dev/scenarios';
+import { getReferenceAreaM2 } from '../../dev/scenarios/reference-area';
 import { waitForTimer } from '../../geometry/computation';
 
 export const ORIGIN = { lat: 52.2, lng: -1.3 };
@@ -55,3 +56,6 @@ export const mockSlowClock = () => {
 
 export const getRelativeError = (actual, expected) =>
   Math.abs(actual / expected - 1);
+
+export const getAreaError = (areaM2, lines, swathM) =>
+  getRelativeError(areaM2, getReferenceAreaM2(lines, swathM));
