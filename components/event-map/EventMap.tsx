@@ -9,7 +9,7 @@ import { commonStyles } from '../../stylesheets/theme';
 import { FindPreview } from '../finds/FindPreview';
 import { useServices } from '../generic/app-context';
 import { CompassIcon, LocateFixedIcon } from '../generic/icons';
-import { useServiceQuery } from '../generic/queries';
+import { useOneTimeQuery } from '../generic/queries';
 import { createFootprintOverlay } from '../map/footprint-overlay';
 import { MapButton } from '../map/MapButton';
 import { MapStyleButton, useMapStyle } from '../map/MapStyleButton';
@@ -59,21 +59,18 @@ export const EventMap = ({
     event.passes.find(pass => pass.endedAt === null)?.id ??
     null;
 
-  const { data: otherFootprint } = useServiceQuery(
-    ['other-footprint', eventId],
-    async ({ events }) => {
-      const otherEvents = (await events.listEvents(landId)).filter(
-        other => other.id !== eventId && other.passCount > 0,
-      );
-      return (
-        createFootprintOverlay(
-          { type: 'other-events', landId, eventId },
-          otherEvents,
-          null,
-        ) ?? null
-      );
-    },
-  );
+  const { data: otherFootprint } = useOneTimeQuery(async ({ events }) => {
+    const otherEvents = (await events.listEvents(landId)).filter(
+      other => other.id !== eventId && other.passCount > 0,
+    );
+    return (
+      createFootprintOverlay(
+        { type: 'other-events', landId, eventId },
+        otherEvents,
+        null,
+      ) ?? null
+    );
+  });
 
   useEffect(() => {
     location.requestForegroundAccess();

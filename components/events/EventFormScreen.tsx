@@ -11,7 +11,7 @@ import { FormScreen } from '../forms/FormScreen';
 import { SwathField, TextField } from '../forms/TextField';
 import { useRecordForm } from '../forms/use-record-form';
 import { usePlatformComponents, useServices } from '../generic/app-context';
-import { useInitialValuesQuery } from '../generic/queries';
+import { useOneTimeQuery } from '../generic/queries';
 import { QueryFallbackScreen } from '../generic/QueryFallback';
 import { useAppNavigation } from '../navigation';
 import type { ScreenProps } from '../navigation';
@@ -85,7 +85,7 @@ export const EventFormScreen = ({
   route,
 }: ScreenProps<'EventForm'>): ReactElement => {
   const { landId, eventId } = route.params;
-  const query = useInitialValuesQuery(async ({ events }) => {
+  const query = useOneTimeQuery(async ({ events }) => {
     const event =
       eventId === undefined ? undefined : await events.getEvent(eventId);
     return event === null ? null : { event };

@@ -19,7 +19,7 @@ import { TrashIcon } from '../generic/icons';
 import { useNextPosition } from '../generic/location-hooks';
 import { LocationAccessBanner } from '../generic/LocationAccessBanner';
 import { MarkerDisc } from '../generic/MarkerDisc';
-import { useInitialValuesQuery } from '../generic/queries';
+import { useOneTimeQuery } from '../generic/queries';
 import { QueryFallbackScreen } from '../generic/QueryFallback';
 import { useConfirmedDelete } from '../generic/use-confirmed-delete';
 import { useAppNavigation } from '../navigation';
@@ -145,7 +145,7 @@ const FindForm = ({
 export const FindFormScreen = ({
   route,
 }: ScreenProps<'FindForm'>): ReactElement => {
-  const query = useInitialValuesQuery(services =>
+  const query = useOneTimeQuery(services =>
     readInitialDraft(services, route.params),
   );
   return query.data ? (

@@ -1,11 +1,22 @@
+import { noop } from 'es-toolkit/function';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { createThemedStyles } from '../../stylesheets/theme';
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { createThemedStyles, useTheme } from '../../stylesheets/theme';
 import { AppText, Heading } from './AppText';
 
 type Props = {
   title: string;
   message?: string;
+  /** Replaces `children` with an activity indicator, and prevents dismissal. */
+  isBusy?: boolean;
   onDismiss: () => void;
   children: ReactNode;
 };
@@ -13,17 +24,21 @@ type Props = {
 export const Dialog = ({
   title,
   message,
+  isBusy,
   onDismiss,
   children,
 }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const theme = useTheme();
   const styles = useStyles();
+  const dismissDialog = isBusy ? noop : onDismiss;
   return (
     <Modal
       aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onDismiss}
+      onRequestClose={dismissDialog}
     >
       <View style={styles.scrim}>
         <View accessibilityViewIsModal style={styles.card}>
@@ -32,14 +47,24 @@ export const Dialog = ({
             {message !== undefined && (
               <AppText color="secondaryText">{message}</AppText>
             )}
-            <View style={styles.actions}>{children}</View>
+            <View style={styles.actions}>
+              {isBusy ? (
+                <ActivityIndicator
+                  aria-label={t('common.loading')}
+                  size="large"
+                  color={theme.accent}
+                />
+              ) : (
+                children
+              )}
+            </View>
           </ScrollView>
         </View>
         <Pressable
           accessible={false}
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPress={onDismiss}
+          onPress={dismissDialog}
         />
       </View>
     </Modal>

@@ -13,6 +13,8 @@ type DialogOptions = {
   message?: string;
   items?: MenuItem[];
   confirmLabel?: string;
+  /** Runs after `confirmLabel` is pressed, while the dialog shows activity. It must not reject. */
+  confirmAction?: () => Promise<void>;
   isDestructive?: boolean;
   /** Defaults to Cancel with `confirmLabel`, and to Close without. */
   dismissLabel?: string;
@@ -23,6 +25,7 @@ type ShowDialog = (options: DialogOptions) => Promise<boolean>;
 
 type DialogRequest = DialogOptions & {
   resolve: (isConfirmed: boolean) => void;
+  isBusy?: boolean;
 };
 
 const DialogContext = createContext<ShowDialog | null>(null);
@@ -52,7 +55,17 @@ export const DialogProvider = ({
 
   const closeDialog = (isConfirmed: boolean): void => {
     request?.resolve(isConfirmed);
-    setRequest(null);
+    setRequest(current =>
+      current?.resolve === request?.resolve ? null : current,
+    );
+  };
+
+  const confirmDialog = async (): Promise<void> => {
+    if (request?.confirmAction) {
+      setRequest({ ...request, isBusy: true });
+      await request.confirmAction();
+    }
+    closeDialog(true);
   };
 
   return (
@@ -60,6 +73,7 @@ export const DialogProvider = ({
       {children}
       {request && (
         <Dialog
+          isBusy={request.isBusy}
           title={request.title}
           message={request.message}
           onDismiss={() => closeDialog(false)}
@@ -79,7 +93,7 @@ export const DialogProvider = ({
             <Button
               label={request.confirmLabel}
               variant={request.isDestructive ? 'danger' : 'primary'}
-              onPress={() => closeDialog(true)}
+              onPress={confirmDialog}
             />
           )}
           <Button

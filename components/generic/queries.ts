@@ -30,8 +30,8 @@ export const useServiceQuery = <Data>(
   });
 };
 
-/** Reads once per route, for a form's initial values. */
-export const useInitialValuesQuery = <Data>(
+/** Reads once per route, for data such as a form's initial values. A screen has at most one. */
+export const useOneTimeQuery = <Data>(
   readData: (services: Services) => Promise<Data>,
 ): UseQueryResult<Data> => {
   const services = useServices();

@@ -17,25 +17,25 @@ export const useConfirmedDelete = (): ((
   const showDialog = useShowDialog();
   return useCallback(
     async ({ name, message, deleteRecord }) => {
-      const isConfirmed = await showDialog({
+      let isDeleted = false;
+      await showDialog({
         title: t('form.deleteTitle', { name }),
         message,
         confirmLabel: t('common.delete'),
         isDestructive: true,
+        confirmAction: async () => {
+          try {
+            await deleteRecord();
+            isDeleted = true;
+          } catch {
+            showDialog({
+              title: t('errors.deleteTitle'),
+              message: t('errors.deleteMessage'),
+            });
+          }
+        },
       });
-      if (!isConfirmed) {
-        return false;
-      }
-      try {
-        await deleteRecord();
-        return true;
-      } catch {
-        await showDialog({
-          title: t('errors.deleteTitle'),
-          message: t('errors.deleteMessage'),
-        });
-        return false;
-      }
+      return isDeleted;
     },
     [showDialog, t],
   );

@@ -9,7 +9,7 @@ import { useRecordForm } from '../forms/use-record-form';
 import { useServices } from '../generic/app-context';
 import { Button } from '../generic/Button';
 import { TrashIcon } from '../generic/icons';
-import { useInitialValuesQuery } from '../generic/queries';
+import { useOneTimeQuery } from '../generic/queries';
 import { QueryFallbackScreen } from '../generic/QueryFallback';
 import { useConfirmedDelete } from '../generic/use-confirmed-delete';
 import { getLandCenter } from '../map/content-bounds';
@@ -104,7 +104,7 @@ export const LandFormScreen = ({
   route,
 }: ScreenProps<'LandForm'>): ReactElement => {
   const { landId } = route.params;
-  const query = useInitialValuesQuery(async ({ lands }) => {
+  const query = useOneTimeQuery(async ({ lands }) => {
     const land = landId === undefined ? undefined : await lands.getLand(landId);
     return land === null ? null : { land };
   });

@@ -65,6 +65,19 @@ test('a failed read is not shown as an empty list', async () => {
   expect(await findButton(/^Morning pass/)).toBeOnTheScreen();
 });
 
+test('a failed deletion is reported, and the record stays', async () => {
+  await app.launch();
+  await app.createEvent(await app.createLand());
+  await pressButton(/^North Field/);
+  await pressButton('More for Morning pass');
+  await pressButton('Delete');
+  app.device.storage.isDiskFull = true;
+  await pressButton('Delete');
+  expect(await screen.findByText('Couldn’t delete')).toBeOnTheScreen();
+  await pressButton('Close');
+  expect(await findButton(/^Morning pass/)).toBeOnTheScreen();
+});
+
 test('recording continues behind a render error', async () => {
   let shouldThrow = false;
   const FailingMap = props => {
