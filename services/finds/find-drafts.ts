@@ -142,6 +142,8 @@ export const createFindDrafts = (
         await database.executeBatch([...statements, buildDraftDelete()]);
       }
       closedDraftCount += 1;
+      // Android never answers for a picker whose task was removed.
+      isPickerOpen = false;
       trackFiles(storedDraft?.photos);
       trackFiles(replacedPhotos);
       await photoFiles.deleteIfUnreferenced([...draftFileNames]);
