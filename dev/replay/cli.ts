@@ -1,30 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { MAX_SWATH_M, MIN_SWATH_M, swathSchema } from '../../models/validation';
-import { createStrictDatabase } from '../database/strict-database';
-import { parseFixLog } from './fix-log';
-import { replayFixLog } from './replay-fix-log';
-import { readReplayResult } from './replay-result';
+import { replayFile } from './replay-file';
 
 const USAGE = 'Usage: npm run replay -- [--swath M] [--geometry] FILE...';
-
-const replayFile = async (
-  filePath: string,
-  swathM: number,
-  includesGeometry: boolean,
-): Promise<object> => {
-  const database = await createStrictDatabase();
-  try {
-    const rows = parseFixLog(await readFile(filePath, 'utf8'));
-    const event = await replayFixLog(database, rows, swathM);
-    const { figures, geometry } = await readReplayResult(database, event);
-    return includesGeometry ? { ...figures, ...geometry } : figures;
-  } catch (error) {
-    throw new Error(`${filePath}: ${(error as Error).message}`);
-  } finally {
-    database.closeDatabase();
-  }
-};
 
 const runCli = async (): Promise<void> => {
   const { values, positionals: filePaths } = parseArgs({
@@ -44,8 +22,9 @@ const runCli = async (): Promise<void> => {
     throw new Error(USAGE);
   }
   for (const filePath of filePaths) {
+    const { figures, geometry } = await replayFile(filePath, swathM);
     console.log(
-      JSON.stringify(await replayFile(filePath, swathM, values.geometry)),
+      JSON.stringify(values.geometry ? { ...figures, ...geometry } : figures),
     );
   }
 };
