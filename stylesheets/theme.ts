@@ -25,6 +25,8 @@ const LIGHT_THEME = {
   viewerBackground: '#000000',
   mapBackground: '#e9eee4',
   mapGrid: 'rgba(60, 80, 60, 0.14)',
+  footprintFill: 'rgba(242, 106, 0, 0.5)',
+  otherEventsFill: 'rgba(123, 79, 214, 0.3)',
   mapPath: '#8f2d00',
   mapLabel: 'rgba(255, 255, 255, 0.8)',
 };
@@ -52,14 +54,14 @@ const DARK_THEME: Theme = {
   scrim: 'rgba(0, 0, 0, 0.7)',
   mapBackground: '#222a27',
   mapGrid: 'rgba(220, 240, 220, 0.1)',
-  mapPath: '#ffd9bd',
+  footprintFill: 'rgba(255, 128, 26, 0.65)',
+  otherEventsFill: 'rgba(156, 120, 255, 0.35)',
+  mapPath: '#ffe9d9',
   mapLabel: 'rgba(9, 9, 9, 0.72)',
 };
 
 export const MAP_COLORS = {
   footprint: '#f26a00',
-  footprintFill: 'rgba(242, 106, 0, 0.5)',
-  otherEventsFill: 'rgba(123, 79, 214, 0.3)',
   position: '#0b6fa4',
   stalePosition: '#5f6b73',
   accuracyFill: 'rgba(11, 111, 164, 0.16)',

@@ -38,6 +38,8 @@ const getNumberFormat = memoize(
 const getDateFormat = memoize(
   (name: DateFormatName) =>
     new Intl.DateTimeFormat(locale, DATE_FORMAT_OPTIONS[name]),
+  // A format keeps the time zone in which it was created.
+  { getCacheKey: name => `${name} ${new Date().getTimezoneOffset()}` },
 );
 
 /** Without `fractionDigits`, shows up to two decimals. */

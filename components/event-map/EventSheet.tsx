@@ -15,7 +15,7 @@ import { Touchable } from '../generic/Touchable';
 /** The collapsed height until it has been measured. */
 export const ESTIMATED_SHEET_HEIGHT_DP = 188;
 
-const DETAILS_HEIGHT_FRACTION = 0.35;
+const DETAILS_HEIGHT_FRACTION = 0.36;
 const MAX_DETAILS_HEIGHT_DP = 330;
 const HANDLE_HEIGHT_DP = 28;
 /** A released drag is judged by where its velocity would carry it in this time. */

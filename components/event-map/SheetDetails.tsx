@@ -5,7 +5,6 @@ import type { EventDetail } from '../../models/read-models';
 import {
   commonStyles,
   createThemedStyles,
-  MAP_COLORS,
   SIZES,
 } from '../../stylesheets/theme';
 import { PassFigures } from '../events/PassFigures';
@@ -132,6 +131,6 @@ const useStyles = createThemedStyles(theme => ({
     borderWidth: 1,
     borderColor: theme.divider,
   },
-  eventSwatch: { backgroundColor: MAP_COLORS.footprintFill },
-  otherSwatch: { backgroundColor: MAP_COLORS.otherEventsFill },
+  eventSwatch: { backgroundColor: theme.footprintFill },
+  otherSwatch: { backgroundColor: theme.otherEventsFill },
 }));

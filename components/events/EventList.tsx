@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import type { ListRenderItem } from 'react-native';
 import type { EventOverview } from '../../models/read-models';
 import { matchesQuery } from '../../models/text-search';
@@ -36,8 +37,21 @@ export const EventList = ({ events, header, footer }: Props): ReactElement => {
   }, [events, isNewestFirst, searchText]);
   const hasEvents = events.length > 0;
 
+  // Scrolls `header` away, so that matches appear above the keyboard.
+  const listRef = useRef<FlatList<EventOverview>>(null);
+  const toolbarOffsetRef = useRef(0);
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = Keyboard.addListener('keyboardDidShow', () =>
+        listRef.current?.scrollToOffset({ offset: toolbarOffsetRef.current }),
+      );
+      return () => subscription.remove();
+    }, []),
+  );
+
   return (
     <FlatList
+      ref={listRef}
       data={visibleEvents}
       renderItem={renderRow}
       initialNumToRender={5}
@@ -51,7 +65,12 @@ export const EventList = ({ events, header, footer }: Props): ReactElement => {
         <>
           {header}
           {hasEvents && (
-            <View style={styles.toolbar}>
+            <View
+              style={styles.toolbar}
+              onLayout={({ nativeEvent }) => {
+                toolbarOffsetRef.current = nativeEvent.layout.y;
+              }}
+            >
               <EventSearchField value={searchText} onChange={setSearchText} />
               <IconButton
                 label={t(

@@ -24,6 +24,7 @@ export const FormScreen = ({
   const { t } = useTranslation();
   return (
     <Screen
+      isForm
       footer={
         <>
           {hasSaveError && (

@@ -13,7 +13,7 @@ type Props = {
   bannerStyle: StyleProp<ViewStyle>;
 };
 
-/** Failing writes and an interrupted recording. Every screen shows them. */
+/** Failing writes and an interrupted recording. */
 export const RecordingNotices = ({
   openEventId,
   bannerStyle,

@@ -17,6 +17,8 @@ import { RecordingNotices } from './RecordingNotices';
 type Props = AppHeaderProps & {
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Omits the recording notices, which leave a form no room above the keyboard. */
+  isForm?: boolean;
   children: ReactNode;
 };
 
@@ -25,6 +27,7 @@ export const Screen = ({
   leftAction,
   rightAction,
   footer,
+  isForm,
   children,
 }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -48,7 +51,7 @@ export const Screen = ({
         rightAction={rightAction}
       />
       <RecordingBar />
-      <RecordingNotices bannerStyle={styles.notice} />
+      {!isForm && <RecordingNotices bannerStyle={styles.notice} />}
       <View style={[commonStyles.fill, { marginBottom: insets.bottom }]}>
         <View style={commonStyles.fill}>{children}</View>
         {footer && <View style={styles.footer}>{footer}</View>}

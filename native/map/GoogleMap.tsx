@@ -6,7 +6,7 @@ import type { Camera, Details, Region } from 'react-native-maps';
 import { MAX_ZOOM, MIN_ZOOM } from '../../components/map/camera';
 import type { MapCamera } from '../../components/map/camera';
 import type { MapSurfaceProps } from '../../components/map/map-surface';
-import { MAP_COLORS, useTheme } from '../../stylesheets/theme';
+import { useTheme } from '../../stylesheets/theme';
 import { fromLatLng, toLatLng } from './coordinates';
 import { GoogleClusters, GooglePin, GooglePosition } from './GoogleMarkers';
 import { GoogleFootprint, GooglePath } from './GoogleShapes';
@@ -134,12 +134,12 @@ export const GoogleMap = ({
     >
       <GoogleFootprint
         chunks={overlays.otherFootprintChunks}
-        fillColor={MAP_COLORS.otherEventsFill}
+        fillColor={theme.otherEventsFill}
         zIndex={1}
       />
       <GoogleFootprint
         chunks={overlays.footprintChunks}
-        fillColor={MAP_COLORS.footprintFill}
+        fillColor={theme.footprintFill}
         zIndex={2}
       />
       <GooglePath lines={overlays.pathLines} color={theme.mapPath} />

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import type { RenderChunk } from '../../../geometry/types';
-import { MAP_COLORS, useTheme } from '../../../stylesheets/theme';
+import { useTheme } from '../../../stylesheets/theme';
 import { getWorldSizeDp, projectCoordinate } from '../camera';
 import type { MapCamera } from '../camera';
 import { PATH_WIDTH_DP } from '../map-surface';
@@ -83,12 +83,12 @@ export const GridShapes = ({ camera, overlays }: Props): ReactElement => {
       <ShapeLayer
         {...origin}
         shapes={overlays.otherFootprintChunks}
-        fill={MAP_COLORS.otherEventsFill}
+        fill={theme.otherEventsFill}
       />
       <ShapeLayer
         {...origin}
         shapes={overlays.footprintChunks}
-        fill={MAP_COLORS.footprintFill}
+        fill={theme.footprintFill}
       />
       <G
         stroke={theme.mapPath}
