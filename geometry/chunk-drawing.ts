@@ -46,7 +46,7 @@ const DETAIL_LEVELS: DetailLevel[] = [
 /** Divides a chunk's cost once per level that it has lost, so that neighbors have similar detail. */
 const REDUCTION_PENALTY = 1.4;
 /** In a chunk with less coverage, tracks too thin to see are widened to `MIN_LINE_WIDTH_DP`. */
-const MAX_FAINT_COVERAGE = 0.01;
+const MAX_FAINT_COVERAGE = 0.005;
 const MIN_LINE_WIDTH_DP = 1.5;
 const MESH_TOLERANCE_DP = 1;
 

@@ -134,6 +134,16 @@ describe('drawing', () => {
     },
   );
 
+  it('does not widen thin tracks that cover 0.7% of their chunk', async () => {
+    const origin = offsetCoordinate({ lat: 0, lng: 0 }, 20, 20);
+    const { layer, getAreaError } = createFixture(
+      [createTrack('wander', 2000, origin)],
+      0.3,
+    );
+    await showViewport(layer, createViewport(origin, 17));
+    expect(getAreaError()).toBeLessThan(0.15);
+  });
+
   const wander = [createTrack('wander', 8000)];
   const parallelLanes = Array.from({ length: 150 }, (_, index) =>
     createLine([
