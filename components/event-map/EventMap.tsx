@@ -9,7 +9,6 @@ import { commonStyles } from '../../stylesheets/theme';
 import { FindPreview } from '../finds/FindPreview';
 import { useServices } from '../generic/app-context';
 import { CompassIcon, LocateFixedIcon } from '../generic/icons';
-import { useOneTimeQuery } from '../generic/queries';
 import { createFootprintOverlay } from '../map/footprint-overlay';
 import { MapButton } from '../map/MapButton';
 import { MapStyleButton, useMapStyle } from '../map/MapStyleButton';
@@ -21,6 +20,7 @@ import { MapControls, TITLE_BAR_HEIGHT_DP } from './MapControls';
 import { RecordingControls } from './RecordingControls';
 import { SheetDetails } from './SheetDetails';
 import { useEventCamera } from './use-event-camera';
+import { useOtherFootprint } from './use-other-footprint';
 
 type Props = {
   event: EventDetail;
@@ -59,18 +59,7 @@ export const EventMap = ({
     event.passes.find(pass => pass.endedAt === null)?.id ??
     null;
 
-  const { data: otherFootprint } = useOneTimeQuery(async ({ events }) => {
-    const otherEvents = (await events.listEvents(landId)).filter(
-      other => other.id !== eventId && other.passCount > 0,
-    );
-    return (
-      createFootprintOverlay(
-        { type: 'other-events', landId, eventId },
-        otherEvents,
-        null,
-      ) ?? null
-    );
-  });
+  const otherFootprint = useOtherFootprint(event);
 
   useEffect(() => {
     location.requestForegroundAccess();
@@ -95,7 +84,7 @@ export const EventMap = ({
           [event],
           event.footprintGeoJson,
         )}
-        otherFootprint={(isOtherCoverageShown && otherFootprint) || undefined}
+        otherFootprint={isOtherCoverageShown ? otherFootprint : undefined}
         passId={drawnPassId}
         markers={markers}
         selectedFindId={selectedFindId}

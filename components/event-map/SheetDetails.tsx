@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { roundPassFigures } from '../../models/pass-rounding';
 import type { EventDetail } from '../../models/read-models';
 import {
   commonStyles,
@@ -8,6 +9,7 @@ import {
   SIZES,
 } from '../../stylesheets/theme';
 import { PassFigures } from '../events/PassFigures';
+import { useUnits } from '../generic/app-context';
 import { AppText, Caption, Heading } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { ClipboardListIcon, PencilIcon } from '../generic/icons';
@@ -36,6 +38,7 @@ export const SheetDetails = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const units = useUnits();
   const navigation = useAppNavigation();
   const { id: eventId, landId, passes, status } = useLiveEvent(event).event;
   return (
@@ -45,7 +48,7 @@ export const SheetDetails = ({
         <Caption style={styles.hint}>
           {t(passes.length === 0 ? 'passes.empty' : 'passes.selectHint')}
         </Caption>
-        {passes.map(pass => {
+        {roundPassFigures(passes, units).map(pass => {
           const isDrawn = pass.id === drawnPassId;
           return (
             <Touchable

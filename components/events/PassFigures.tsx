@@ -12,7 +12,7 @@ import {
 import { useServices, useUnits } from '../generic/app-context';
 import { AppText, Caption } from '../generic/AppText';
 
-/** A pass's start, duration, distance and the new ground that it added. */
+/** A pass's start, duration, distance and the new ground that it added. `pass` comes from `roundPassFigures`. */
 export const PassFigures = ({ pass }: { pass: Pass }): ReactElement => {
   const { t } = useTranslation();
   const units = useUnits();
@@ -25,7 +25,7 @@ export const PassFigures = ({ pass }: { pass: Pass }): ReactElement => {
         </AppText>
         <AppText variant="value">
           {t('passes.addedArea', {
-            area: formatArea(Math.max(0, pass.addedAreaM2), units),
+            area: formatArea(pass.addedAreaM2, units),
           })}
         </AppText>
       </View>

@@ -31,6 +31,7 @@ export const LandsScreen = ({
         onPress: () => navigation.navigate('Settings'),
       }}
       rightAction={{
+        // The empty state has its own button named Create land.
         label: t(query.data?.length ? 'lands.create' : 'lands.add'),
         icon: PlusIcon,
         onPress: openLandForm,

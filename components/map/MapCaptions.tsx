@@ -12,13 +12,20 @@ import { ScaleBar } from './ScaleBar';
 type Props = {
   cameraStore: StoreApi<MapCamera>;
   bottomDp: number;
+  isScaleOnRight?: boolean;
   hasImagery: boolean;
   hasReadError: boolean;
 };
 
 /** The scale bar, below any note about what the map cannot show. */
 export const MapCaptions = memo(
-  ({ cameraStore, bottomDp, hasImagery, hasReadError }: Props) => {
+  ({
+    cameraStore,
+    bottomDp,
+    isScaleOnRight,
+    hasImagery,
+    hasReadError,
+  }: Props) => {
     const { t } = useTranslation();
     const styles = useStyles();
     const isOnline = useStore(
@@ -39,7 +46,9 @@ export const MapCaptions = memo(
             </AppText>
           </View>
         ))}
-        <ScaleBar cameraStore={cameraStore} />
+        <View style={isScaleOnRight && styles.rightScale}>
+          <ScaleBar cameraStore={cameraStore} />
+        </View>
       </View>
     );
   },
@@ -49,15 +58,16 @@ const useStyles = createThemedStyles(theme => ({
   captions: {
     position: 'absolute',
     left: 8,
-    right: 72,
+    right: 8,
     // Keeps the provider's logo visible, as its terms require.
-    marginBottom: 36,
+    paddingBottom: 36,
     alignItems: 'flex-start',
     gap: 8,
     pointerEvents: 'none',
   },
+  rightScale: { position: 'absolute', right: 0, bottom: 6 },
   note: {
-    maxWidth: '100%',
+    maxWidth: '80%',
     paddingHorizontal: 8,
     paddingVertical: 3,
     borderRadius: 6,

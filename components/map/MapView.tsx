@@ -155,6 +155,7 @@ const MeasuredMap = ({
         <MapCaptions
           cameraStore={controller.store}
           bottomDp={layout.padding.bottom}
+          isScaleOnRight={props.isScaleOnRight}
           hasImagery={hasImagery}
           hasReadError={hasReadError}
         />

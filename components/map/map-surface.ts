@@ -1,12 +1,11 @@
 import type { Ref } from 'react';
+import type { PathLine } from '../../geometry/path-layer';
 import type { RenderChunk } from '../../geometry/types';
 import type { Coordinate, MapStyle } from '../../models';
 import type { FindMarker } from '../../models/read-models';
 import type { MapCamera, MapLayout } from './camera';
 
 export const PATH_WIDTH_DP = 2;
-
-export type PathLine = { key: string; coordinates: Coordinate[] };
 
 export type FindCluster = {
   key: string;

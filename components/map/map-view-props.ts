@@ -31,6 +31,8 @@ export type MapViewProps = {
   selectedFindId?: string | null;
   /** A plain pin, for a land's centre. */
   pin?: Coordinate | null;
+  /** Puts the scale bar beside the provider's logo instead of above it, where it covers less of a low map. */
+  isScaleOnRight?: boolean;
   isFollowing?: boolean;
   isCompassOn?: boolean;
   /** Called when the user drags the map, but not when they zoom it. */

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import { createFootprintLayer } from '../../geometry/footprint-layer';
 import { createPathLayer } from '../../geometry/path-layer';
+import type { PathLine } from '../../geometry/path-layer';
 import type { RenderChunk, Viewport } from '../../geometry/types';
 import { useServices } from '../generic/app-context';
 import { useStableValue } from '../generic/stable-references';
-import type { PathLine } from './map-surface';
 import type { FootprintOverlay } from './map-view-props';
 
 const NO_CHUNKS: RenderChunk[] = [];

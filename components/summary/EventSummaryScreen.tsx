@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { roundPassFigures } from '../../models/pass-rounding';
 import type { EventDetail, FindSummary } from '../../models/read-models';
 import {
   commonStyles,
@@ -8,7 +9,7 @@ import {
   SIZES,
 } from '../../stylesheets/theme';
 import { PassFigures } from '../events/PassFigures';
-import { useServices } from '../generic/app-context';
+import { useServices, useUnits } from '../generic/app-context';
 import { Caption, Heading } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { MapIcon, PencilIcon, RotateCcwIcon } from '../generic/icons';
@@ -34,6 +35,7 @@ const EventSummary = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const { recording } = useServices();
+  const units = useUnits();
   const navigation = useAppNavigation();
   const openEventMap = useOpenEventMap();
   const target = { landId: event.landId, eventId: event.id };
@@ -84,7 +86,7 @@ const EventSummary = ({
           {event.passes.length === 0 && (
             <Caption style={styles.emptyPasses}>{t('passes.empty')}</Caption>
           )}
-          {event.passes.map(pass => (
+          {roundPassFigures(event.passes, units).map(pass => (
             <View key={pass.id} style={styles.pass}>
               <PassFigures pass={pass} />
             </View>

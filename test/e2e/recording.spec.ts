@@ -56,7 +56,7 @@ test('a saved event is opened, recorded again, finished and reopened', async ({
   await preview.pressButton('Finish event');
   await preview.pressButton('Finish');
   await expect(page.getByRole('group', { name: '2 passes' })).toBeVisible();
-  for (const text of ['114 m²', '100 m', '+77 m² new', /^\+3[78] m² new$/]) {
+  for (const text of ['114 m²', '100 m', '+77 m² new', '+37 m² new']) {
     await expect(preview.getText(text)).toBeVisible();
   }
 

@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
+import type { PathLine } from '../../../geometry/path-layer';
 import type { RenderChunk } from '../../../geometry/types';
 import { useTheme } from '../../../stylesheets/theme';
 import { getWorldSizeDp, projectCoordinate } from '../camera';
 import type { MapCamera } from '../camera';
 import { PATH_WIDTH_DP } from '../map-surface';
-import type { MapOverlays, PathLine } from '../map-surface';
+import type { MapOverlays } from '../map-surface';
 import {
   createRelativePath,
   joinRelativePaths,

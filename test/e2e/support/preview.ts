@@ -57,13 +57,11 @@ const createPreview = page => {
       ].join('\n');
       await preview.setControl('Source', 'fix log');
       await preview.setControl('Playback speed', '20');
-      await page
-        .getByLabel('Fix log', { exact: true })
-        .setInputFiles({
-          name: `walk-${fromM}.csv`,
-          mimeType: 'text/csv',
-          buffer: Buffer.from(csv),
-        });
+      await page.getByLabel('Fix log', { exact: true }).setInputFiles({
+        name: `walk-${fromM}.csv`,
+        mimeType: 'text/csv',
+        buffer: Buffer.from(csv),
+      });
       await expect(
         preview.getText(`0 of ${fixCount} fixes played`),
       ).toBeVisible();
