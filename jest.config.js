@@ -4,8 +4,6 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
   'standard-navigation',
   'clipper2-ts',
-  'supercluster',
-  'kdbush',
 ];
 
 module.exports = {

@@ -1,4 +1,4 @@
-import { sumBy } from '../models/sum';
+import { sumBy } from 'es-toolkit/math';
 import {
   getChunkUnitsPerDp,
   GRID_SIZE,

@@ -4,7 +4,8 @@ const TIME_SLICE_MS = 10;
 /** Vertices, or work of a similar cost, between two suspension points. */
 const STEP_COST = 400;
 
-export const waitForTimer = (): Promise<void> =>
+/** Android suspends timers on a locked screen, so recording never waits for a caller of this. */
+export const yieldWithTimer = (): Promise<void> =>
   new Promise(resolve => setTimeout(resolve, 0));
 
 export const completeComputation = <Result>(

@@ -12,7 +12,7 @@ import type { ChunkNode, ChunkSelection } from './chunk-tree';
 import {
   createComputationRunner,
   mapInSteps,
-  waitForTimer,
+  yieldWithTimer,
 } from './computation';
 import type { ComputationRunner } from './computation';
 import { parseOutline } from './outline';
@@ -66,7 +66,7 @@ export const createFootprintLayer = ({
   outlineGeoJson,
   swathM,
   onError,
-  yieldToEventLoop = waitForTimer,
+  yieldToEventLoop = yieldWithTimer,
   budgetShare = 1,
 }: FootprintLayerOptions): FootprintLayer => {
   const budget = {

@@ -1,4 +1,4 @@
-import { sumBy } from '../models/sum';
+import { sumBy } from 'es-toolkit/math';
 import { clampValue } from './bounds';
 import { completeComputation } from './computation';
 import { coarsenGrid, rasterizeRings } from './coverage-grid';

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Coordinate } from '../models';
 import { unwrapLongitude } from './bounds';
-import { mapInSteps, runComputation, waitForTimer } from './computation';
+import { mapInSteps, runComputation, yieldWithTimer } from './computation';
 import { createOverlayKey, createOverlayStore } from './overlay-store';
 import { countVertices } from './rings';
 import { simplifyPath } from './simplification';
@@ -141,7 +141,7 @@ function* drawPieces(
 
 /** A pass as sealed pieces and a short tail, so that a fix replaces only the tail. */
 export const createPathLayer = (
-  yieldToEventLoop: () => Promise<void> = waitForTimer,
+  yieldToEventLoop: () => Promise<void> = yieldWithTimer,
 ): PathLayer => {
   const store = createOverlayStore<PathLine>([]);
   const sealedPieces: Piece[] = [];

@@ -1,5 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
 import { pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
-import { sumBy } from '../models/sum';
 import { mapInSteps } from './computation';
 import { getBoundingRect, toCoordinate } from './tile-grid';
 import type { GridPoint, GridRect } from './tile-grid';

@@ -1,5 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
 import type { Pass } from '.';
-import { sumBy } from './sum';
 import { clampTimestamp, getIntervalS } from './timestamp';
 
 /** Time from the start to the end of each pass. An open pass counts up to its pause, or `nowMs`. */

@@ -1,7 +1,7 @@
 import type { Coordinate, LocationFix } from '.';
 import { getCountedDistanceM, getDistanceM } from './track-distance';
 
-export const MAX_ACCURACY_M = 25;
+const MAX_ACCURACY_M = 25;
 const MAX_SPEED_MPS = 3;
 const MAX_GAP_MS = 60_000;
 const MIN_POINT_SPACING_M = 1;

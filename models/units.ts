@@ -2,7 +2,7 @@ import type { UnitSystem } from '.';
 
 const METRES_PER_FOOT = 0.3048;
 
-export type Unit = 'm' | 'km' | 'ft' | 'mi' | 'm2' | 'ha' | 'ft2' | 'ac';
+type Unit = 'm' | 'km' | 'ft' | 'mi' | 'm2' | 'ha' | 'ft2' | 'ac';
 export type Quantity = { value: number; unit: Unit; fractionDigits: number };
 
 type UnitScale = {

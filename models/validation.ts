@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { FIND_TYPES, MAP_STYLES, MARKER_ICONS, UNIT_SYSTEMS } from '.';
 import type { DraftPhoto } from '.';
 
-export const MAX_NAME_LENGTH = 60;
-export const MAX_NOTE_LENGTH = 1000;
+const MAX_NAME_LENGTH = 60;
+const MAX_NOTE_LENGTH = 1000;
 export const MAX_PHOTO_COUNT = 10;
 export const MIN_SWATH_M = 0.3;
 export const MAX_SWATH_M = 10;
@@ -22,7 +22,7 @@ export const addViolation = (
   message: string,
 ): void => context.addIssue({ code: 'custom', message, params: violation });
 
-export const countCodePoints = (text: string): number => [...text].length;
+const countCodePoints = (text: string): number => [...text].length;
 
 const createTextSchema = (maxLength: number): z.ZodString =>
   z

@@ -1,8 +1,8 @@
+import { sumBy } from 'es-toolkit/math';
 import { Mutex } from 'async-mutex';
 import uuid from 'react-native-uuid';
 import { getDurationS } from '../models/pass-duration';
 import type { EventOverview } from '../models/read-models';
-import { sumBy } from '../models/sum';
 import { toTimestamp } from '../models/timestamp';
 import { eventSchema, parseInput } from '../models/validation';
 import type { EventInput } from '../models/validation';

@@ -140,7 +140,7 @@ export type FootprintState = {
   rebuildProgress: Record<string, number | undefined>;
 };
 
-export type FootprintService = {
+type FootprintService = {
   store: StoreApi<FootprintState>;
   getTileSource: (scope: FootprintScope) => TileSource;
   /** Delivers each point of the pass once, in order: stored points in pages, then new ones. */

@@ -1,7 +1,7 @@
+import { sumBy } from 'es-toolkit/math';
 import type { MultiLineString, MultiPolygon, Position } from 'geojson';
 import type { SearchEvent } from '../../models';
 import { getActiveDurationS, getDurationS } from '../../models/pass-duration';
-import { sumBy } from '../../models/sum';
 import type { Database } from '../../services/dependencies';
 import {
   readEventOverview,

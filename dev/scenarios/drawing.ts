@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { area, bboxClip, earthRadius, multiPolygon } from '@turf/turf';
 import type { Position } from 'geojson';
 import type { RenderBudget } from '../../geometry/chunk-drawing';
@@ -10,7 +11,6 @@ import type {
   Viewport,
 } from '../../geometry/types';
 import type { Bounds, Coordinate } from '../../models';
-import { sumBy } from '../../models/sum';
 
 type ScreenSize = { widthDp: number; heightDp: number };
 

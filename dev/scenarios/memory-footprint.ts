@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { completeComputation } from '../../geometry/computation';
 import { bufferLines, mergeBuffer } from '../../geometry/footprint-tiles';
 import { getTileKey } from '../../geometry/tile-grid';
@@ -9,7 +10,6 @@ import type {
   TileSource,
 } from '../../geometry/types';
 import type { Coordinate } from '../../models';
-import { sumBy } from '../../models/sum';
 
 /** A footprint whose tiles are kept in memory, in place of the database. */
 export type MemoryFootprint = {

@@ -1,7 +1,7 @@
+import { sumBy } from 'es-toolkit/math';
 import { earthRadius } from '@turf/turf';
 import { unwrapLongitude } from '../../geometry/bounds';
 import type { Coordinate } from '../../models';
-import { sumBy } from '../../models/sum';
 
 type Point = { x: number; y: number };
 type Interval = { start: number; end: number };

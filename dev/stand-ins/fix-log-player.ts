@@ -33,10 +33,8 @@ export const generateLogFixes: FixGenerator = (timeMs, isRecording) => {
     endIndex += 1;
   }
   fixLogStore.setState({ nextIndex: endIndex, logTimeMs: logTimeMs + 1000 });
-  return rows
-    .slice(nextIndex, endIndex)
-    .map(({ fix }) => ({
-      ...fix,
-      timestampMs: fix.timestampMs - logTimeMs + timeMs,
-    }));
+  return rows.slice(nextIndex, endIndex).map(({ fix }) => ({
+    ...fix,
+    timestampMs: fix.timestampMs - logTimeMs + timeMs,
+  }));
 };

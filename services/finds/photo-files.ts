@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import { Mutex } from 'async-mutex';
 import uuid from 'react-native-uuid';
 import type { DraftPhoto, PhotoSource } from '../../models';
@@ -5,7 +6,7 @@ import { toTimestamp } from '../../models/timestamp';
 import type { PhotoStorage, PickedPhoto } from '../dependencies';
 import type { ServiceContext } from '../service-context';
 import { readDraft, readSavedFileNames } from '../storage/find-queries';
-import { SMALL_ROW_PAGE_SIZE, splitIntoPages } from '../storage/sql';
+import { SMALL_ROW_PAGE_SIZE } from '../storage/sql';
 
 /** A file exists before its row is inserted, and is deleted only once no row refers to it. */
 export type PhotoFiles = {
@@ -41,7 +42,7 @@ export const createPhotoFiles = (
   ): Promise<void> => {
     const draft = await readDraft(database);
     const draftFileNames = draft?.photos.map(photo => photo.localUri) ?? [];
-    for (const page of splitIntoPages(fileNames, SMALL_ROW_PAGE_SIZE)) {
+    for (const page of chunk(fileNames, SMALL_ROW_PAGE_SIZE)) {
       const savedFileNames = await readSavedFileNames(database, page);
       const referencedNames = new Set([...draftFileNames, ...savedFileNames]);
       for (const fileName of page.filter(name => !referencedNames.has(name))) {

@@ -1,7 +1,6 @@
-import { runComputation } from '../../geometry/computation';
+import { runComputation, yieldWithTimer } from '../../geometry/computation';
 import { buildOutline, mergeOutlines } from '../../geometry/outline';
 import { coalesceCalls } from '../concurrency/coalesce-calls';
-import { yieldWithTimer } from '../concurrency/yield';
 import type { ServiceContext } from '../service-context';
 import { readEventOutlines } from '../storage/event-queries';
 import { buildLandFootprintUpdate } from '../storage/land-queries';

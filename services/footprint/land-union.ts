@@ -1,15 +1,11 @@
-import { runComputation } from '../../geometry/computation';
+import { chunk } from 'es-toolkit/array';
+import { runComputation, yieldWithTimer } from '../../geometry/computation';
 import { unionTiles } from '../../geometry/footprint-tiles';
 import { getTileKey } from '../../geometry/tile-grid';
 import type { FootprintTile, TileIndex } from '../../geometry/types';
-import { yieldWithTimer } from '../concurrency/yield';
 import type { Database } from '../dependencies';
 import type { ServiceContext } from '../service-context';
-import {
-  buildDelete,
-  GEOJSON_ROW_PAGE_SIZE,
-  splitIntoPages,
-} from '../storage/sql';
+import { buildDelete, GEOJSON_ROW_PAGE_SIZE } from '../storage/sql';
 import { readStaleTileMarks } from '../storage/stale-marks';
 import {
   buildLandTileDelete,
@@ -44,7 +40,7 @@ export const refreshStaleLandTiles = async (
   const allMarks = await readStaleTileMarks(database, landId);
   let hasDeletedTile = false;
   try {
-    for (const marks of splitIntoPages(allMarks, GEOJSON_ROW_PAGE_SIZE)) {
+    for (const marks of chunk(allMarks, GEOJSON_ROW_PAGE_SIZE)) {
       const tiles = await computeUnionTiles(database, landId, marks);
       const coveredKeys = new Set(tiles.map(getTileKey));
       const emptyIndexes = marks.filter(

@@ -1,9 +1,9 @@
+import { sumBy } from 'es-toolkit/math';
 import { runComputation } from '../../geometry/computation';
 import { bufferLines, mergeBuffer } from '../../geometry/footprint-tiles';
 import { getTileKey } from '../../geometry/tile-grid';
 import type { FootprintTile } from '../../geometry/types';
 import { incrementPassFigure } from '../../models/event-state';
-import { sumBy } from '../../models/sum';
 import { yieldWithQuery } from '../concurrency/yield';
 import type { SqlStatement } from '../dependencies';
 import type { ServiceContext } from '../service-context';

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { Mutex } from 'async-mutex';
 import uuid from 'react-native-uuid';
 import { createStore } from 'zustand/vanilla';
@@ -6,7 +7,6 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { applyRecord } from '../../models/event-state';
 import type { EventState } from '../../models/event-state';
 import { getActiveDurationS } from '../../models/pass-duration';
-import { sumBy } from '../../models/sum';
 import type { FootprintMerger } from '../footprint/footprint-merger';
 import type { PositionFeed, TrackingMode } from '../location/position-feed';
 import type { ServiceContext } from '../service-context';

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import type { Mutex } from 'async-mutex';
 import uuid from 'react-native-uuid';
 import type { Pass, TrackPoint } from '../../models';
@@ -12,7 +13,7 @@ import type { FootprintMerger } from '../footprint/footprint-merger';
 import type { ServiceContext } from '../service-context';
 import type { CachedEvent } from '../storage/event-cache';
 import { buildDefaultCenterUpdate } from '../storage/land-queries';
-import { buildInsert, buildUpdate, splitIntoPages } from '../storage/sql';
+import { buildInsert, buildUpdate } from '../storage/sql';
 import type { ReceivedFix } from '../types';
 
 const MERGE_INTERVAL_MS = 5000;
@@ -111,7 +112,7 @@ export const createRecordingSession = (
   };
 
   const processQueuedFixes = coalesceCalls(async () => {
-    const pages = splitIntoPages(queuedFixes.splice(0), MAX_FIXES_PER_TASK);
+    const pages = chunk(queuedFixes.splice(0), MAX_FIXES_PER_TASK);
     if (hasEnded) {
       return;
     }

@@ -1,8 +1,8 @@
+import { sumBy } from 'es-toolkit/math';
 import type { Pass, SearchEvent } from '../../models';
 import type { EventState } from '../../models/event-state';
 import { getDurationS } from '../../models/pass-duration';
 import type { EventOverview } from '../../models/read-models';
-import { sumBy } from '../../models/sum';
 import type { Database, SqlStatement } from '../dependencies';
 import {
   buildInsert,

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import type { Find, FindDraft, Photo } from '../../models';
 import type {
   FindDetail,
@@ -11,7 +12,6 @@ import {
   formatPlaceholders,
   queryFirstRow,
   queryInPages,
-  splitIntoPages,
 } from './sql';
 
 const DRAFT_ROW_ID = 1;
@@ -64,7 +64,7 @@ export const readFindSummary = async (
   });
   const findIds = finds.map(find => find.id);
   const photos: Photo[] = [];
-  for (const page of splitIntoPages(findIds, FINDS_PER_PHOTO_QUERY)) {
+  for (const page of chunk(findIds, FINDS_PER_PHOTO_QUERY)) {
     photos.push(...(await readPhotos(database, page)));
   }
   return { typeCounts, photos };

@@ -13,14 +13,6 @@ export const INTEGER_PARAMETER = 'CAST(? AS INTEGER)';
 export const formatPlaceholders = (count: number): string =>
   Array(count).fill('?').join(', ');
 
-export const splitIntoPages = <Item>(
-  items: Item[],
-  pageSize: number,
-): Item[][] =>
-  Array.from({ length: Math.ceil(items.length / pageSize) }, (_, pageIndex) =>
-    items.slice(pageIndex * pageSize, (pageIndex + 1) * pageSize),
-  );
-
 export const buildInsert = (
   table: string,
   columns: Columns,

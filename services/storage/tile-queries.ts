@@ -1,11 +1,7 @@
+import { chunk } from 'es-toolkit/array';
 import type { FootprintTile, TileIndex } from '../../geometry/types';
 import type { Database, SqlStatement } from '../dependencies';
-import {
-  GEOJSON_ROW_PAGE_SIZE,
-  INTEGER_PARAMETER,
-  queryInPages,
-  splitIntoPages,
-} from './sql';
+import { GEOJSON_ROW_PAGE_SIZE, INTEGER_PARAMETER, queryInPages } from './sql';
 
 type TileTable = { table: string; ownerTable: string; ownerColumn: string };
 
@@ -54,7 +50,7 @@ const readMatchingTiles = async (
 ): Promise<FootprintTile[]> => {
   const indexRow = `SELECT ${INTEGER_PARAMETER} AS requestedX, ${INTEGER_PARAMETER} AS requestedY`;
   const tiles: FootprintTile[] = [];
-  for (const page of splitIntoPages(indexes, GEOJSON_ROW_PAGE_SIZE)) {
+  for (const page of chunk(indexes, GEOJSON_ROW_PAGE_SIZE)) {
     const rows = await database.queryRows<FootprintTile>(
       `SELECT ${TILE_COLUMNS} FROM (${page.map(() => indexRow).join(' UNION ALL ')})
        CROSS JOIN ${table} ON ${IS_REQUESTED} WHERE ${condition.sql}`,

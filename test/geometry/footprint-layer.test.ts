@@ -1,7 +1,7 @@
 import { offsetCoordinate } from '../../dev/scenarios';
 import { createViewport, getPolygons } from '../../dev/scenarios/drawing';
 import { buildFootprint } from '../../dev/scenarios/memory-footprint';
-import { waitForTimer } from '../../geometry/computation';
+import { yieldWithTimer } from '../../geometry/computation';
 import { parseOutline } from '../../geometry/outline';
 import {
   CENTER,
@@ -129,7 +129,7 @@ describe('life cycle', () => {
     const { layer, footprint } = createFixture();
     await showViewport(layer, VIEWPORT);
     footprint.replaceTiles([]);
-    await waitForTimer();
+    await yieldWithTimer();
     expect(layer.getChunks()).toEqual([]);
   });
 

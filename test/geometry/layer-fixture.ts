@@ -6,7 +6,10 @@ import {
   toPositions,
 } from '../../dev/scenarios/drawing';
 import { createMemoryFootprint } from '../../dev/scenarios/memory-footprint';
-import { completeComputation, waitForTimer } from '../../geometry/computation';
+import {
+  completeComputation,
+  yieldWithTimer,
+} from '../../geometry/computation';
 import { createFootprintLayer } from '../../geometry/footprint-layer';
 import { buildOutline } from '../../geometry/outline';
 import {
@@ -62,7 +65,7 @@ export const createFixture = (
   layer.subscribe(listener);
   const addLine = async line => {
     completeComputation(footprint.addLines([line], swathM));
-    await waitForTimer();
+    await yieldWithTimer();
   };
   const getDrawnAreaM2 = () =>
     area(multiPolygon(toPositions(getPolygons(layer.getChunks()))));

@@ -1,6 +1,6 @@
 import { offsetCoordinate } from '../../dev/scenarios';
 import { createViewport } from '../../dev/scenarios/drawing';
-import { waitForTimer } from '../../geometry/computation';
+import { yieldWithTimer } from '../../geometry/computation';
 import { createPathLayer } from '../../geometry/path-layer';
 import {
   createTrack,
@@ -55,7 +55,7 @@ it('stays continuous when points and viewports interrupt a refresh', async () =>
     layer.setViewport({ ...VIEWPORT, zoom: start % 1000 ? 17 : 18 });
     await yieldToMicrotasks();
   }
-  await waitForTimer();
+  await yieldWithTimer();
   const endpoints = getEndpoints(layer);
   expect([...endpoints.map(([start]) => start), track.at(-1)]).toEqual([
     track[0],
@@ -75,7 +75,7 @@ it.each([200, 20_000])(
     for (const point of points.slice(pointCount)) {
       const previous = layer.getLines();
       layer.appendPoints([point]);
-      await waitForTimer();
+      await yieldWithTimer();
       const changed = layer.getLines().filter(line => !previous.includes(line));
       expect([1, 2]).toContain(changed.length);
       expect(previous.map(({ key }) => key)).not.toContain(changed[0].key);
@@ -122,7 +122,7 @@ it('publishes nothing for the same viewport or while hidden, and catches up', as
   await showViewport(layer, { ...VIEWPORT });
   await showViewport(layer, null);
   layer.appendPoints(toPoints(track.slice(100)));
-  await waitForTimer();
+  await yieldWithTimer();
   expect(listener).not.toHaveBeenCalled();
   await showViewport(layer, VIEWPORT);
   expect(getEndpoints(layer).at(-1)[1]).toEqual(track.at(-1));

@@ -5,7 +5,7 @@ import {
   SCENARIO_NAMES,
 } from '../../dev/scenarios';
 import { getReferenceAreaM2 } from '../../dev/scenarios/reference-area';
-import { waitForTimer } from '../../geometry/computation';
+import { yieldWithTimer } from '../../geometry/computation';
 
 export const ORIGIN = { lat: 52.2, lng: -1.3 };
 export const SWATHS_M = [0.3, 1.5, 10];
@@ -45,7 +45,7 @@ export const yieldToMicrotasks = () => Promise.resolve();
 
 export const showViewport = async (layer, viewport) => {
   layer.setViewport(viewport);
-  await waitForTimer();
+  await yieldWithTimer();
 };
 
 /** Makes every step of a computation exhaust its time slice. */

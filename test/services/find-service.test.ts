@@ -219,6 +219,16 @@ describe('the draft', () => {
     expect(listFileNames()).toEqual(getFileNames(photos));
   });
 
+  test('takes photos after an earlier draft whose picker never answered', async () => {
+    app.device.picker.queuedResults.push(new Promise(() => {}));
+    app.finds.addPhotos(app.createDraft(), 'camera');
+    await waitForNextTask();
+    await app.finds.discardDraft();
+    expect(
+      (await app.finds.addPhotos(app.createDraft(), 'camera')).photos,
+    ).toHaveLength(1);
+  });
+
   test('of a cancelled edit keeps the saved photos and deletes the added ones', async () => {
     const savedFind = await app.saveFindWithPhotos(2);
     const draft = app.createDraft(savedFind);

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { bbox, multiPolygon } from '@turf/turf';
 import { readReplayResult } from '../../dev/replay/replay-result';
 import { completeComputation } from '../../geometry/computation';
@@ -6,7 +7,6 @@ import { getTileKey } from '../../geometry/tile-grid';
 import type { FootprintTile } from '../../geometry/types';
 import type { Coordinate } from '../../models';
 import { getActiveDurationS, getDurationS } from '../../models/pass-duration';
-import { sumBy } from '../../models/sum';
 import { getDistanceM } from '../../models/track-distance';
 import { readAllEventTiles } from '../../services/storage/tile-queries';
 import { matchApproximately } from './test-app';

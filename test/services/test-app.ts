@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit/math';
 import { readReplayResult } from '../../dev/replay/replay-result';
 import type { FindDraft } from '../../models';
-import { sumBy } from '../../models/sum';
 import { createServices } from '../../services';
 import type { FootprintScope } from '../../services/types';
 import { createFakeDevice } from '../fakes/fake-device';

@@ -1,4 +1,0 @@
-export const sumBy = <Item>(
-  items: Item[],
-  getValue: (item: Item) => number,
-): number => items.reduce((sum, item) => sum + getValue(item), 0);
