@@ -14,7 +14,7 @@ export const EmbeddedMap = ({ style, ...mapProps }: Props): ReactElement => {
   const [mapStyle, setMapStyle] = useMapStyle();
   return (
     <View style={style}>
-      <MapView {...mapProps} mapStyle={mapStyle} isScaleOnRight />
+      <MapView {...mapProps} mapStyle={mapStyle} isEmbedded />
       <MapStyleButton
         value={mapStyle}
         onChange={setMapStyle}

@@ -12,20 +12,14 @@ import { ScaleBar } from './ScaleBar';
 type Props = {
   cameraStore: StoreApi<MapCamera>;
   bottomDp: number;
-  isScaleOnRight?: boolean;
+  isEmbedded?: boolean;
   hasImagery: boolean;
   hasReadError: boolean;
 };
 
 /** The scale bar, below any note about what the map cannot show. */
 export const MapCaptions = memo(
-  ({
-    cameraStore,
-    bottomDp,
-    isScaleOnRight,
-    hasImagery,
-    hasReadError,
-  }: Props) => {
+  ({ cameraStore, bottomDp, isEmbedded, hasImagery, hasReadError }: Props) => {
     const { t } = useTranslation();
     const styles = useStyles();
     const isOnline = useStore(
@@ -38,7 +32,13 @@ export const MapCaptions = memo(
       isOnline && !hasImagery && t('map.unavailable'),
     ].filter(note => note !== false);
     return (
-      <View style={[styles.captions, { bottom: bottomDp }]}>
+      <View
+        style={[
+          styles.captions,
+          isEmbedded && styles.embeddedCaptions,
+          { bottom: bottomDp },
+        ]}
+      >
         {notes.map(note => (
           <View key={note} style={styles.note}>
             <AppText variant="caption" maxFontSizeMultiplier={1.3}>
@@ -46,7 +46,7 @@ export const MapCaptions = memo(
             </AppText>
           </View>
         ))}
-        <View style={isScaleOnRight && styles.rightScale}>
+        <View style={isEmbedded && styles.rightScale}>
           <ScaleBar cameraStore={cameraStore} />
         </View>
       </View>
@@ -65,6 +65,7 @@ const useStyles = createThemedStyles(theme => ({
     gap: 8,
     pointerEvents: 'none',
   },
+  embeddedCaptions: { top: 6 },
   rightScale: { position: 'absolute', right: 0, bottom: 6 },
   note: {
     maxWidth: '80%',

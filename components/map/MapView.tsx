@@ -155,7 +155,7 @@ const MeasuredMap = ({
         <MapCaptions
           cameraStore={controller.store}
           bottomDp={layout.padding.bottom}
-          isScaleOnRight={props.isScaleOnRight}
+          isEmbedded={props.isEmbedded}
           hasImagery={hasImagery}
           hasReadError={hasReadError}
         />

@@ -31,8 +31,8 @@ export type MapViewProps = {
   selectedFindId?: string | null;
   /** A plain pin, for a land's centre. */
   pin?: Coordinate | null;
-  /** Puts the scale bar beside the provider's logo instead of above it, where it covers less of a low map. */
-  isScaleOnRight?: boolean;
+  /** Moves the notes and the scale bar to the corners, where they cover less of a low map. */
+  isEmbedded?: boolean;
   isFollowing?: boolean;
   isCompassOn?: boolean;
   /** Called when the user drags the map, but not when they zoom it. */
