@@ -39,7 +39,7 @@ export const EventMap = ({
   const { location } = useServices();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const { id: eventId, landId } = event;
+  const eventId = event.id;
 
   const camera = useEventCamera(event, land, markers);
   const [mapStyle, setMapStyle] = useMapStyle();
