@@ -13,11 +13,8 @@ import { TextField } from '../forms/TextField';
 import { useRecordForm } from '../forms/use-record-form';
 import { useServices } from '../generic/app-context';
 import { Caption } from '../generic/AppText';
-import { Banner } from '../generic/Banner';
 import { Button } from '../generic/Button';
 import { TrashIcon } from '../generic/icons';
-import { useNextPosition } from '../generic/location-hooks';
-import { LocationAccessBanner } from '../generic/LocationAccessBanner';
 import { MarkerDisc } from '../generic/MarkerDisc';
 import { useOneTimeQuery } from '../generic/queries';
 import { QueryFallbackScreen } from '../generic/QueryFallback';
@@ -27,6 +24,7 @@ import type { ScreenProps } from '../navigation';
 import { readInitialDraft } from './initial-draft';
 import { MarkerFields } from './MarkerFields';
 import { PhotosField } from './PhotosField';
+import { PositionRequest } from './PositionRequest';
 import { useDraftStorage } from './use-draft-storage';
 
 const FindForm = ({
@@ -54,9 +52,6 @@ const FindForm = ({
   const isLabelMissing =
     draft.type === 'custom' && draft.customLabel.trim() === '';
 
-  useNextPosition(position === null, nextPosition =>
-    form.setValue('position', nextPosition),
-  );
   useDraftStorage(() =>
     isRestored || form.formState.isDirty ? form.getValues() : null,
   );
@@ -79,10 +74,10 @@ const FindForm = ({
       {...saveControls}
     >
       {position === null && (
-        <>
-          <Banner message={t('finds.waitingForPosition')} />
-          <LocationAccessBanner />
-        </>
+        <PositionRequest
+          isRestored={isRestored}
+          onPosition={nextPosition => form.setValue('position', nextPosition)}
+        />
       )}
       <ChoiceField
         label={t('finds.type')}

@@ -70,7 +70,7 @@ export const LandCenterField = ({
         label={t(
           positionRequest === 'user' && isGranted
             ? 'location.waiting'
-            : 'lands.useCurrentPosition',
+            : 'location.useCurrentPosition',
         )}
         icon={LocateFixedIcon}
         variant="outline"

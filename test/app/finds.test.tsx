@@ -60,6 +60,42 @@ test('Save waits for a recent, accurate position', async () => {
   expect(await readFinds()).toMatchObject([toCoordinate([5, 0])]);
 });
 
+test.each([
+  [
+    'much later',
+    async () => {
+      app.device.clock.advanceTime(3_600_000);
+      await app.perform(() => app.device.setAppActive(true));
+    },
+  ],
+  [
+    'after a kill',
+    async () => {
+      await app.launch();
+      await app.perform(() => app.device.setAppActive(true));
+    },
+  ],
+])(
+  'a position that arrives %s is used only on request',
+  async (_name, returnToApp) => {
+    await app.launchOnEventMap();
+    await pressButton('Add find');
+    await enterText('Notes (optional)', 'Buckle');
+    await app.perform(() => app.device.setAppActive(false));
+    await returnToApp();
+    await findButton('Save');
+    await app.emitPosition([5000, 0]);
+    expect(await findButton('Save')).toBeDisabled();
+
+    await pressButton('Use current position');
+    await app.emitPosition([5000, 0]);
+    await saveFind();
+    expect(await readFinds()).toMatchObject([
+      { ...toCoordinate([5000, 0]), notes: 'Buckle' },
+    ]);
+  },
+);
+
 test('a long-press pins a find without location, and a chosen marker survives a change of type', async () => {
   app.device.permissions.location = {
     foreground: 'denied',

@@ -99,7 +99,6 @@ export const en = {
     visitedOn: 'Last visited {{date}}',
     note: 'Note (optional)',
     center: 'Centre',
-    useCurrentPosition: 'Use current position',
     centerHint:
       'Long-press the map to set the centre, or leave it for your first walk to set.',
     centerSet: '{{position}} · Long-press the map to move it.',
@@ -194,6 +193,7 @@ export const en = {
   location: {
     accuracy: 'GPS ±{{accuracy}}',
     waiting: 'Waiting for GPS',
+    useCurrentPosition: 'Use current position',
     weak: 'Signal too weak to record',
     unavailable: 'No GPS',
     denied:
@@ -265,6 +265,8 @@ export const en = {
     position: 'Pinned at {{position}}',
     waitingForPosition:
       'Waiting for a GPS position. You can also go back and long-press the map to place this find.',
+    positionExpired:
+      'There was no GPS position when you started this find. Pin it where you are now?',
     markerColor: 'Marker colour',
     markerIcon: 'Marker icon',
     colors: {
