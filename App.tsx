@@ -9,10 +9,10 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { AppNavigator } from './components';
-import { AppContext } from './components/generic/app-context';
-import type { PlatformComponents } from './components/generic/app-context';
+import { AppContext } from './components/app/app-context';
+import type { PlatformComponents } from './components/app/app-context';
 import { DialogProvider } from './components/generic/DialogProvider';
-import { QueryProvider } from './components/generic/QueryProvider';
+import { QueryProvider } from './components/app/QueryProvider';
 import { FailureScreen } from './components/startup/FailureScreen';
 import { getInitialNavigationState } from './components/startup/initial-navigation-state';
 import type { InitialNavigationState } from './components/startup/initial-navigation-state';

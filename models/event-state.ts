@@ -108,17 +108,17 @@ export const applyReopen = (state: EventState): EventState =>
     ? { ...state, status: 'paused', finishedAt: null }
     : state;
 
-/** Adds `increment` to one figure of a pass. Rounding cannot make the figure negative. */
-export const incrementPassFigure = (
+/** Adds `increment` to one metric of a pass. Rounding cannot make the metric negative. */
+export const incrementPassMetric = (
   state: EventState,
   passId: string,
-  figure: 'distanceM' | 'addedAreaM2',
+  metric: 'distanceM' | 'addedAreaM2',
   increment: number,
 ): EventState => ({
   ...state,
   passes: state.passes.map(pass =>
     pass.id === passId
-      ? { ...pass, [figure]: Math.max(0, pass[figure] + increment) }
+      ? { ...pass, [metric]: Math.max(0, pass[metric] + increment) }
       : pass,
   ),
 });

@@ -15,8 +15,8 @@ const createCumulativeRounder = (
   };
 };
 
-/** Rounds each pass's figures to whole display units that add up to the event's displayed totals. */
-export const roundPassFigures = (passes: Pass[], units: UnitSystem): Pass[] => {
+/** Rounds each pass's metrics to whole display units that add up to the event's displayed totals. */
+export const roundPassMetrics = (passes: Pass[], units: UnitSystem): Pass[] => {
   const roundDistance = createCumulativeRounder(
     LENGTH_SCALES[units].smallUnitSize,
   );

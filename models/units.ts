@@ -1,6 +1,6 @@
 import type { UnitSystem } from '.';
 
-const METRES_PER_FOOT = 0.3048;
+const METERS_PER_FOOT = 0.3048;
 
 type Unit = 'm' | 'km' | 'ft' | 'mi' | 'm2' | 'ha' | 'ft2' | 'ac';
 export type Quantity = { value: number; unit: Unit; fractionDigits: number };
@@ -22,7 +22,7 @@ export const LENGTH_SCALES: Record<UnitSystem, UnitScale> = {
   },
   imperial: {
     smallUnit: 'ft',
-    smallUnitSize: METRES_PER_FOOT,
+    smallUnitSize: METERS_PER_FOOT,
     largeUnit: 'mi',
     smallUnitsPerLargeUnit: 5280,
   },
@@ -37,7 +37,7 @@ export const AREA_SCALES: Record<UnitSystem, UnitScale> = {
   },
   imperial: {
     smallUnit: 'ft2',
-    smallUnitSize: METRES_PER_FOOT ** 2,
+    smallUnitSize: METERS_PER_FOOT ** 2,
     largeUnit: 'ac',
     smallUnitsPerLargeUnit: 43_560,
   },

@@ -4,8 +4,8 @@ import DateTimePicker, {
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
-import { DateButton } from '../components/generic/DateButton';
-import type { DatePickerProps } from '../components/generic/date-picker-props';
+import { DateButton } from '../components/forms/DateButton';
+import type { DatePickerProps } from '../components/forms/date-picker-props';
 import { parseCalendarDate, toCalendarDate } from '../models/calendar-date';
 
 /** Opens Android's date dialog, or toggles iOS's calendar below the button. */

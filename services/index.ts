@@ -1,14 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import { logFailure } from './concurrency/background-tasks';
 import type { Database, Dependencies } from './dependencies';
-import { createEventService } from './event-service';
+import { createEventService } from './events/event-service';
 import { createFindService } from './finds/find-service';
 import { createPhotoFiles } from './finds/photo-files';
 import { createDerivedData } from './footprint/derived-data';
 import { createFootprintMerger } from './footprint/footprint-merger';
 import { watchPassPoints } from './footprint/pass-points';
 import { createTileSource } from './footprint/tile-sources';
-import { createLandService } from './land-service';
+import { createLandService } from './lands/land-service';
 import { createAccessMonitor } from './location/access-monitor';
 import { createHeadingFeed } from './location/heading-feed';
 import { createPositionFeed } from './location/position-feed';
@@ -19,7 +19,8 @@ import { createSettingsService } from './settings-service';
 import { runStartupStep } from './startup-error';
 import { migrateDatabase } from './storage/migrate-database';
 import { MIGRATIONS } from './storage/migrations';
-import type { DeviceState, Services } from './types';
+import type { DeviceState } from './service-context';
+import type { Services } from './types';
 
 const startServices = async (
   dependencies: Dependencies,

@@ -10,6 +10,8 @@ import type { EventCache } from './storage/event-cache';
 import { createWriteQueue } from './storage/write-queue';
 import type { WriteQueue } from './storage/write-queue';
 
+export type DeviceState = { isOnline: boolean; isAppActive: boolean };
+
 /** State that the services of one process share. */
 export type ServiceContext = {
   database: Database;

@@ -1,10 +1,16 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Settings } from '../models';
 import { parseInput, settingsSchema } from '../models/validation';
 import type { Database } from './dependencies';
 import { buildUpdate } from './storage/sql';
-import type { SettingsService } from './types';
+
+export type SettingsService = {
+  store: StoreApi<Settings>;
+  /** Publishes `changes` after the commit. */
+  updateSettings: (changes: Partial<Settings>) => Promise<void>;
+};
 
 const SETTINGS_ROW_ID = 1;
 

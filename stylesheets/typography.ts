@@ -21,7 +21,7 @@ export const textStyles = StyleSheet.create({
     lineHeight: 22,
     fontVariant: ['tabular-nums'],
   },
-  figure: {
+  metric: {
     fontFamily: BOLD,
     fontSize: 26,
     lineHeight: 32,

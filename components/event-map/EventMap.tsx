@@ -7,7 +7,7 @@ import type { Land } from '../../models';
 import type { EventDetail, FindMarker } from '../../models/read-models';
 import { commonStyles } from '../../stylesheets/theme';
 import { FindPreview } from '../finds/FindPreview';
-import { useServices } from '../generic/app-context';
+import { useServices } from '../app/app-context';
 import { CompassIcon, LocateFixedIcon } from '../generic/icons';
 import { createFootprintOverlay } from '../map/footprint-overlay';
 import { MapButton } from '../map/MapButton';
@@ -15,9 +15,9 @@ import { MapStyleButton, useMapStyle } from '../map/MapStyleButton';
 import { MapView } from '../map/MapView';
 import { useAppNavigation } from '../navigation';
 import { EventSheet, ESTIMATED_SHEET_HEIGHT_DP } from './EventSheet';
-import { LiveFigures } from './LiveFigures';
+import { LiveMetrics } from '../recording/LiveMetrics';
 import { MapControls, TITLE_BAR_HEIGHT_DP } from './MapControls';
-import { RecordingControls } from './RecordingControls';
+import { RecordingControls } from '../recording/RecordingControls';
 import { SheetDetails } from './SheetDetails';
 import { useEventCamera } from './use-event-camera';
 import { useOtherFootprint } from './use-other-footprint';
@@ -146,7 +146,7 @@ export const EventMap = ({
       >
         {selectedFindId === null ? (
           <>
-            <LiveFigures event={event} />
+            <LiveMetrics event={event} />
             <RecordingControls
               event={event}
               onRecordingStart={() => {

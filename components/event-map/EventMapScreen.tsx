@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useServiceQuery } from '../generic/queries';
-import { QueryFallbackScreen } from '../generic/QueryFallback';
+import { useServiceQuery } from '../app/queries';
+import { QueryFallbackScreen } from '../app/QueryFallback';
 import type { ScreenProps } from '../navigation';
 import { EventMap } from './EventMap';
 

@@ -146,7 +146,7 @@ const useStyles = createThemedStyles(theme => ({
   },
   header: { paddingBottom: SIZES.screenPadding },
   headerContent: { gap: 12, paddingHorizontal: SIZES.screenPadding },
-  // A full touch target that overlaps the figures below it.
+  // A full touch target that overlaps the metrics below it.
   handle: {
     zIndex: 1,
     height: SIZES.touchTarget,

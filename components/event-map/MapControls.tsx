@@ -12,13 +12,13 @@ import {
   FLOATING_SHADOW,
   SIZES,
 } from '../../stylesheets/theme';
-import { useServices } from '../generic/app-context';
+import { useServices } from '../app/app-context';
 import { Banner } from '../generic/Banner';
 import { Button } from '../generic/Button';
 import { ChevronLeftIcon, MapPinPlusIcon } from '../generic/icons';
-import { LocationAccessBanner } from '../generic/LocationAccessBanner';
-import { RecordingBar } from '../generic/RecordingBar';
-import { RecordingNotices } from '../generic/RecordingNotices';
+import { LocationAccessBanner } from '../location/LocationAccessBanner';
+import { RecordingBar } from '../recording/RecordingBar';
+import { RecordingNotices } from '../recording/RecordingNotices';
 import { MapButton } from '../map/MapButton';
 import { useAppNavigation } from '../navigation';
 import { TitleChip } from './TitleChip';

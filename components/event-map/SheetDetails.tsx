@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { roundPassFigures } from '../../models/pass-rounding';
+import { roundPassMetrics } from '../../models/pass-rounding';
 import type { EventDetail } from '../../models/read-models';
 import {
   commonStyles,
   createThemedStyles,
   SIZES,
 } from '../../stylesheets/theme';
-import { PassFigures } from '../events/PassFigures';
-import { useUnits } from '../generic/app-context';
+import { PassMetrics } from '../passes/PassMetrics';
+import { useUnits } from '../app/app-context';
 import { AppText, Caption, Heading } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { ClipboardListIcon, PencilIcon } from '../generic/icons';
 import { SwitchRow } from '../generic/SwitchRow';
 import { Touchable } from '../generic/Touchable';
 import { useAppNavigation } from '../navigation';
-import { useLiveEvent } from './use-live-event';
+import { useLiveEvent } from '../recording/use-live-event';
 
 type Props = {
   event: EventDetail;
@@ -48,7 +48,7 @@ export const SheetDetails = ({
         <Caption style={styles.hint}>
           {t(passes.length === 0 ? 'passes.empty' : 'passes.selectHint')}
         </Caption>
-        {roundPassFigures(passes, units).map(pass => {
+        {roundPassMetrics(passes, units).map(pass => {
           const isDrawn = pass.id === drawnPassId;
           return (
             <Touchable
@@ -59,7 +59,7 @@ export const SheetDetails = ({
               onPress={() => onPassPress(pass.id)}
             >
               <View style={[styles.radio, isDrawn && styles.checkedRadio]} />
-              <PassFigures pass={pass} />
+              <PassMetrics pass={pass} />
             </Touchable>
           );
         })}

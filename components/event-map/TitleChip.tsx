@@ -9,10 +9,10 @@ import {
   SIZES,
 } from '../../stylesheets/theme';
 import { formatDistance } from '../../translation/measurements';
-import { useServices, useUnits } from '../generic/app-context';
+import { useServices, useUnits } from '../app/app-context';
 import { Caption, Heading } from '../generic/AppText';
-import { isAccessBlocked, useGpsStatus } from '../generic/location-hooks';
-import { StatusLabel } from '../generic/StatusLabel';
+import { isAccessBlocked, useGpsStatus } from '../location/location-hooks';
+import { StatusLabel } from '../events/StatusLabel';
 
 const MAX_FONT_SCALE = 1.3;
 

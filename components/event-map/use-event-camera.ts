@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { getDistanceToBoundsM } from '../../geometry/bounds';
 import type { Bounds, Coordinate, Land, SearchEvent } from '../../models';
-import { useServices } from '../generic/app-context';
-import { useNextPosition } from '../generic/location-hooks';
+import { useServices } from '../app/app-context';
+import { useNextPosition } from '../location/location-hooks';
 import {
   getContentBounds,
   getLandCenter,

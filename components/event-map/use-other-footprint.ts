@@ -1,5 +1,5 @@
 import type { SearchEvent } from '../../models';
-import { useOneTimeQuery } from '../generic/queries';
+import { useOneTimeQuery } from '../app/queries';
 import { createFootprintOverlay } from '../map/footprint-overlay';
 import type { FootprintOverlay } from '../map/map-view-props';
 

@@ -9,10 +9,10 @@ import { getSwathUnitLabel } from '../../translation/measurements';
 import { Field } from '../forms/Field';
 import { FormScreen } from '../forms/FormScreen';
 import { SwathField, TextField } from '../forms/TextField';
-import { useRecordForm } from '../forms/use-record-form';
-import { usePlatformComponents, useServices } from '../generic/app-context';
-import { useOneTimeQuery } from '../generic/queries';
-import { QueryFallbackScreen } from '../generic/QueryFallback';
+import { useEntityForm } from '../forms/use-entity-form';
+import { usePlatformComponents, useServices } from '../app/app-context';
+import { useOneTimeQuery } from '../app/queries';
+import { QueryFallbackScreen } from '../app/QueryFallback';
 import { useAppNavigation } from '../navigation';
 import type { ScreenProps } from '../navigation';
 
@@ -30,7 +30,7 @@ const EventForm = ({
   const { DatePicker } = usePlatformComponents();
   const navigation = useAppNavigation();
   const { units, defaultSwathM } = settings.store.getState();
-  const { form, updateValues, ...saveControls } = useRecordForm({
+  const { form, updateValues, ...saveControls } = useEntityForm({
     schema: eventFormSchema,
     initialValues: {
       name: event?.name ?? '',

@@ -11,7 +11,7 @@ import { IconButton } from '../generic/IconButton';
 import { ArrowDownIcon, ArrowUpIcon } from '../generic/icons';
 import { MessageView } from '../generic/MessageView';
 import { EventRow } from './EventRow';
-import { EventSearchField } from './EventSearchField';
+import { SearchField } from '../generic/SearchField';
 
 const renderRow: ListRenderItem<EventOverview> = ({ item }) => (
   <EventRow event={item} />
@@ -71,7 +71,11 @@ export const EventList = ({ events, header, footer }: Props): ReactElement => {
                 toolbarOffsetRef.current = nativeEvent.layout.y;
               }}
             >
-              <EventSearchField value={searchText} onChange={setSearchText} />
+              <SearchField
+                label={t('events.search')}
+                value={searchText}
+                onChange={setSearchText}
+              />
               <IconButton
                 label={t(
                   isNewestFirst

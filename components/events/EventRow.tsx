@@ -5,7 +5,7 @@ import { parseCalendarDate } from '../../models/calendar-date';
 import type { EventOverview } from '../../models/read-models';
 import { createThemedStyles, SIZES } from '../../stylesheets/theme';
 import { formatDate } from '../../translation/locale-formats';
-import { useServices } from '../generic/app-context';
+import { useServices } from '../app/app-context';
 import { useShowDialog } from '../generic/DialogProvider';
 import { IconButton } from '../generic/IconButton';
 import {
@@ -14,11 +14,11 @@ import {
   PencilIcon,
   TrashIcon,
 } from '../generic/icons';
-import { RebuildProgress } from '../generic/RebuildProgress';
-import { RecordOverview } from '../generic/RecordOverview';
-import { StatusLabel } from '../generic/StatusLabel';
+import { RebuildProgress } from './RebuildProgress';
+import { EntityOverview } from './EntityOverview';
+import { StatusLabel } from './StatusLabel';
 import { Touchable } from '../generic/Touchable';
-import { useConfirmedDelete } from '../generic/use-confirmed-delete';
+import { useConfirmedDelete } from '../forms/use-confirmed-delete';
 import { useAppNavigation } from '../navigation';
 
 export const EventRow = memo(({ event }: { event: EventOverview }) => {
@@ -40,7 +40,7 @@ export const EventRow = memo(({ event }: { event: EventOverview }) => {
         finds: t('counts.finds', { count: event.findCount }),
         photos: t('counts.photos', { count: event.photoCount }),
       }),
-      deleteRecord: () => events.deleteEvent(eventId),
+      deleteEntity: () => events.deleteEvent(eventId),
     });
   };
 
@@ -74,12 +74,12 @@ export const EventRow = memo(({ event }: { event: EventOverview }) => {
         style={styles.content}
         onPress={() => navigation.navigate('EventMap', { eventId })}
       >
-        <RecordOverview
-          record={event}
+        <EntityOverview
+          entity={event}
           subtitle={event.passCount > 0 ? `${date} · ${passes}` : date}
         >
           <StatusLabel status={event.status} />
-        </RecordOverview>
+        </EntityOverview>
         <RebuildProgress eventId={eventId} />
       </Touchable>
       <IconButton

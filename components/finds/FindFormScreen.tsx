@@ -10,15 +10,15 @@ import { formatCoordinate } from '../../translation/measurements';
 import { ChoiceField } from '../forms/ChoiceField';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
-import { useRecordForm } from '../forms/use-record-form';
-import { useServices } from '../generic/app-context';
+import { useEntityForm } from '../forms/use-entity-form';
+import { useServices } from '../app/app-context';
 import { Caption } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { TrashIcon } from '../generic/icons';
-import { MarkerDisc } from '../generic/MarkerDisc';
-import { useOneTimeQuery } from '../generic/queries';
-import { QueryFallbackScreen } from '../generic/QueryFallback';
-import { useConfirmedDelete } from '../generic/use-confirmed-delete';
+import { MarkerDisc } from './MarkerDisc';
+import { useOneTimeQuery } from '../app/queries';
+import { QueryFallbackScreen } from '../app/QueryFallback';
+import { useConfirmedDelete } from '../forms/use-confirmed-delete';
 import { useAppNavigation } from '../navigation';
 import type { ScreenProps } from '../navigation';
 import { readInitialDraft } from './initial-draft';
@@ -39,7 +39,7 @@ const FindForm = ({
   const navigation = useAppNavigation();
   const confirmDelete = useConfirmedDelete();
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
-  const { form, leaveForm, updateValues, ...saveControls } = useRecordForm({
+  const { form, leaveForm, updateValues, ...saveControls } = useEntityForm({
     schema: findSchema,
     initialValues: initialDraft,
     isInitiallyUnsaved: isRestored,
@@ -60,7 +60,7 @@ const FindForm = ({
     const isDeleted = await confirmDelete({
       name: initialDraft.customLabel || t(`finds.types.${initialDraft.type}`),
       message: t('finds.deleteMessage', { count: initialDraft.photos.length }),
-      deleteRecord: () => finds.deleteFind(id),
+      deleteEntity: () => finds.deleteFind(id),
     });
     if (isDeleted) {
       leaveForm(() => navigation.goBack());

@@ -8,8 +8,8 @@ import { AppText, Caption, Heading } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { IconButton } from '../generic/IconButton';
 import { PencilIcon, XIcon } from '../generic/icons';
-import { MarkerDisc } from '../generic/MarkerDisc';
-import { useServiceQuery } from '../generic/queries';
+import { MarkerDisc } from './MarkerDisc';
+import { useServiceQuery } from '../app/queries';
 import { useAppNavigation } from '../navigation';
 import { PhotoStrip } from '../photos/PhotoStrip';
 

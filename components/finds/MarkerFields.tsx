@@ -5,7 +5,7 @@ import type { MarkerStyle } from '../../models';
 import { MARKER_COLORS } from '../../models/markers';
 import type { MarkerColorName } from '../../models/markers';
 import { ChoiceField } from '../forms/ChoiceField';
-import { MarkerDisc } from '../generic/MarkerDisc';
+import { MarkerDisc } from './MarkerDisc';
 import { useIsNarrow } from '../generic/use-is-narrow';
 
 type Props = {

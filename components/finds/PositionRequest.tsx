@@ -2,10 +2,10 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Coordinate } from '../../models';
-import { useServices } from '../generic/app-context';
+import { useServices } from '../app/app-context';
 import { Banner } from '../generic/Banner';
-import { useNextPosition } from '../generic/location-hooks';
-import { LocationAccessBanner } from '../generic/LocationAccessBanner';
+import { useNextPosition } from '../location/location-hooks';
+import { LocationAccessBanner } from '../location/LocationAccessBanner';
 
 /** After this time the user may have left the find, so a position needs a new request. */
 const REQUEST_TIMEOUT_MS = 120_000;

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { useEffect, useEffectEvent } from 'react';
 import type { FindDraft } from '../../models';
-import { useServices } from '../generic/app-context';
+import { useServices } from '../app/app-context';
 
 /** Stores an unsaved draft when the app leaves the foreground, where it may be killed. */
 export const useDraftStorage = (

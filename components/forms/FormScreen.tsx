@@ -5,8 +5,8 @@ import { SIZES } from '../../stylesheets/theme';
 import { Heading } from '../generic/AppText';
 import { Banner } from '../generic/Banner';
 import { Button } from '../generic/Button';
-import { Screen } from '../generic/Screen';
-import type { SaveControls } from './use-record-form';
+import { Screen } from '../app/Screen';
+import type { SaveControls } from './use-entity-form';
 
 type Props = SaveControls & {
   title: string;

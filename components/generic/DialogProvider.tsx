@@ -2,7 +2,7 @@ import { createContext, useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useRequiredContext } from './app-context';
+import { useRequiredContext } from './use-required-context';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { MenuRow } from './MenuRow';

@@ -7,7 +7,7 @@ import { createThemedStyles, SIZES } from '../../stylesheets/theme';
 import { i18n } from '../../translation';
 import { formatDate } from '../../translation/locale-formats';
 import { Caption } from '../generic/AppText';
-import { RecordOverview } from '../generic/RecordOverview';
+import { EntityOverview } from '../events/EntityOverview';
 import { Touchable } from '../generic/Touchable';
 import { useAppNavigation } from '../navigation';
 
@@ -38,12 +38,12 @@ export const LandCard = memo(
         style={useStyles().card}
         onPress={() => navigation.navigate('LandDetail', { landId: land.id })}
       >
-        <RecordOverview
-          record={land}
+        <EntityOverview
+          entity={land}
           subtitle={t('counts.events', { count: land.eventCount })}
         >
           <Caption>{formatLastVisit(land.lastVisitedAt, todayMs)}</Caption>
-        </RecordOverview>
+        </EntityOverview>
       </Touchable>
     );
   },

@@ -7,12 +7,12 @@ import type { Coordinate } from '../../models';
 import { SIZES } from '../../stylesheets/theme';
 import { formatCoordinate } from '../../translation/measurements';
 import { Field } from '../forms/Field';
-import { useServices } from '../generic/app-context';
+import { useServices } from '../app/app-context';
 import { Caption } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { LocateFixedIcon } from '../generic/icons';
-import { useNextPosition } from '../generic/location-hooks';
-import { LocationAccessBanner } from '../generic/LocationAccessBanner';
+import { useNextPosition } from '../location/location-hooks';
+import { LocationAccessBanner } from '../location/LocationAccessBanner';
 import { getPointBounds } from '../map/content-bounds';
 import { EmbeddedMap } from '../map/EmbeddedMap';
 

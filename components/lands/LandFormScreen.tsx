@@ -5,13 +5,13 @@ import { landSchema } from '../../models/validation';
 import type { LandInput } from '../../models/validation';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
-import { useRecordForm } from '../forms/use-record-form';
-import { useServices } from '../generic/app-context';
+import { useEntityForm } from '../forms/use-entity-form';
+import { useServices } from '../app/app-context';
 import { Button } from '../generic/Button';
 import { TrashIcon } from '../generic/icons';
-import { useOneTimeQuery } from '../generic/queries';
-import { QueryFallbackScreen } from '../generic/QueryFallback';
-import { useConfirmedDelete } from '../generic/use-confirmed-delete';
+import { useOneTimeQuery } from '../app/queries';
+import { QueryFallbackScreen } from '../app/QueryFallback';
+import { useConfirmedDelete } from '../forms/use-confirmed-delete';
 import { getLandCenter } from '../map/content-bounds';
 import { useAppNavigation } from '../navigation';
 import type { ScreenProps } from '../navigation';
@@ -27,7 +27,7 @@ const LandForm = ({ land }: { land?: LandOverview }): ReactElement => {
     note: land?.note ?? '',
     center: land ? getLandCenter(land) : null,
   };
-  const { form, leaveForm, ...saveControls } = useRecordForm({
+  const { form, leaveForm, ...saveControls } = useEntityForm({
     schema: landSchema,
     initialValues,
     saveValues: (_output, input) =>
@@ -56,7 +56,7 @@ const LandForm = ({ land }: { land?: LandOverview }): ReactElement => {
       await confirmDelete({
         name,
         message,
-        deleteRecord: () => lands.deleteLand(id),
+        deleteEntity: () => lands.deleteLand(id),
       })
     ) {
       leaveForm(() => navigation.popToTop());

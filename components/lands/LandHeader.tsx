@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { EventOverview, LandOverview } from '../../models/read-models';
 import { SIZES } from '../../stylesheets/theme';
-import { useServices } from '../generic/app-context';
+import { useServices } from '../app/app-context';
 import { Caption, Heading } from '../generic/AppText';
 import { Banner } from '../generic/Banner';
 import { Button } from '../generic/Button';
 import { PlusIcon } from '../generic/icons';
-import { useServiceQuery } from '../generic/queries';
+import { useServiceQuery } from '../app/queries';
 import {
   getContentBounds,
   getLandCenter,

@@ -10,7 +10,7 @@ import {
   formatDistance,
   formatDuration,
 } from '../../translation/measurements';
-import { useUnits } from '../generic/app-context';
+import { useUnits } from '../app/app-context';
 import { AppText, Caption } from '../generic/AppText';
 
 type Props = { land: LandOverview; events: EventOverview[] };
@@ -19,19 +19,19 @@ export const LandTotals = ({ land, events }: Props): ReactElement => {
   const { t } = useTranslation();
   const units = useUnits();
   const totals = [
-    [t('figures.covered'), formatArea(land.coveredAreaM2, units)],
+    [t('metrics.covered'), formatArea(land.coveredAreaM2, units)],
     [
-      t('figures.walked'),
+      t('metrics.walked'),
       formatDistance(
         sumBy(events, event => event.distanceM),
         units,
       ),
     ],
     [
-      t('figures.duration'),
+      t('metrics.duration'),
       formatDuration(sumBy(events, event => event.durationS)),
     ],
-    [t('figures.finds'), formatNumber(land.findCount)],
+    [t('metrics.finds'), formatNumber(land.findCount)],
   ];
   return (
     <View style={styles.totals}>

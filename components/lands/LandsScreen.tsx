@@ -6,11 +6,11 @@ import { SIZES } from '../../stylesheets/theme';
 import { Heading } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { MapIcon, PlusIcon, SettingsIcon } from '../generic/icons';
-import { useClockSelector } from '../generic/live-state';
+import { useClockSelector } from '../app/live-state';
 import { MessageView } from '../generic/MessageView';
-import { useServiceQuery } from '../generic/queries';
-import { QueryFallback } from '../generic/QueryFallback';
-import { Screen } from '../generic/Screen';
+import { useServiceQuery } from '../app/queries';
+import { QueryFallback } from '../app/QueryFallback';
+import { Screen } from '../app/Screen';
 import type { ScreenProps } from '../navigation';
 import { LandCard } from './LandCard';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { getCoordinateBounds } from '../../geometry/bounds';
-import { parseOutline } from '../../geometry/outline';
+import { parseOutline } from '../../geometry/rendering/outline';
 import {
   commonStyles,
   createThemedStyles,

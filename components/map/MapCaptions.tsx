@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 import { createThemedStyles } from '../../stylesheets/theme';
-import { useServices } from '../generic/app-context';
+import { useServices } from '../app/app-context';
 import { AppText } from '../generic/AppText';
 import type { MapCamera } from './camera';
 import { ScaleBar } from './ScaleBar';

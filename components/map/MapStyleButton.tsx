@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { MAP_STYLES } from '../../models';
 import type { MapStyle } from '../../models';
-import { useServices } from '../generic/app-context';
+import { useServices } from '../app/app-context';
 import { useShowDialog } from '../generic/DialogProvider';
 import { LayersIcon } from '../generic/icons';
 import { MapButton } from './MapButton';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { usePlatformComponents } from '../generic/app-context';
-import { useStableCallback } from '../generic/stable-references';
+import useLatestCallback from 'use-latest-callback';
+import { usePlatformComponents } from '../app/app-context';
 import type { CameraController } from './camera-controller';
 import { GridMap } from './grid/GridMap';
 import type { MapSurfaceHandle, MapSurfaceProps } from './map-surface';
@@ -30,7 +30,7 @@ export const MapSurfaces = ({
     null,
   );
   const [gridHandle, setGridHandle] = useState<MapSurfaceHandle | null>(null);
-  const handleReady = useStableCallback(() => setProviderStatus('ready'));
+  const handleReady = useLatestCallback(() => setProviderStatus('ready'));
 
   useEffect(() => {
     if (providerStatus !== 'loading') {

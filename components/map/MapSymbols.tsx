@@ -6,7 +6,7 @@ import { i18n } from '../../translation';
 import { getFindName } from '../../translation/find-name';
 import { AppText } from '../generic/AppText';
 import { MapPinIcon } from '../generic/icons';
-import { MarkerDisc } from '../generic/MarkerDisc';
+import { MarkerDisc } from '../finds/MarkerDisc';
 import type { FindCluster } from './map-surface';
 
 /** Each symbol is a square of this size, centred on its coordinate. */

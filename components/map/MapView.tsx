@@ -3,24 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LayoutRectangle } from 'react-native';
-import { clusterMarkers } from '../../geometry/marker-clusters';
+import useLatestCallback from 'use-latest-callback';
+import { clusterMarkers } from '../../geometry/rendering/marker-clusters';
 import { createThemedStyles } from '../../stylesheets/theme';
 import { getFindName } from '../../translation/find-name';
-import { useServices } from '../generic/app-context';
+import { useServices } from '../app/app-context';
 import { useShowDialog } from '../generic/DialogProvider';
-import { useIsVisible } from '../generic/live-state';
-import { useGpsStatus, usePositionWatch } from '../generic/location-hooks';
-import {
-  useStableCallback,
-  useStableValue,
-} from '../generic/stable-references';
+import { useIsVisible } from '../app/live-state';
+import { useGpsStatus, usePositionWatch } from '../location/location-hooks';
+import { useStableValue } from '../generic/use-stable-value';
 import { fitCamera, MAX_ZOOM } from './camera';
 import type { MapLayout } from './camera';
 import { createCameraController } from './camera-controller';
 import type { MapViewProps } from './map-view-props';
 import { MapCaptions } from './MapCaptions';
 import { MapSurfaces } from './MapSurfaces';
-import { useFootprintChunks, usePathLines } from './overlay-hooks';
+import { useFootprintChunks, usePathLines } from './layers/use-drawn-layers';
 import { useViewport } from './use-viewport';
 
 /** A pressed cluster of up to this many finds is listed; a larger one is zoomed into. */
@@ -77,7 +75,7 @@ const MeasuredMap = ({
   const viewport = useViewport(controller.store, layout);
   const drawnViewport = isVisible ? viewport : null;
   const [hasReadError, setHasReadError] = useState(false);
-  const handleReadError = useStableCallback(() => setHasReadError(true));
+  const handleReadError = useLatestCallback(() => setHasReadError(true));
   const otherFootprintChunks = useFootprintChunks(
     props.otherFootprint,
     1 - FOOTPRINT_BUDGET_SHARE,
@@ -141,16 +139,16 @@ const MeasuredMap = ({
         position,
       }}
       onGestureStart={controller.startGesture}
-      onGestureEnd={useStableCallback(() => {
+      onGestureEnd={useLatestCallback(() => {
         if (controller.endGesture()) {
           props.onDrag?.();
         }
       })}
-      onPress={useStableCallback(() => props.onPress?.())}
-      onLongPress={useStableCallback(coordinate =>
+      onPress={useLatestCallback(() => props.onPress?.())}
+      onLongPress={useLatestCallback(coordinate =>
         props.onLongPress?.(coordinate),
       )}
-      onClusterPress={useStableCallback(handleClusterPress)}
+      onClusterPress={useLatestCallback(handleClusterPress)}
       renderCaptions={hasImagery => (
         <MapCaptions
           cameraStore={controller.store}

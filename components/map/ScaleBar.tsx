@@ -6,9 +6,9 @@ import type { StoreApi } from 'zustand';
 import { getRoundLength } from '../../models/units';
 import { createThemedStyles } from '../../stylesheets/theme';
 import { formatQuantity } from '../../translation/measurements';
-import { useUnits } from '../generic/app-context';
+import { useUnits } from '../app/app-context';
 import { AppText } from '../generic/AppText';
-import { getMetresPerDp } from './camera';
+import { getMetersPerDp } from './camera';
 import type { MapCamera } from './camera';
 
 export const MAX_SCALE_LENGTH_DP = 120;
@@ -20,10 +20,10 @@ export const ScaleBar = ({
 }): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const metresPerDp = useStore(cameraStore, ({ center, zoom }) =>
-    Number(getMetresPerDp(center.lat, zoom).toPrecision(3)),
+  const metersPerDp = useStore(cameraStore, ({ center, zoom }) =>
+    Number(getMetersPerDp(center.lat, zoom).toPrecision(3)),
   );
-  const length = getRoundLength(MAX_SCALE_LENGTH_DP * metresPerDp, useUnits());
+  const length = getRoundLength(MAX_SCALE_LENGTH_DP * metersPerDp, useUnits());
   const label = formatQuantity(length);
   return (
     <View
@@ -35,7 +35,7 @@ export const ScaleBar = ({
       <AppText variant="badge" allowFontScaling={false}>
         {label}
       </AppText>
-      <View style={[styles.bar, { width: length.lengthM / metresPerDp }]} />
+      <View style={[styles.bar, { width: length.lengthM / metersPerDp }]} />
     </View>
   );
 };

@@ -28,7 +28,7 @@ export type MapCamera = {
 
 export const getWorldSizeDp = (zoom: number): number => 256 * 2 ** zoom;
 
-export const getMetresPerDp = (lat: number, zoom: number): number =>
+export const getMetersPerDp = (lat: number, zoom: number): number =>
   (EQUATOR_LENGTH_M * Math.cos(lat * RADIANS_PER_DEGREE)) /
   getWorldSizeDp(zoom);
 

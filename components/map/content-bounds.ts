@@ -1,5 +1,5 @@
 import { getCoordinateBounds } from '../../geometry/bounds';
-import { parseOutline } from '../../geometry/outline';
+import { parseOutline } from '../../geometry/rendering/outline';
 import type { Bounds, Coordinate, Land } from '../../models';
 
 /** Bounds of a footprint outline and of `points`; null if both are empty. */

@@ -1,5 +1,5 @@
 import type { SearchEvent } from '../../models';
-import type { FootprintScope } from '../../services/types';
+import type { FootprintScope } from '../../services/footprint/types';
 import type { FootprintOverlay } from './map-view-props';
 
 /** `events` are the events in `scope`; without any there is nothing to draw. */

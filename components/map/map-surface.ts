@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import type { PathLine } from '../../geometry/path-layer';
+import type { PathLine } from '../../geometry/rendering/path-layer';
 import type { RenderChunk } from '../../geometry/types';
 import type { Coordinate, MapStyle } from '../../models';
 import type { FindMarker } from '../../models/read-models';

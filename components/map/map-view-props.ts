@@ -1,6 +1,6 @@
 import type { Bounds, Coordinate, MapStyle } from '../../models';
 import type { FindMarker } from '../../models/read-models';
-import type { FootprintScope } from '../../services/types';
+import type { FootprintScope } from '../../services/footprint/types';
 import type { MapPadding } from './camera';
 
 export type FootprintOverlay = {

@@ -9,7 +9,7 @@ import {
   SIZES,
   useTheme,
 } from '../../stylesheets/theme';
-import { useServices } from '../generic/app-context';
+import { useServices } from '../app/app-context';
 import { XIcon } from '../generic/icons';
 import { Touchable } from '../generic/Touchable';
 import { PhotoViewer } from './PhotoViewer';

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SwiperFlatList } from 'react-native-swiper-flatlist';
 import type { DraftPhoto } from '../../models';
 import { commonStyles, createThemedStyles } from '../../stylesheets/theme';
-import { useServices } from '../generic/app-context';
+import { useServices } from '../app/app-context';
 import { AppText } from '../generic/AppText';
 import { IconButton } from '../generic/IconButton';
 import { ChevronLeftIcon, ChevronRightIcon, XIcon } from '../generic/icons';

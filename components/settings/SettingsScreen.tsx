@@ -11,8 +11,8 @@ import { ChoiceField } from '../forms/ChoiceField';
 import { Field } from '../forms/Field';
 import { FormScreen } from '../forms/FormScreen';
 import { SwathField } from '../forms/TextField';
-import { useRecordForm } from '../forms/use-record-form';
-import { useServices } from '../generic/app-context';
+import { useEntityForm } from '../forms/use-entity-form';
+import { useServices } from '../app/app-context';
 import { AppText, Caption } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { ExternalLinkIcon } from '../generic/icons';
@@ -26,7 +26,7 @@ export const SettingsScreen = (): ReactElement => {
   const { t } = useTranslation();
   const { settings, location } = useServices();
   const saved = settings.store.getState();
-  const { form, updateValues, ...saveControls } = useRecordForm({
+  const { form, updateValues, ...saveControls } = useEntityForm({
     schema: settingsFormSchema,
     initialValues: {
       ...saved,

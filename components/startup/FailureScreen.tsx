@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StartupError } from '../../services/startup-error';
 import { commonStyles, createThemedStyles } from '../../stylesheets/theme';
-import { AppHeader } from '../generic/AppHeader';
+import { NavigationBar } from '../app/NavigationBar';
 import { Caption } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { CircleAlertIcon } from '../generic/icons';
@@ -23,7 +23,7 @@ export const FailureScreen = ({
       : { title: t('errors.renderTitle'), message: t('errors.renderMessage') };
   return (
     <View style={styles.screen}>
-      <AppHeader />
+      <NavigationBar />
       <ScrollView contentContainerStyle={commonStyles.grow}>
         <MessageView icon={CircleAlertIcon} {...text}>
           <Button

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { commonStyles, createThemedStyles } from '../../stylesheets/theme';
-import { Logo } from '../generic/Logo';
+import { Logo } from '../app/Logo';
 
 /** Continues the native launch screen until the services are ready. */
 export const LaunchScreen = (): ReactElement => {

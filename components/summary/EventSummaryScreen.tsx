@@ -1,28 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { roundPassFigures } from '../../models/pass-rounding';
+import { roundPassMetrics } from '../../models/pass-rounding';
 import type { EventDetail, FindSummary } from '../../models/read-models';
 import {
   commonStyles,
   createThemedStyles,
   SIZES,
 } from '../../stylesheets/theme';
-import { PassFigures } from '../events/PassFigures';
-import { useServices, useUnits } from '../generic/app-context';
+import { PassMetrics } from '../passes/PassMetrics';
+import { useServices, useUnits } from '../app/app-context';
 import { Caption, Heading } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { MapIcon, PencilIcon, RotateCcwIcon } from '../generic/icons';
-import { useServiceQuery } from '../generic/queries';
-import { QueryFallbackScreen } from '../generic/QueryFallback';
-import { RebuildProgress } from '../generic/RebuildProgress';
-import { Screen } from '../generic/Screen';
+import { useServiceQuery } from '../app/queries';
+import { QueryFallbackScreen } from '../app/QueryFallback';
+import { RebuildProgress } from '../events/RebuildProgress';
+import { Screen } from '../app/Screen';
 import { useSingleFlight } from '../generic/use-single-flight';
 import { useAppNavigation, useOpenEventMap } from '../navigation';
 import type { ScreenProps } from '../navigation';
 import { PhotoStrip } from '../photos/PhotoStrip';
-import { FindTypeBars } from './FindTypeBars';
-import { SummaryFigures } from './SummaryFigures';
+import { FindTypeBars } from '../finds/FindTypeBars';
+import { SummaryMetrics } from './SummaryMetrics';
 import { SummaryHeader } from './SummaryHeader';
 
 const EventSummary = ({
@@ -74,7 +74,7 @@ const EventSummary = ({
         <Heading variant="title">{event.name}</Heading>
         <SummaryHeader event={event} />
         <RebuildProgress eventId={event.id} />
-        <SummaryFigures event={event} />
+        <SummaryMetrics event={event} />
         <View style={styles.section}>
           <Heading>{t('counts.finds', { count: event.findCount })}</Heading>
           {event.findCount === 0 && <Caption>{t('summary.noFinds')}</Caption>}
@@ -86,9 +86,9 @@ const EventSummary = ({
           {event.passes.length === 0 && (
             <Caption style={styles.emptyPasses}>{t('passes.empty')}</Caption>
           )}
-          {roundPassFigures(event.passes, units).map(pass => (
+          {roundPassMetrics(event.passes, units).map(pass => (
             <View key={pass.id} style={styles.pass}>
-              <PassFigures pass={pass} />
+              <PassMetrics pass={pass} />
             </View>
           ))}
         </View>

@@ -6,7 +6,7 @@ import type { EventOverview } from '../../models/read-models';
 import { commonStyles, createThemedStyles } from '../../stylesheets/theme';
 import { formatDate, formatNumber } from '../../translation/locale-formats';
 import { formatArea } from '../../translation/measurements';
-import { useUnits } from '../generic/app-context';
+import { useUnits } from '../app/app-context';
 import { AppText, Caption } from '../generic/AppText';
 import { useIsNarrow } from '../generic/use-is-narrow';
 import { FootprintThumbnail } from '../map/FootprintThumbnail';
@@ -61,7 +61,7 @@ export const SummaryHeader = ({
           </View>
         </View>
         <View>
-          <AppText variant="figure" maxFontSizeMultiplier={1.2}>
+          <AppText variant="metric" maxFontSizeMultiplier={1.2}>
             {formatArea(event.coveredAreaM2, units)}
           </AppText>
           <Caption>{t('summary.coveredArea')}</Caption>

@@ -22,9 +22,9 @@ const runCli = async (): Promise<void> => {
     throw new Error(USAGE);
   }
   for (const filePath of filePaths) {
-    const { figures, geometry } = await replayFile(filePath, swathM);
+    const { metrics, geometry } = await replayFile(filePath, swathM);
     console.log(
-      JSON.stringify(values.geometry ? { ...figures, ...geometry } : figures),
+      JSON.stringify(values.geometry ? { ...metrics, ...geometry } : metrics),
     );
   }
 };

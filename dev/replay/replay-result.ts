@@ -8,12 +8,12 @@ import {
   readPasses,
 } from '../../services/storage/event-queries';
 import { readEventVertices } from '../../services/storage/point-queries';
-import { requireRecord } from '../../services/storage/sql';
+import { requireEntity } from '../../services/storage/sql';
 import { readAllEventTiles } from '../../services/storage/tile-queries';
 import type { ReplayedEvent } from './replay-fix-log';
 
 type ReplayResult = {
-  figures: Pick<
+  metrics: Pick<
     SearchEvent,
     'status' | 'distanceM' | 'coveredAreaM2' | 'durationS'
   > & {
@@ -30,7 +30,7 @@ export const readReplayResult = async (
   database: Database,
   { eventId, endTimeMs }: Omit<ReplayedEvent, 'landId'>,
 ): Promise<ReplayResult> => {
-  const event = requireRecord(
+  const event = requireEntity(
     await readEventOverview(database, eventId),
     'eventId',
     eventId,
@@ -54,7 +54,7 @@ export const readReplayResult = async (
   const lines = [...segments.values()].filter(line => line.length >= 2);
 
   return {
-    figures: {
+    metrics: {
       status: event.status,
       passCount: passes.length,
       segmentCount: lines.length,

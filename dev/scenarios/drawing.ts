@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import { area, bboxClip, earthRadius, multiPolygon } from '@turf/turf';
 import type { Position } from 'geojson';
-import type { RenderBudget } from '../../geometry/chunk-drawing';
+import type { RenderBudget } from '../../geometry/rendering/chunk-drawing';
 import { parseMultiPolygon } from '../../geometry/multi-polygon';
 import { countVertices } from '../../geometry/rings';
 import type {

@@ -1,6 +1,9 @@
 import { sumBy } from 'es-toolkit/math';
 import { completeComputation } from '../../geometry/computation';
-import { bufferLines, mergeBuffer } from '../../geometry/footprint-tiles';
+import {
+  bufferLines,
+  mergeBuffer,
+} from '../../geometry/footprint/footprint-tiles';
 import { getTileKey } from '../../geometry/tile-grid';
 import type {
   Computation,

@@ -1,5 +1,5 @@
 import type { CSSProperties, ReactElement } from 'react';
-import type { DatePickerProps } from '../../components/generic/date-picker-props';
+import type { DatePickerProps } from '../../components/forms/date-picker-props';
 import { SIZES, useTheme } from '../../stylesheets/theme';
 
 export const BrowserDatePicker = ({

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import type { CSSProperties, ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useServices } from '../../components/generic/app-context';
-import { useStableCallback } from '../../components/generic/stable-references';
+import useLatestCallback from 'use-latest-callback';
+import { useServices } from '../../components/app/app-context';
 import { toScreenPoint, zoomCamera } from '../../components/map/camera';
 import type { MapCamera } from '../../components/map/camera';
 import { GridMap } from '../../components/map/grid/GridMap';
@@ -43,7 +43,7 @@ export const PreviewMap = ({
     [],
   );
 
-  const handleCameraChange = useStableCallback((camera: MapCamera) => {
+  const handleCameraChange = useLatestCallback((camera: MapCamera) => {
     cameraRef.current = camera;
     props.onCameraChange(camera);
   });

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Polygon, Polyline } from 'react-native-maps';
 import { PATH_WIDTH_DP } from '../../components/map/map-surface';
-import type { PathLine } from '../../geometry/path-layer';
+import type { PathLine } from '../../geometry/rendering/path-layer';
 import type { RenderChunk } from '../../geometry/types';
 import { toLatLng } from './coordinates';
 

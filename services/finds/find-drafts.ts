@@ -12,7 +12,7 @@ import {
   buildDraftUpsert,
   readDraft,
 } from '../storage/find-queries';
-import type { AddPhotosResult, FindService } from '../types';
+import type { AddPhotosResult, FindService } from './types';
 import type { PhotoFiles } from './photo-files';
 
 type FindDrafts = Pick<FindService, 'addPhotos' | 'storeDraft'> & {

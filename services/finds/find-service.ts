@@ -16,9 +16,9 @@ import {
   buildDelete,
   buildInsert,
   buildUpdate,
-  requireRecord,
+  requireEntity,
 } from '../storage/sql';
-import type { FindService } from '../types';
+import type { FindService } from './types';
 import { createFindDrafts } from './find-drafts';
 import type { PhotoFiles } from './photo-files';
 
@@ -40,7 +40,7 @@ export const createFindService = (
       findSchema,
       draft,
     );
-    const { landId } = requireRecord(
+    const { landId } = requireEntity(
       await readEventHeader(database, eventId),
       'eventId',
       eventId,
@@ -48,7 +48,7 @@ export const createFindService = (
     const savedFind =
       findId === null
         ? null
-        : requireRecord(await readFind(database, findId), 'findId', findId);
+        : requireEntity(await readFind(database, findId), 'findId', findId);
     const id = findId ?? uuid.v4();
     const updatedAt = toTimestamp(clock.getTimeMs());
     const columns = { ...fields, ...position, updatedAt };

@@ -1,5 +1,5 @@
 import { runComputation, yieldWithTimer } from '../../geometry/computation';
-import { buildOutline, mergeOutlines } from '../../geometry/outline';
+import { buildOutline, mergeOutlines } from '../../geometry/rendering/outline';
 import { coalesceCalls } from '../concurrency/coalesce-calls';
 import type { ServiceContext } from '../service-context';
 import { readEventOutlines } from '../storage/event-queries';
@@ -11,8 +11,8 @@ import {
   readStaleEventIds,
   readStaleEventMark,
   readStaleLandMarks,
-} from '../storage/stale-marks';
-import type { StaleLandMark } from '../storage/stale-marks';
+} from '../storage/dirty-flags';
+import type { StaleLandMark } from '../storage/dirty-flags';
 import { readAllEventTiles } from '../storage/tile-queries';
 import type { FootprintMerger } from './footprint-merger';
 import { refreshStaleLandTiles } from './land-union';

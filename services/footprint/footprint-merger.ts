@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { coalesceCalls } from '../concurrency/coalesce-calls';
 import type { ServiceContext } from '../service-context';
 import type { CachedEvent } from '../storage/event-cache';
-import type { FootprintState } from '../types';
+import type { FootprintState } from './types';
 import { mergeNextBatch } from './merge-batch';
 
 /** A merge of more points counts as a rebuild: it shows progress, and no command waits for it. */

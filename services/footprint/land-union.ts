@@ -1,12 +1,12 @@
 import { chunk } from 'es-toolkit/array';
 import { runComputation, yieldWithTimer } from '../../geometry/computation';
-import { unionTiles } from '../../geometry/footprint-tiles';
+import { unionTiles } from '../../geometry/footprint/footprint-tiles';
 import { getTileKey } from '../../geometry/tile-grid';
 import type { FootprintTile, TileIndex } from '../../geometry/types';
 import type { Database } from '../dependencies';
 import type { ServiceContext } from '../service-context';
 import { buildDelete, GEOJSON_ROW_PAGE_SIZE } from '../storage/sql';
-import { readStaleTileMarks } from '../storage/stale-marks';
+import { readStaleTileMarks } from '../storage/dirty-flags';
 import {
   buildLandTileDelete,
   buildTileUpsert,

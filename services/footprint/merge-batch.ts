@@ -1,9 +1,12 @@
 import { sumBy } from 'es-toolkit/math';
 import { runComputation } from '../../geometry/computation';
-import { bufferLines, mergeBuffer } from '../../geometry/footprint-tiles';
+import {
+  bufferLines,
+  mergeBuffer,
+} from '../../geometry/footprint/footprint-tiles';
 import { getTileKey } from '../../geometry/tile-grid';
 import type { FootprintTile } from '../../geometry/types';
-import { incrementPassFigure } from '../../models/event-state';
+import { incrementPassMetric } from '../../models/event-state';
 import { yieldWithQuery } from '../concurrency/yield';
 import type { SqlStatement } from '../dependencies';
 import type { ServiceContext } from '../service-context';
@@ -15,7 +18,7 @@ import {
   buildStaleEventMark,
   buildStaleTileMark,
   buildTileRemovalMarks,
-} from '../storage/stale-marks';
+} from '../storage/dirty-flags';
 import { buildTileUpsert, EVENT_TILES } from '../storage/tile-queries';
 
 const MERGE_BATCH_SIZE = 100;
@@ -165,7 +168,7 @@ export const mergeNextBatch = async (
     );
   }
   event.mergedPointSequence = batch.lastSequence;
-  event.state = incrementPassFigure(
+  event.state = incrementPassMetric(
     event.state,
     batch.passId,
     'addedAreaM2',

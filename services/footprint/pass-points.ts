@@ -3,7 +3,7 @@ import type { ServiceContext } from '../service-context';
 import { readPassVertices } from '../storage/point-queries';
 import type { TrackVertex } from '../storage/point-queries';
 import { SMALL_ROW_PAGE_SIZE } from '../storage/sql';
-import type { PathPoint } from '../types';
+import type { PathPoint } from './types';
 
 export const watchPassPoints = (
   { database, eventCache, newPoints, tasks }: ServiceContext,

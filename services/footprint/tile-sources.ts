@@ -10,7 +10,7 @@ import {
   readTileIndexes,
   readTiles,
 } from '../storage/tile-queries';
-import type { FootprintScope } from '../types';
+import type { FootprintScope } from './types';
 import { computeUnionTiles } from './land-union';
 
 const addIndexes = (

@@ -10,7 +10,7 @@ import type {
 } from '../dependencies';
 import type { ServiceContext } from '../service-context';
 import { buildDelete, buildInsert } from '../storage/sql';
-import type { LocationAccess, LocationState } from '../types';
+import type { LocationAccess, LocationState } from './types';
 
 type Permission = keyof LocationPermissions;
 

@@ -1,7 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { smoothHeading } from '../../models/heading';
 import type { HeadingSource, Unsubscribe } from '../dependencies';
-import type { DeviceState, LocationService, LocationState } from '../types';
+import type { DeviceState } from '../service-context';
+import type { LocationService, LocationState } from './types';
 
 export const createHeadingFeed = (
   headingSource: HeadingSource,

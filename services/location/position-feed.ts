@@ -6,7 +6,9 @@ import type {
   Unsubscribe,
 } from '../dependencies';
 import type { ServiceContext } from '../service-context';
-import type { ActiveRecording, DeviceState, ReceivedFix } from '../types';
+import type { ActiveRecording } from '../recording/types';
+import type { DeviceState } from '../service-context';
+import type { ReceivedFix } from './types';
 import type { AccessMonitor } from './access-monitor';
 
 export type TrackingMode = ActiveRecording['trackingMode'];

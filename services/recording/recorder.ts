@@ -12,8 +12,8 @@ import type { PositionFeed, TrackingMode } from '../location/position-feed';
 import type { ServiceContext } from '../service-context';
 import type { CachedEvent } from '../storage/event-cache';
 import { buildTransitionWrites } from '../storage/event-queries';
-import { buildStaleEventMark } from '../storage/stale-marks';
-import type { ActiveRecording, Interruption, RecordingState } from '../types';
+import { buildStaleEventMark } from '../storage/dirty-flags';
+import type { ActiveRecording, Interruption, RecordingState } from './types';
 import { createRecordingSession, getLastPass } from './recording-session';
 import type { RecordingSession } from './recording-session';
 

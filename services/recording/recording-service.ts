@@ -12,13 +12,9 @@ import type { PositionFeed, TrackingMode } from '../location/position-feed';
 import type { ServiceContext } from '../service-context';
 import type { CachedEvent } from '../storage/event-cache';
 import { readRecordingEventId } from '../storage/event-queries';
-import { requireRecord } from '../storage/sql';
-import type {
-  Interruption,
-  LocationAccess,
-  RecordingService,
-  RecordResult,
-} from '../types';
+import { requireEntity } from '../storage/sql';
+import type { Interruption, RecordingService, RecordResult } from './types';
+import type { LocationAccess } from '../location/types';
 import { createRecorder } from './recorder';
 import type { Transition } from './recorder';
 import { getLastPass } from './recording-session';
@@ -99,7 +95,7 @@ export const createRecordingService = (
         ? 'recording'
         : 'other-event-recording';
     }
-    const event = requireRecord(
+    const event = requireEntity(
       await eventCache.loadEvent(eventId),
       'eventId',
       eventId,

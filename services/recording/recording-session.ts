@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit/array';
 import type { Mutex } from 'async-mutex';
 import uuid from 'react-native-uuid';
 import type { Pass, TrackPoint } from '../../models';
-import { incrementPassFigure } from '../../models/event-state';
+import { incrementPassMetric } from '../../models/event-state';
 import { toTimestamp } from '../../models/timestamp';
 import { createTrackFilter, getStoredTimeMs } from '../../models/track-filter';
 import type { FilteredFix } from '../../models/track-filter';
@@ -14,7 +14,7 @@ import type { ServiceContext } from '../service-context';
 import type { CachedEvent } from '../storage/event-cache';
 import { buildDefaultCenterUpdate } from '../storage/land-queries';
 import { buildInsert, buildUpdate } from '../storage/sql';
-import type { ReceivedFix } from '../types';
+import type { ReceivedFix } from '../location/types';
 
 const MERGE_INTERVAL_MS = 5000;
 const MAX_FIXES_PER_TASK = 25;
@@ -75,7 +75,7 @@ export const createRecordingSession = (
     const point = createPoint(event, filteredFix);
     event.lastPoint = point;
     event.pendingPoints.set(point.sequence, point);
-    event.state = incrementPassFigure(
+    event.state = incrementPassMetric(
       event.state,
       point.passId,
       'distanceM',

@@ -13,7 +13,7 @@ import {
   sortDescending,
 } from './sql';
 
-/** An event without its figures and outline. */
+/** An event without its metrics and outline. */
 export type EventHeader = Pick<
   SearchEvent,
   'id' | 'landId' | 'name' | 'swathM' | 'status' | 'finishedAt'

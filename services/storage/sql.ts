@@ -53,18 +53,18 @@ export const queryFirstRow = async <Row>(
 ): Promise<Row | null> =>
   (await database.queryRows<Row>(sql, parameters))[0] ?? null;
 
-/** Returns `record`, or throws if the lookup of `id` found none. */
-export const requireRecord = <Row>(
-  record: Row | null,
+/** Returns `entity`, or throws if the lookup of `id` found none. */
+export const requireEntity = <Row>(
+  entity: Row | null,
   parameterName: string,
   id: string,
 ): Row => {
-  if (record === null) {
+  if (entity === null) {
     throw new RangeError(
-      `${parameterName} must identify a stored record, received ${id}`,
+      `${parameterName} must identify a stored entity, received ${id}`,
     );
   }
-  return record;
+  return entity;
 };
 
 type PagedQuery = {

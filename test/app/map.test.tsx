@@ -5,7 +5,7 @@ import {
   findButton,
   pressButton,
   pressControl,
-  readFigure,
+  readMetric,
   setUpApp,
 } from '../support/app-harness';
 
@@ -28,11 +28,11 @@ describe('the camera', () => {
   test('turns with the heading only while Compass is on', async () => {
     await app.launchOnEventMap();
     await pressControl('switch', 'Compass');
-    await app.perform(() => app.device.emitHeading(90));
+    await app.runInAct(() => app.device.emitHeading(90));
     expect(app.map.camera.headingDeg).toBeCloseTo(90);
 
     await pressControl('switch', 'Compass');
-    await app.perform(() => app.device.emitHeading(120));
+    await app.runInAct(() => app.device.emitHeading(120));
     expect(app.map.camera.headingDeg).toBe(0);
   });
 });
@@ -40,7 +40,7 @@ describe('the camera', () => {
 describe('imagery', () => {
   test('is reported as unavailable offline, while styles still switch', async () => {
     await app.launchOnEventMap();
-    await app.perform(() => app.device.setOnline(false));
+    await app.runInAct(() => app.device.setOnline(false));
     await pressButton('Map style');
     await pressControl('radio', 'Satellite');
     expect(app.map.props.mapStyle).toBe('satellite');
@@ -48,7 +48,7 @@ describe('imagery', () => {
       screen.getByText('Map imagery unavailable offline'),
     ).toBeOnTheScreen();
 
-    await app.perform(() => app.device.setOnline(true));
+    await app.runInAct(() => app.device.setOnline(true));
     expect(screen.queryByText(/imagery unavailable/)).toBeNull();
   });
 
@@ -108,11 +108,11 @@ describe('location', () => {
 
   test('switched-off location disables Record until a fix arrives', async () => {
     await app.launchOnEventMap();
-    await app.perform(() => app.device.location.setServicesEnabled(false));
+    await app.runInAct(() => app.device.location.setServicesEnabled(false));
     expect(screen.getByText(/Location is switched off/)).toBeOnTheScreen();
     expect(await findButton('Record')).toBeDisabled();
 
-    await app.perform(() => app.device.location.setServicesEnabled(true));
+    await app.runInAct(() => app.device.location.setServicesEnabled(true));
     await app.emitPosition([0, 0]);
     expect(await findButton('Record')).toBeEnabled();
   });
@@ -136,7 +136,7 @@ describe('location', () => {
       await screen.findByText(/only while Swathmap is on screen/),
     ).toBeOnTheScreen();
     await app.walkLine([0, 0], [0, 20]);
-    expect(readFigure('Distance')).toBe(20);
+    expect(readMetric('Distance')).toBe(20);
     expect(location.isTrackingInBackground()).toBe(false);
 
     await pressButton('Pause');

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {
   fitCamera,
-  getMetresPerDp,
+  getMetersPerDp,
   getVisibleBounds,
   toCoordinate,
   toScreenPoint,
@@ -54,7 +54,7 @@ test('the scale agrees with geodesic distance', () => {
     expect(
       getDistanceM(left, right) /
         100 /
-        getMetresPerDp(camera.center.lat, camera.zoom),
+        getMetersPerDp(camera.center.lat, camera.zoom),
     ).toBeCloseTo(1, 2);
   });
 });

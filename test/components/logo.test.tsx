@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { Path } from 'react-native-svg';
-import { Logo } from '../../components/generic/Logo';
+import { Logo } from '../../components/app/Logo';
 
 test('the header draws the path of assets/logo.svg', () => {
   render(<Logo size={24} />);

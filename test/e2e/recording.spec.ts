@@ -9,11 +9,11 @@ test('a newcomer presses Record and sees the footprint grow', async ({
   await preview.pressButton('Record');
 
   await expect(preview.getFootprint()).toBeInViewport();
-  const firstAreaM2 = await preview.readFigure('Covered');
+  const firstAreaM2 = await preview.readMetric('Covered');
   await expect
-    .poll(() => preview.readFigure('Covered'))
+    .poll(() => preview.readMetric('Covered'))
     .toBeGreaterThan(firstAreaM2);
-  expect(await preview.readFigure('Distance')).toBeGreaterThan(4);
+  expect(await preview.readMetric('Distance')).toBeGreaterThan(4);
 });
 
 test('a reload in mid-recording leaves the event paused with every point', async ({
@@ -23,7 +23,7 @@ test('a reload in mid-recording leaves the event paused with every point', async
   await preview.createLand();
   await preview.createEvent();
   await preview.recordLine(0, 55);
-  await expect.poll(() => preview.readFigure('Distance')).toBe(55);
+  await expect.poll(() => preview.readMetric('Distance')).toBe(55);
   // A read queues behind the last insert, so the row proves that it has committed.
   await preview.pressButton('Back');
   await expect(preview.getButton(/^Morning pass.*Recording/)).toBeVisible();
@@ -33,8 +33,8 @@ test('a reload in mid-recording leaves the event paused with every point', async
   await expect(preview.getText('Paused')).toBeVisible();
   await expect(preview.getFootprint()).toBeInViewport();
   expect([
-    await preview.readFigure('Distance'),
-    await preview.readFigure('Covered'),
+    await preview.readMetric('Distance'),
+    await preview.readMetric('Covered'),
   ]).toEqual([55, 84]);
 });
 
@@ -72,10 +72,10 @@ test('a saved event is opened, recorded again, finished and reopened', async ({
   await expect(
     preview.getMap().locator('path[fill^="rgba(123"]'),
   ).toBeInViewport();
-  expect(await preview.readFigure('Covered')).toBe(0);
+  expect(await preview.readMetric('Covered')).toBe(0);
   await preview.recordLine(50, 100);
   await preview.pressButton('Stop');
-  await expect.poll(() => preview.readFigure('Covered')).toBe(77);
+  await expect.poll(() => preview.readMetric('Covered')).toBe(77);
   await preview.pressButton('Back');
   await expect(preview.getText('Covered 152 m²')).toBeVisible();
 });

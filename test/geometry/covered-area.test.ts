@@ -5,7 +5,7 @@ import { getTilePositions } from '../../dev/scenarios/drawing';
 import { buildFootprint } from '../../dev/scenarios/memory-footprint';
 import { createRandom } from '../../dev/scenarios/random';
 import { completeComputation } from '../../geometry/computation';
-import { bufferLines } from '../../geometry/footprint-tiles';
+import { bufferLines } from '../../geometry/footprint/footprint-tiles';
 import {
   createLine,
   createTrack,

@@ -2,7 +2,7 @@ import { offsetCoordinate } from '../../dev/scenarios';
 import { createViewport, getPolygons } from '../../dev/scenarios/drawing';
 import { buildFootprint } from '../../dev/scenarios/memory-footprint';
 import { yieldWithTimer } from '../../geometry/computation';
-import { parseOutline } from '../../geometry/outline';
+import { parseOutline } from '../../geometry/rendering/outline';
 import {
   CENTER,
   createFixture,

@@ -7,7 +7,7 @@ import {
   bufferLines,
   mergeBuffer,
   unionTiles,
-} from '../../geometry/footprint-tiles';
+} from '../../geometry/footprint/footprint-tiles';
 import { getTileKey } from '../../geometry/tile-grid';
 import {
   createLine,

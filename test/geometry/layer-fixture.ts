@@ -10,8 +10,8 @@ import {
   completeComputation,
   yieldWithTimer,
 } from '../../geometry/computation';
-import { createFootprintLayer } from '../../geometry/footprint-layer';
-import { buildOutline } from '../../geometry/outline';
+import { createFootprintLayer } from '../../geometry/rendering/footprint-layer';
+import { buildOutline } from '../../geometry/rendering/outline';
 import {
   createLine,
   createTrack,

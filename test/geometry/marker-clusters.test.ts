@@ -3,7 +3,7 @@ import { offsetCoordinate } from '../../dev/scenarios';
 import { createViewport, getMetersPerDp } from '../../dev/scenarios/drawing';
 import { createRandom } from '../../dev/scenarios/random';
 import { containsCoordinate } from '../../geometry/bounds';
-import { clusterMarkers } from '../../geometry/marker-clusters';
+import { clusterMarkers } from '../../geometry/rendering/marker-clusters';
 import { createLine, EXTREME_ORIGINS, ORIGIN } from './support';
 
 const createMarkers = (offsets, origin = ORIGIN) =>

@@ -17,7 +17,7 @@ import {
   buildOutline,
   mergeOutlines,
   parseOutline,
-} from '../../geometry/outline';
+} from '../../geometry/rendering/outline';
 import {
   createLine,
   createTrack,

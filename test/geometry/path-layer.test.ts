@@ -1,7 +1,7 @@
 import { offsetCoordinate } from '../../dev/scenarios';
 import { createViewport } from '../../dev/scenarios/drawing';
 import { yieldWithTimer } from '../../geometry/computation';
-import { createPathLayer } from '../../geometry/path-layer';
+import { createPathLayer } from '../../geometry/rendering/path-layer';
 import {
   createTrack,
   mockSlowClock,

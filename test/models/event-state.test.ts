@@ -47,7 +47,7 @@ test.each([
   ['record@50 pause@60 record@10 finish@20', 'finished', 1, 10, 10],
 ])(
   '%s is %s with %d passes, %d s in all and %d s active at 100 s',
-  (script, status, ...figures) => {
+  (script, status, ...metrics) => {
     const { passes, ...state } = runScript(script);
     expect(state).toEqual({
       status,
@@ -57,7 +57,7 @@ test.each([
       passes.length,
       getDurationS(passes, 100_000),
       getActiveDurationS(passes, 100_000),
-    ]).toEqual(figures);
+    ]).toEqual(metrics);
   },
 );
 

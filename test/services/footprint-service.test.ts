@@ -1,5 +1,5 @@
 import { setImmediate as waitForNextTask } from 'node:timers/promises';
-import type { PathPoint } from '../../services/types';
+import type { PathPoint } from '../../services/footprint/types';
 import { createWalkFixes } from '../fakes/scripted-fixes';
 import { expectConsistentStorage } from './storage-invariants';
 import {
@@ -93,7 +93,7 @@ test.each([1, 2, 3])(
       };
     });
     dateSpy.mockRestore();
-    expect((await app.readStoredFigures()).coveredAreaM2).toEqual(
+    expect((await app.readStoredMetrics()).coveredAreaM2).toEqual(
       matchLineArea(50, 0.3),
     );
   },

@@ -101,7 +101,7 @@ test('a pass with no point after the latest Record ends at that Record', async (
   await app.recording.recordEvent(app.eventId);
   app.device.clock.advanceTime(60_000);
   await app.relaunchApp();
-  expect(await app.readStoredFigures()).toMatchObject({
+  expect(await app.readStoredMetrics()).toMatchObject({
     durationS: 68,
     activeDurationS: 8,
   });

@@ -85,7 +85,7 @@ describe('permissions', () => {
       await device.walkLine([0, 0], [10, 0]);
       device.permissions.location.foreground = foreground;
       device.location.emitError('permission-denied');
-      expect(await app.readStoredFigures()).toMatchObject({
+      expect(await app.readStoredMetrics()).toMatchObject({
         status: 'paused',
         pointCount: 9,
         durationS: 8,
@@ -114,7 +114,7 @@ describe('permissions', () => {
       false,
     ]);
     await device.walkLine([20, 0], [30, 0]);
-    expect(await app.readStoredFigures()).toMatchObject({
+    expect(await app.readStoredMetrics()).toMatchObject({
       segmentCount: 1,
       pointCount: 25,
     });
@@ -131,7 +131,7 @@ describe('tracking', () => {
     await device.walkLine([10, 0], [110, 0]);
     device.setAppActive(true);
     await device.walkLine([110, 0], [120, 0]);
-    expect(await app.readStoredFigures()).toMatchObject({
+    expect(await app.readStoredMetrics()).toMatchObject({
       status: 'recording',
       segmentCount: 2,
       pointCount: 18,
@@ -161,7 +161,7 @@ describe('tracking', () => {
     await app.recording.pauseEvent(app.eventId);
     await device.walkLine([0, 0], [10, 0]);
     await app.relaunchApp();
-    expect(await app.readStoredFigures()).toMatchObject({
+    expect(await app.readStoredMetrics()).toMatchObject({
       status: 'paused',
       pointCount: 0,
     });
@@ -194,7 +194,7 @@ describe('tracking', () => {
       device.clock.advanceTime(3_600_000);
       await changePermissions(changes);
       expect(app.getRecordingState().interruption?.cause).toBe(cause);
-      expect(await app.readStoredFigures()).toMatchObject({
+      expect(await app.readStoredMetrics()).toMatchObject({
         status: 'paused',
         durationS: 8,
       });

@@ -105,12 +105,12 @@ test.each<[string, () => Promise<void>]>([
   ['land', () => app.lands.deleteLand(app.landId)],
 ])(
   'deleting the recording %s stops tracking and leaves no row or file',
-  async (_, deleteRecord) => {
+  async (_, deleteEntity) => {
     await app.recording.recordEvent(app.eventId);
     await app.device.walkLine([0, 0], [15, 0]);
     await app.saveFindWithPhotos(2);
     await app.finds.addPhotos(app.createDraft(), 'camera');
-    await deleteRecord();
+    await deleteEntity();
     expect(app.device.location.isTrackingInBackground()).toBe(false);
     expect(app.getRecordingState().activeRecording).toBeNull();
     expect(app.device.storage.photoFiles.size).toBe(0);

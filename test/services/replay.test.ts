@@ -93,8 +93,8 @@ test('the command prints one result per log, and exits with 1 at a malformed log
   );
   rmSync(directory, { recursive: true });
 
-  const { track, footprint, ...figures } = JSON.parse(stdout);
-  expect(figures).toEqual({
+  const { track, footprint, ...metrics } = JSON.parse(stdout);
+  expect(metrics).toEqual({
     status: 'paused',
     passCount: 1,
     segmentCount: 1,
@@ -105,7 +105,7 @@ test('the command prints one result per log, and exits with 1 at a malformed log
     activeDurationS: 12,
   });
   expect(track.coordinates[0]).toHaveLength(13);
-  expect(area(footprint)).toBeCloseTo(figures.coveredAreaM2);
+  expect(area(footprint)).toBeCloseTo(metrics.coveredAreaM2);
   expect(stderr).toContain(`${malformedPath}: line 3, column lat: `);
   expect(status).toBe(1);
 });

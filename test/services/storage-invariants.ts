@@ -2,7 +2,10 @@ import { sumBy } from 'es-toolkit/math';
 import { bbox, multiPolygon } from '@turf/turf';
 import { readReplayResult } from '../../dev/replay/replay-result';
 import { completeComputation } from '../../geometry/computation';
-import { bufferLines, mergeBuffer } from '../../geometry/footprint-tiles';
+import {
+  bufferLines,
+  mergeBuffer,
+} from '../../geometry/footprint/footprint-tiles';
 import { getTileKey } from '../../geometry/tile-grid';
 import type { FootprintTile } from '../../geometry/types';
 import type { Coordinate } from '../../models';

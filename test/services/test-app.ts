@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { readReplayResult } from '../../dev/replay/replay-result';
 import type { FindDraft } from '../../models';
 import { createServices } from '../../services';
-import type { FootprintScope } from '../../services/types';
+import type { FootprintScope } from '../../services/footprint/types';
 import { createFakeDevice } from '../fakes/fake-device';
 import type { FakeDevice } from '../fakes/fake-device';
 import { ORIGIN } from '../fakes/scripted-fixes';
@@ -60,8 +60,8 @@ export const createTestApp = async (device = createFakeDevice()) => {
     getEvent: async (id = eventId) => (await app.events.getEvent(id))!,
     getLand: async () => (await app.lands.getLand(landId))!,
     getRecordingState: () => app.recording.store.getState(),
-    /** The figures in the database, once the services are idle. */
-    readStoredFigures: async (id = eventId) => {
+    /** The metrics in the database, once the services are idle. */
+    readStoredMetrics: async (id = eventId) => {
       await app.waitForIdle();
       const result = await readReplayResult(
         await device.storage.getDatabase(),
@@ -70,7 +70,7 @@ export const createTestApp = async (device = createFakeDevice()) => {
           endTimeMs: device.clock.getTimeMs(),
         },
       );
-      return result.figures;
+      return result.metrics;
     },
     countRows: async (table: string): Promise<number> =>
       (

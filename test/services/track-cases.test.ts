@@ -15,12 +15,12 @@ beforeEach(async () => {
 
 const getTimeMs = () => app.device.clock.getTimeMs();
 
-const stopAndReadFigures = async () => {
+const stopAndReadMetrics = async () => {
   await app.recording.stopEvent(app.eventId);
-  return app.readStoredFigures();
+  return app.readStoredMetrics();
 };
 
-/** The figures of separate straight segments. */
+/** The metrics of separate straight segments. */
 const matchSegments = (...lengthsM: number[]) => ({
   segmentCount: lengthsM.length,
   distanceM: matchApproximately(
@@ -34,7 +34,7 @@ const matchSegments = (...lengthsM: number[]) => ({
 describe('a walk', () => {
   test('of 50 m in a straight line covers 77 m²', async () => {
     await app.device.walkLine([0, 0], [50, 0]);
-    expect(await stopAndReadFigures()).toEqual({
+    expect(await stopAndReadMetrics()).toEqual({
       ...matchSegments(50),
       status: 'paused',
       passCount: 1,
@@ -47,7 +47,7 @@ describe('a walk', () => {
   test('back along the same line doubles the distance only', async () => {
     await app.device.walkLine([0, 0], [50, 0]);
     await app.device.walkLine([50, 0], [0, 0]);
-    expect(await stopAndReadFigures()).toMatchObject({
+    expect(await stopAndReadMetrics()).toMatchObject({
       ...matchSegments(50),
       distanceM: matchApproximately(100),
     });
@@ -58,14 +58,14 @@ describe('a walk', () => {
     ['longitude 180', { lat: -16.8, lng: 179.9998 }],
     ['latitude 85', { lat: 85, lng: 20 }],
     ['the equator', { lat: -0.0001, lng: -78 }],
-  ])('across %s has the same figures', async (_, origin) => {
+  ])('across %s has the same metrics', async (_, origin) => {
     await app.device.walkLine([0, 0], [40, 30], { origin });
-    expect(await stopAndReadFigures()).toMatchObject(matchSegments(50));
+    expect(await stopAndReadMetrics()).toMatchObject(matchSegments(50));
   });
 
   test('with a reported speed of 0 throughout counts in full', async () => {
     await app.device.walkLine([0, 0], [50, 0], { fix: { speedMps: 0 } });
-    expect(await stopAndReadFigures()).toMatchObject(matchSegments(50));
+    expect(await stopAndReadMetrics()).toMatchObject(matchSegments(50));
   });
 
   test('at 0.3 m/s counts in full, whether the speed is reported or 0', async () => {
@@ -78,7 +78,7 @@ describe('a walk', () => {
       stepM: 0.3,
       fix: { speedMps: 0 },
     });
-    expect(await stopAndReadFigures()).toMatchObject({
+    expect(await stopAndReadMetrics()).toMatchObject({
       ...matchSegments(26.4),
       pointCount: 23,
     });
@@ -97,20 +97,20 @@ describe('a walk', () => {
       }),
     );
     await app.device.walkLine([25, 0], [50, 0]);
-    const figures = await stopAndReadFigures();
-    expect(figures).toMatchObject({
+    const metrics = await stopAndReadMetrics();
+    expect(metrics).toMatchObject({
       segmentCount: 1,
       distanceM: matchApproximately(50),
       activeDurationS: 340,
     });
-    expect(figures.pointCount).toBeGreaterThan(41 + 30);
+    expect(metrics.pointCount).toBeGreaterThan(41 + 30);
   });
 
   test('delivered in one batch after 2 minutes is one segment', async () => {
     const fixes = createWalkFixes([0, 0], [150, 0], getTimeMs());
     app.device.clock.advanceTime(2 * MINUTE_MS);
     fixes.forEach(app.device.location.emitFix);
-    expect(await stopAndReadFigures()).toMatchObject({
+    expect(await stopAndReadMetrics()).toMatchObject({
       ...matchSegments(150),
       pointCount: 121,
     });
@@ -118,7 +118,7 @@ describe('a walk', () => {
 
   test('of one point has no distance, area, outline or land center', async () => {
     await app.device.emitPosition([0, 0]);
-    expect(await stopAndReadFigures()).toMatchObject({
+    expect(await stopAndReadMetrics()).toMatchObject({
       ...matchSegments(),
       pointCount: 1,
     });
@@ -143,7 +143,7 @@ describe('one faulty fix', () => {
       createFix([25, 1.2], getTimeMs() + delayMs, overrides),
     );
     await app.device.walkLine([25, 0], [50, 0]);
-    expect(await stopAndReadFigures()).toMatchObject({
+    expect(await stopAndReadMetrics()).toMatchObject({
       ...matchSegments(50),
       pointCount: 41,
     });
@@ -156,7 +156,7 @@ describe('one faulty fix', () => {
     app.device.location.emitFix(createFix([0, northM], getTimeMs() + delayMs));
     app.device.clock.advanceTime(1000);
     await app.device.walkLine([0, 0], [50, 0]);
-    expect(await stopAndReadFigures()).toMatchObject(matchSegments(50));
+    expect(await stopAndReadMetrics()).toMatchObject(matchSegments(50));
   });
 
   test('dated years ahead blocks no later fix and is stored at its delivery time', async () => {
@@ -165,7 +165,7 @@ describe('one faulty fix', () => {
       createFix([25, 0], getTimeMs() + 7000 * DAY_MS),
     );
     await app.device.walkLine([25, 0], [50, 0]);
-    expect(await stopAndReadFigures()).toMatchObject({
+    expect(await stopAndReadMetrics()).toMatchObject({
       ...matchSegments(50),
       segmentCount: 2,
       durationS: 40,
@@ -184,7 +184,7 @@ describe('no line bridges', () => {
   test('a signal gap of 90 s', async () => {
     app.device.clock.advanceTime(90_000);
     await app.device.walkLine([60, 0], [80, 0]);
-    expect(await stopAndReadFigures()).toMatchObject(matchSegments(20, 20));
+    expect(await stopAndReadMetrics()).toMatchObject(matchSegments(20, 20));
   });
 
   test('a gap that ends with a fix at 0°, 0°', async () => {
@@ -192,20 +192,20 @@ describe('no line bridges', () => {
     await app.device.emitPosition([0, 0], { lat: 0, lng: 0 });
     app.device.clock.advanceTime(1000);
     await app.device.walkLine([60, 0], [80, 0]);
-    expect(await stopAndReadFigures()).toMatchObject(matchSegments(20, 20));
+    expect(await stopAndReadMetrics()).toMatchObject(matchSegments(20, 20));
   });
 
   test.each([200, 2000])('a drive of %d m', async lengthM => {
     await app.device.walkLine([20, 0], [20 + lengthM, 0], { stepM: 10 });
     await app.device.walkLine([20 + lengthM, 0], [70 + lengthM, 0]);
-    expect(await stopAndReadFigures()).toMatchObject(matchSegments(20, 50));
+    expect(await stopAndReadMetrics()).toMatchObject(matchSegments(20, 50));
   });
 
   test('a pause of 45 minutes, which stays in the pass', async () => {
     await app.recording.pauseEvent(app.eventId);
     app.device.clock.advanceTime(45 * MINUTE_MS);
     await app.recordLine([30, 0], [50, 0]);
-    expect(await app.readStoredFigures()).toMatchObject({
+    expect(await app.readStoredMetrics()).toMatchObject({
       ...matchSegments(20, 20),
       passCount: 1,
       durationS: 2732,
@@ -218,7 +218,7 @@ describe('no line bridges', () => {
     app.device.clock.advanceTime(7 * DAY_MS);
     await app.relaunchApp();
     await app.recordLine([30, 0], [50, 0]);
-    expect(await app.readStoredFigures()).toMatchObject({
+    expect(await app.readStoredMetrics()).toMatchObject({
       ...matchSegments(20, 20),
       passCount: 2,
       durationS: 32,
@@ -232,7 +232,7 @@ describe('a pass', () => {
     await app.recording.pauseEvent(app.eventId);
     app.device.clock.advanceTime(3 * HOUR_MS);
     await app.recording.finishEvent(app.eventId);
-    expect(await app.readStoredFigures()).toMatchObject({
+    expect(await app.readStoredMetrics()).toMatchObject({
       status: 'finished',
       passCount: 1,
       durationS: 40,
@@ -245,7 +245,7 @@ describe('a pass', () => {
     app.device.clock.advanceTime(MINUTE_MS);
     await app.recording.reopenEvent(app.eventId);
     await app.recordLine([50, 0], [0, 0]);
-    expect(await app.readStoredFigures()).toMatchObject({
+    expect(await app.readStoredMetrics()).toMatchObject({
       passCount: 2,
       durationS: 80,
       distanceM: matchApproximately(100),
@@ -257,7 +257,7 @@ describe('a pass', () => {
     await app.device.walkLine([0, 0], [53.75, 0]);
     app.device.clock.advanceTime(3 * HOUR_MS);
     await app.relaunchApp();
-    expect(await app.readStoredFigures()).toMatchObject({
+    expect(await app.readStoredMetrics()).toMatchObject({
       ...matchSegments(53.75),
       status: 'paused',
       pointCount: 44,
@@ -276,7 +276,7 @@ describe('a pass', () => {
     await app.waitForIdle();
     app.device.clock.advanceTime(10 * MINUTE_MS);
     await app.relaunchApp();
-    expect(await app.readStoredFigures()).toMatchObject({
+    expect(await app.readStoredMetrics()).toMatchObject({
       ...matchSegments(50),
       durationS: 40,
     });

@@ -36,7 +36,7 @@ test('10 minutes on a full disk stay live, and every point is stored once there 
   await device.walkLine([760, 0], [770, 0]);
   expect(app.getRecordingState().hasWriteError).toBe(false);
   await app.relaunchApp();
-  expect(await app.readStoredFigures()).toMatchObject({
+  expect(await app.readStoredMetrics()).toMatchObject({
     pointCount: 617,
     segmentCount: 1,
   });
@@ -105,7 +105,7 @@ test('a launch on a full disk recovers in memory and shows the data', async () =
 
   app.device.storage.isDiskFull = false;
   await app.recordLine([10, 0], [20, 0]);
-  expect(await app.readStoredFigures()).toMatchObject({
+  expect(await app.readStoredMetrics()).toMatchObject({
     passCount: 2,
     pointCount: 18,
   });

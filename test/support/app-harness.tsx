@@ -40,8 +40,8 @@ export const enterText = async (label, text) => {
   await act(async () => fireEvent.changeText(input, text));
 };
 
-/** The number in a figure such as "Covered 77 m²". */
-export const readFigure = label =>
+/** The number in a metric such as "Covered 77 m²". */
+export const readMetric = label =>
   parseFloat(
     screen
       .getByLabelText(new RegExp(`^${label} \\d`))
@@ -57,7 +57,7 @@ export const setUpApp = () => {
     services: null,
 
     /** Also kills the previous process. */
-    launch: async (props = {}) => {
+    launchApp: async (props = {}) => {
       app.view?.unmount();
       const loadServices = createServiceLoader(app.device.launchApp());
       app.view = render(
@@ -74,7 +74,7 @@ export const setUpApp = () => {
     },
 
     /** Runs `action`, then waits for the services' background work. */
-    perform: async action => {
+    runInAct: async action => {
       let result;
       await act(async () => {
         result = await action();
@@ -83,9 +83,9 @@ export const setUpApp = () => {
       return result;
     },
 
-    walkLine: (from, to) => app.perform(() => app.device.walkLine(from, to)),
+    walkLine: (from, to) => app.runInAct(() => app.device.walkLine(from, to)),
     emitPosition: (...args) =>
-      app.perform(() => app.device.emitPosition(...args)),
+      app.runInAct(() => app.device.emitPosition(...args)),
 
     layOutMap: async () => {
       const container = await screen.findByLabelText('Map');
@@ -97,17 +97,17 @@ export const setUpApp = () => {
     },
 
     createLand: (name = 'North Field') =>
-      app.perform(() =>
+      app.runInAct(() =>
         app.services.lands.createLand({ name, note: '', center: null }),
       ),
 
     createEvent: (landId, name = 'Morning pass', date = '2026-09-05') =>
-      app.perform(() =>
+      app.runInAct(() =>
         app.services.events.createEvent(landId, { name, date, swathM: 1.5 }),
       ),
 
     createFind: (eventId, type, offsetM, photoCount = 0) =>
-      app.perform(async () => {
+      app.runInAct(async () => {
         const draft = {
           ...DEFAULT_MARKERS[type],
           findId: null,
@@ -128,7 +128,7 @@ export const setUpApp = () => {
       }),
 
     recordPass: (eventId, from, to) =>
-      app.perform(async () => {
+      app.runInAct(async () => {
         await app.services.recording.recordEvent(eventId);
         await app.device.walkLine(from, to);
         await app.services.recording.stopEvent(eventId);
@@ -143,7 +143,7 @@ export const setUpApp = () => {
 
     /** Launches, and opens the map of a planned event. */
     launchOnEventMap: async props => {
-      await app.launch(props);
+      await app.launchApp(props);
       const landId = await app.createLand();
       const eventId = await app.createEvent(landId);
       await app.openEvent();

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { getRoundLength } from '../../../models/units';
 import { useTheme } from '../../../stylesheets/theme';
-import { useUnits } from '../../generic/app-context';
-import { getMetresPerDp, getWorldSizeDp, projectCoordinate } from '../camera';
+import { useUnits } from '../../app/app-context';
+import { getMetersPerDp, getWorldSizeDp, projectCoordinate } from '../camera';
 import type { MapCamera } from '../camera';
 import { MAX_SCALE_LENGTH_DP } from '../ScaleBar';
 
@@ -13,13 +13,13 @@ type Props = { camera: MapCamera; radiusDp: number };
 /** Squares of the scale bar's length, north-up, with the camera's centre at (0, 0). */
 export const GridLines = ({ camera, radiusDp }: Props): ReactElement => {
   // A spacing that varied continuously with latitude would slide the lines over the ground.
-  const metresPerDp = getMetresPerDp(
+  const metersPerDp = getMetersPerDp(
     Math.round(camera.center.lat * 10) / 10,
     camera.zoom,
   );
   const spacingDp =
-    getRoundLength(MAX_SCALE_LENGTH_DP * metresPerDp, useUnits()).lengthM /
-    metresPerDp;
+    getRoundLength(MAX_SCALE_LENGTH_DP * metersPerDp, useUnits()).lengthM /
+    metersPerDp;
   const center = projectCoordinate(camera.center);
   const lineCount = Math.ceil(radiusDp / spacingDp);
   const getOffsets = (worldPosition: number): number[] =>

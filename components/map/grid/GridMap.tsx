@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G } from 'react-native-svg';
 import { createStore, useStore } from 'zustand';
+import useLatestCallback from 'use-latest-callback';
 import { createThemedStyles, MAP_COLORS } from '../../../stylesheets/theme';
-import { useStableCallback } from '../../generic/stable-references';
 import {
-  getMetresPerDp,
+  getMetersPerDp,
   panCamera,
   toCoordinate,
   toScreenPoint,
@@ -48,7 +48,7 @@ export const GridMap = ({
     [cameraStore],
   );
 
-  const handleGesture = useStableCallback((event: GridGestureEvent): void => {
+  const handleGesture = useLatestCallback((event: GridGestureEvent): void => {
     switch (event.type) {
       case 'start':
         return props.onGestureStart();
@@ -97,7 +97,7 @@ export const GridMap = ({
                 cx={positionPoint.x}
                 cy={positionPoint.y}
                 r={
-                  position.accuracyM / getMetresPerDp(position.lat, camera.zoom)
+                  position.accuracyM / getMetersPerDp(position.lat, camera.zoom)
                 }
                 fill={MAP_COLORS.accuracyFill}
               />

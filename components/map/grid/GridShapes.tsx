@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
-import type { PathLine } from '../../../geometry/path-layer';
+import type { PathLine } from '../../../geometry/rendering/path-layer';
 import type { RenderChunk } from '../../../geometry/types';
 import { useTheme } from '../../../stylesheets/theme';
 import { getWorldSizeDp, projectCoordinate } from '../camera';

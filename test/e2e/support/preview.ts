@@ -13,7 +13,7 @@ const createPreview = page => {
       page.getByRole('radio', { name, exact: true }).click(),
     enterText: (name, text) => page.getByRole('textbox', { name }).fill(text),
 
-    readFigure: async label => {
+    readMetric: async label => {
       const name = await page
         .getByRole('group', { name: new RegExp(`^${label} \\d`) })
         .getAttribute('aria-label');
@@ -104,19 +104,19 @@ const createPreview = page => {
 /** Every test fails if the page logs an error or makes a request beyond its own origin. */
 export const test = baseTest.extend({
   preview: async ({ page, context, baseURL }, runTest) => {
-    const problems = [];
-    page.on('pageerror', error => problems.push(error.stack));
+    const pageErrors = [];
+    page.on('pageerror', error => pageErrors.push(error.stack));
     page.on(
       'console',
-      message => message.type() === 'error' && problems.push(message.text()),
+      message => message.type() === 'error' && pageErrors.push(message.text()),
     );
     context.on(
       'request',
       request =>
         new URL(request.url()).origin !== baseURL &&
-        problems.push(request.url()),
+        pageErrors.push(request.url()),
     );
     await runTest(createPreview(page));
-    expect(problems).toEqual([]);
+    expect(pageErrors).toEqual([]);
   },
 });

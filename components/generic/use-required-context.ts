@@ -1,0 +1,12 @@
+import { useContext } from 'react';
+import type { Context } from 'react';
+
+export const useRequiredContext = <Value>(
+  context: Context<Value | null>,
+): Value => {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error(`${context.displayName} has no provider`);
+  }
+  return value;
+};

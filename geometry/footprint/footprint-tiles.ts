@@ -1,0 +1,176 @@
+import { area } from '@turf/turf';
+import type { Position } from 'geojson';
+import type { Coordinate } from '../../models';
+import { bufferPiece, findTouchedTiles, splitLine } from './path-chunks';
+import {
+  EXACT_DECIMAL_COUNT,
+  parseRings,
+  toMultiPolygon,
+} from '../multi-polygon';
+import { coversRect, unionRegions } from './ring-union';
+import {
+  countClosedVertices,
+  fillSmallestHoles,
+  getRingArea,
+  mapRings,
+  sumRingAreas,
+  translateRings,
+} from '../rings';
+import type { Ring } from '../rings';
+import {
+  getBoundingRect,
+  getCellRect,
+  getTileKey,
+  getWrapOffset,
+  intersectsRect,
+} from '../tile-grid';
+import type { Computation, FootprintTile, TileIndex } from '../types';
+
+/** A part of a line that is short enough to buffer in one step. */
+type LinePiece = { positions: Position[]; tileKeys: string[] };
+
+/** The ground that some lines cover. `mergeBuffer` computes its polygons, in suspendable steps. */
+export type SwathBuffer = {
+  /** Every tile that the buffer touches, and possibly some that it only approaches. */
+  tileIndexes: TileIndex[];
+  pieces: LinePiece[];
+  swathM: number;
+};
+
+/** Leaves room for the other columns of a 64 kB row. */
+const MAX_TILE_BYTE_COUNT = 63_000;
+
+/** A line with fewer than two points adds nothing. */
+export const bufferLines = (
+  lines: Coordinate[][],
+  swathM: number,
+): SwathBuffer => {
+  if (!(swathM > 0 && Number.isFinite(swathM))) {
+    throw new RangeError(
+      `swathM must be a positive number, received ${swathM}`,
+    );
+  }
+  const tileIndexes = new Map<string, TileIndex>();
+  const pieces = lines.flatMap(splitLine).map(positions => {
+    const touchedTiles = findTouchedTiles(positions, swathM);
+    touchedTiles.forEach((tileIndex, key) => tileIndexes.set(key, tileIndex));
+    return { positions, tileKeys: Array.from(touchedTiles.keys()) };
+  });
+  return { tileIndexes: Array.from(tileIndexes.values()), pieces, swathM };
+};
+
+/** A tile above `MAX_TILE_BYTE_COUNT` has hundreds of holes, and loses the smallest of them. */
+function* createTile(
+  { x, y }: TileIndex,
+  rings: Ring[],
+): Computation<FootprintTile> {
+  const multiPolygon = yield* toMultiPolygon(rings, EXACT_DECIMAL_COUNT);
+  const geoJson = JSON.stringify(multiPolygon);
+  yield;
+  if (geoJson.length > MAX_TILE_BYTE_COUNT) {
+    const reducedRings = yield* fillSmallestHoles(rings, {
+      targetVertexCount:
+        (countClosedVertices(rings) * MAX_TILE_BYTE_COUNT) / geoJson.length -
+        10,
+      maxAreaGrowth: Infinity,
+    });
+    if (reducedRings.length < rings.length) {
+      return yield* createTile({ x, y }, reducedRings);
+    }
+  }
+  return { x, y, geoJson, areaM2: area(multiPolygon) };
+}
+
+/** Returns null when `regions` add no area to the tile. */
+function* mergeIntoTile(
+  tileIndex: TileIndex,
+  regions: Ring[][],
+  existingTile: FootprintTile | undefined,
+): Computation<FootprintTile | null> {
+  const tileRect = getCellRect(tileIndex);
+  const existingRings = existingTile
+    ? yield* parseRings(existingTile.geoJson)
+    : [];
+  if (coversRect(existingRings, tileRect)) {
+    return null;
+  }
+  const addedRegions = regions.map(rings =>
+    translateRings(rings, getWrapOffset(rings[0][0].x, tileRect.minX), 0),
+  );
+  const addedRings =
+    addedRegions.length === 1
+      ? addedRegions[0]
+      : yield* unionRegions(addedRegions, tileRect);
+  // Rings away from the added ones, which are most of a tile's holes, bypass Clipper.
+  const addedRects = yield* mapRings(
+    addedRings.filter(ring => getRingArea(ring) > 0),
+    getBoundingRect,
+  );
+  const affectedRings: Ring[] = [];
+  const unaffectedRings: Ring[] = [];
+  yield* mapRings(existingRings, ring => {
+    const rect = getBoundingRect(ring);
+    const isAffected = addedRects.some(added => intersectsRect(added, rect));
+    (isAffected ? affectedRings : unaffectedRings).push(ring);
+  });
+  const union = yield* unionRegions([affectedRings, addedRings], tileRect);
+  return sumRingAreas(union) > sumRingAreas(affectedRings)
+    ? yield* createTile(tileIndex, unaffectedRings.concat(union))
+    : null;
+}
+
+/** Returns the changed tiles. `existingTiles` must include every stored tile of `buffer.tileIndexes`. */
+export function* mergeBuffer(
+  buffer: SwathBuffer,
+  existingTiles: FootprintTile[],
+): Computation<FootprintTile[]> {
+  const regionsByTile = new Map<string, Ring[][]>(
+    buffer.tileIndexes.map(tileIndex => [getTileKey(tileIndex), []]),
+  );
+  for (const piece of buffer.pieces) {
+    const rings = bufferPiece(piece.positions, buffer.swathM);
+    piece.tileKeys.forEach(key => regionsByTile.get(key)?.push(rings));
+    yield;
+  }
+  const tilesByKey = new Map(
+    existingTiles.map(tile => [getTileKey(tile), tile]),
+  );
+  const changedTiles: FootprintTile[] = [];
+  for (const tileIndex of buffer.tileIndexes) {
+    const key = getTileKey(tileIndex);
+    const tile = yield* mergeIntoTile(
+      tileIndex,
+      regionsByTile.get(key) ?? [],
+      tilesByKey.get(key),
+    );
+    if (tile) {
+      changedTiles.push(tile);
+    }
+  }
+  return changedTiles;
+}
+
+/** The union of one or more tiles of the same cell. */
+export function* unionTiles(
+  tiles: FootprintTile[],
+): Computation<FootprintTile> {
+  const cellCount = new Set(tiles.map(getTileKey)).size;
+  if (cellCount !== 1) {
+    throw new RangeError(`tiles must belong to 1 cell, received ${cellCount}`);
+  }
+  if (tiles.length === 1) {
+    return tiles[0];
+  }
+  const regions: Ring[][] = [];
+  for (const tile of tiles) {
+    const rings = yield* parseRings(tile.geoJson);
+    if (coversRect(rings, getCellRect(tile))) {
+      return tile;
+    }
+    regions.push(rings);
+  }
+  return yield* createTile(
+    tiles[0],
+    yield* unionRegions(regions, getCellRect(tiles[0])),
+  );
+}

@@ -1,0 +1,84 @@
+import type { Computation } from '../types';
+
+/** Row by row from the south-west; 1 is filled. */
+type Mask = { pixels: Uint8Array; width: number; height: number };
+
+/** By direction: east, north, west, south. */
+const STEP_X = [1, 0, -1, 0];
+const STEP_Y = [0, 1, 0, -1];
+/** By direction, the offset from a corner to the pixel on the left of the edge that leaves it. */
+const LEFT_X = [0, -1, -1, 0];
+const LEFT_Y = [0, 0, -1, -1];
+const EAST = 0;
+const STEP_EDGE_COUNT = 1000;
+
+/** The boundaries of the filled pixels, with the filled side on the left, through every corner. */
+export function* traceMask<Point>(
+  { pixels, width, height }: Mask,
+  getCorner: (x: number, y: number) => Point,
+): Computation<Point[][]> {
+  const rings: Point[][] = [];
+  const tracedSouthEdges = new Uint8Array(pixels.length);
+  let ring: Point[] = [];
+  let startIndex = 0;
+  let x = 0;
+  let y = 0;
+  let direction = EAST;
+
+  const isLeftFilled = (edgeDirection: number): boolean => {
+    const column = x + LEFT_X[edgeDirection];
+    const row = y + LEFT_Y[edgeDirection];
+    return (
+      column >= 0 &&
+      column < width &&
+      row >= 0 &&
+      row < height &&
+      pixels[row * width + column] === 1
+    );
+  };
+
+  const traceEdge = (): void => {
+    ring.push(getCorner(x, y));
+    if (direction === EAST) {
+      tracedSouthEdges[y * width + x] = 1;
+    }
+    x += STEP_X[direction];
+    y += STEP_Y[direction];
+    const rightTurn = (direction + 3) % 4;
+    if (!isLeftFilled(direction)) {
+      direction = (direction + 1) % 4;
+    } else if (isLeftFilled(rightTurn)) {
+      direction = rightTurn;
+    }
+    if (direction === EAST && y * width + x === startIndex) {
+      rings.push(ring);
+      ring = [];
+    }
+  };
+
+  const runStep = (): void => {
+    for (let cost = 0; cost < STEP_EDGE_COUNT && startIndex < pixels.length;) {
+      if (ring.length > 0) {
+        traceEdge();
+        cost++;
+      } else if (
+        pixels[startIndex] &&
+        (startIndex < width || !pixels[startIndex - width]) &&
+        !tracedSouthEdges[startIndex]
+      ) {
+        x = startIndex % width;
+        y = (startIndex - x) / width;
+        traceEdge();
+      } else {
+        startIndex++;
+        cost += 0.1;
+      }
+    }
+  };
+
+  while (startIndex < pixels.length) {
+    runStep();
+    yield;
+  }
+  return rings;
+}

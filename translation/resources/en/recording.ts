@@ -1,0 +1,61 @@
+export const recordingTexts = {
+  recording: {
+    record: 'Record',
+    pause: 'Pause',
+    stop: 'Stop',
+    finish: 'Finish event',
+    bar: 'Recording · {{name}}',
+    startHint: 'Record starts pass {{index}}',
+    resumeHint: 'Record resumes pass {{index}}',
+    finishTitle: 'Finish this event?',
+    finishMessage:
+      'You’ll see its summary, and you can reopen it later for another pass.',
+    finishConfirm: 'Finish',
+    conflictTitle: '“{{name}}” is recording',
+    conflictMessage:
+      'Only one event can record at a time. Pause it and record here instead?',
+    conflictConfirm: 'Pause it and record here',
+    backgroundTitle: 'Record with the screen locked',
+    backgroundMessage:
+      'Allow location all the time so that Swathmap can keep recording your route in your pocket or behind other apps.',
+    backgroundConfirm: 'Continue',
+    backgroundCancel: 'Not now',
+    failedTitle: 'Recording didn’t start',
+    failedMessage:
+      'Swathmap couldn’t start the GPS. Check that location is on and allowed, then press Record again.',
+    writeError:
+      'Can’t save right now. Free up some storage and keep Swathmap open: your walk will be saved as soon as there is room.',
+    openEvent: 'Open event',
+    interruptionTitle: '“{{name}}” was paused',
+    interruption: {
+      'process-killed':
+        'Swathmap was closed while recording. Your walk is saved up to {{time}}.',
+      'tracking-ended':
+        'Your phone stopped the GPS. Your walk is saved up to {{time}}.',
+      'permission-lost':
+        'Precise location access was turned off. Your walk is saved up to {{time}}.',
+      'services-disabled':
+        'Location was switched off. Your walk is saved up to {{time}}.',
+    },
+  },
+  tracking: {
+    notificationTitle: 'Swathmap is recording',
+    notificationText: 'Mapping the ground you cover. Tap to open.',
+    channelName: 'Recording',
+  },
+  location: {
+    accuracy: 'GPS ±{{accuracy}}',
+    waiting: 'Waiting for GPS',
+    useCurrentPosition: 'Use current position',
+    weak: 'Signal too weak to record',
+    unavailable: 'No GPS',
+    denied:
+      'Swathmap can’t use your location. In settings, turn location on and allow it for Swathmap.',
+    approximate:
+      'Swathmap only has your approximate location. Turn on precise location to use your position.',
+    'services-disabled':
+      'Location is switched off on this phone. Switch it on to use your position.',
+    foregroundOnly:
+      'Recording only while Swathmap is on screen. Allow location all the time to record with it locked.',
+  },
+} as const;
