@@ -1,7 +1,7 @@
 const PRODUCTION_CODE =
-  '^(index\\.js|App\\.tsx|(components|services|geometry|models|native|stylesheets|translation)/)';
+  '^(index\\.js|App\\.tsx|(components|services|formats|geometry|models|native|stylesheets|translation)/)';
 const DEVICE_LIBRARIES =
-  'node_modules/(react-native-(maps|sqlite-storage|geolocation-service|background-geolocation|permissions|image-picker|fs|compass-heading)|@react-native-community/(netinfo|datetimepicker))/';
+  'node_modules/(react-native-(maps|sqlite-storage|geolocation-service|background-geolocation|permissions|image-picker|fs|compass-heading|share|zip-archive)|@react-native-documents/picker|@sayem314/react-native-keep-awake|@react-native-community/(netinfo|datetimepicker))/';
 
 const createRule = (name, from, to) => ({ name, severity: 'error', from, to });
 
@@ -19,13 +19,26 @@ module.exports = {
       { path: PRODUCTION_CODE, pathNot: '^(geometry|models)/' },
     ),
     createRule(
-      'services-import-only-geometry-and-models',
+      'formats-import-only-models',
+      { path: '^formats/' },
+      { path: PRODUCTION_CODE, pathNot: '^(formats|models)/' },
+    ),
+    createRule(
+      'generic-components-are-primitives',
+      { path: '^components/generic/' },
+      { path: PRODUCTION_CODE, pathNot: '^(components/generic|stylesheets)/' },
+    ),
+    createRule(
+      'services-import-only-lower-layers',
       { path: '^services/' },
-      { path: PRODUCTION_CODE, pathNot: '^(services|geometry|models)/' },
+      {
+        path: PRODUCTION_CODE,
+        pathNot: '^(services|formats|geometry|models)/',
+      },
     ),
     createRule(
       'no-react-below-components',
-      { path: '^(services|geometry|models)/' },
+      { path: '^(services|formats|geometry|models)/' },
       { path: 'node_modules/@?react', pathNot: 'react-native-uuid' },
     ),
     createRule(

@@ -4,6 +4,9 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
   'standard-navigation',
   'clipper2-ts',
+  '@sayem314',
+  'geodesy',
+  'fast-xml-builder',
 ];
 
 module.exports = {

@@ -12,8 +12,8 @@ const LOCK_TIMEOUT_MS = 2000;
 
 const appRoot = createRoot(document.getElementById('root')!);
 
-const startPreview = (): void => {
-  const loadServices = createServiceLoader(createBrowserDependencies());
+const startPreview = async (): Promise<void> => {
+  const loadServices = createServiceLoader(await createBrowserDependencies());
   const loadObservedServices: typeof loadServices = async () => {
     const services = await loadServices();
     services.recording.store.subscribe(({ activeRecording }) =>

@@ -8,7 +8,8 @@ import { DEFAULT_MARKERS } from '../models/markers';
 import { toTimestamp } from '../models/timestamp';
 import { getDistanceM } from '../models/track-distance';
 import type { Database, SqlStatement } from '../services/dependencies';
-import { buildInsert } from '../services/storage/sql';
+import { buildFindInsert } from '../services/storage/find-queries';
+import { buildInsert, buildInserts } from '../services/storage/sql';
 import { generateLandTracks } from './scenarios';
 import { createRandom } from './scenarios/random';
 
@@ -87,18 +88,20 @@ const buildEventStatements = ({
         resumedAt: startedAt,
         endedAt: getPointTimestamp(firstIndex + line.length),
         pausedDurationS: 0,
+        pointCount: line.length,
         distanceM: getLengthM(line),
       }),
-      ...line.map((point, index) =>
-        buildInsert('track_points', {
+      ...buildInserts(
+        'track_points',
+        line.map((point, index) => ({
           ...point,
           id: uuid.v4(),
           passId,
-          sequence: firstIndex + index + 1,
-          segment: passIndex,
+          sequence: index + 1,
+          segment: 0,
           accuracyM: 4,
           timestamp: getPointTimestamp(firstIndex + index),
-        }),
+        })),
       ),
     ];
   });
@@ -108,7 +111,7 @@ const buildEventStatements = ({
     const type =
       FIND_TYPES[Math.floor(random.getUniform(0, 1) ** 2 * FIND_TYPES.length)];
     const foundAt = getPointTimestamp(pointIndex);
-    return buildInsert('finds', {
+    return buildFindInsert({
       ...track[pointIndex],
       ...DEFAULT_MARKERS[type],
       id: uuid.v4(),
@@ -116,6 +119,9 @@ const buildEventStatements = ({
       landId,
       type,
       customLabel: type === 'custom' ? 'Musket ball' : null,
+      notes: null,
+      positionSource: 'gps',
+      accuracyM: 4,
       foundAt,
       updatedAt: foundAt,
     });
@@ -135,8 +141,8 @@ const buildEventStatements = ({
       createdAt: getPointTimestamp(0),
     }),
     ...passStatements,
-    ...findStatements,
-    buildInsert('stale_events', { eventId }),
+    ...findStatements.flat(),
+    buildInsert('dirty_events', { eventId }),
   ];
 };
 

@@ -14,8 +14,22 @@ export const toRing = (positions: Position[]): Ring => {
   return ring;
 };
 
-export const parseMultiPolygon = (geoJson: string): Position[][][] =>
-  (JSON.parse(geoJson) as MultiPolygon).coordinates;
+const isRing = (ring: unknown): boolean =>
+  Array.isArray(ring) &&
+  ring.length > 0 &&
+  ring.every(
+    position =>
+      typeof position?.[0] === 'number' && typeof position[1] === 'number',
+  );
+
+/** Throws unless `geoJson` is a MultiPolygon. */
+export const parseMultiPolygon = (geoJson: string): Position[][][] => {
+  const { coordinates } = JSON.parse(geoJson) as MultiPolygon;
+  if (!coordinates.every(polygon => polygon.every(isRing))) {
+    throw new SyntaxError('geoJson must be a MultiPolygon');
+  }
+  return coordinates;
+};
 
 export function* parseRings(geoJson: string): Computation<Ring[]> {
   return yield* mapRings(parseMultiPolygon(geoJson).flat(), toRing);

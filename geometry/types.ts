@@ -3,11 +3,12 @@ import type { Bounds, Coordinate } from '../models';
 /** A cell of the global grid. */
 export type TileIndex = { x: number; y: number };
 
+export type TileSummary = TileIndex & { areaM2: number };
+
 /** The exact footprint inside one cell. */
-export type FootprintTile = TileIndex & {
+export type FootprintTile = TileSummary & {
   /** GeoJSON MultiPolygon in degrees. */
   geoJson: string;
-  areaM2: number;
 };
 
 /** After `reset`, any tile may have changed or been deleted. */
@@ -15,10 +16,13 @@ export type TileChange =
   { type: 'update'; tiles: FootprintTile[] } | { type: 'reset' };
 
 /** Read access to one stored footprint. */
-export type TileSource = {
-  listTileIndexes: () => Promise<TileIndex[]>;
+export type TileReader = {
+  listTiles: () => Promise<TileSummary[]>;
   /** Omits indexes that have no tile. */
   readTiles: (indexes: TileIndex[]) => Promise<FootprintTile[]>;
+};
+
+export type TileSource = TileReader & {
   subscribe: (listener: (change: TileChange) => void) => () => void;
 };
 

@@ -1,37 +1,42 @@
-import type { Pass, SearchEvent } from '.';
-import { clampTimestamp, getIntervalS, toTimestamp } from './timestamp';
+import type { MeasuredPass, Pass } from '.';
+import { EMPTY_PASS_MEASUREMENTS } from './pass';
+import type { EventWithPasses } from './read-models';
+import { clampTimestamp, toTimestamp } from './timestamp';
 
 /** Record starts a new pass after a longer pause. */
 const MAX_PAUSE_MS = 6 * 60 * 60 * 1000;
 
 /** Each `apply` function returns its `state` argument if the command has no effect. */
-export type EventState = Pick<SearchEvent, 'status' | 'finishedAt'> & {
-  /** Ascending by `index`. Only the last pass can be open. */
-  passes: Pass[];
-};
+export type EventState = Pick<
+  EventWithPasses,
+  'status' | 'finishedAt' | 'passes'
+>;
 
 const updateOpenPass = (
-  passes: Pass[],
+  passes: MeasuredPass[],
   getChanges: (pass: Pass) => Partial<Pass>,
-): Pass[] =>
+): MeasuredPass[] =>
   passes.map(pass =>
     pass.endedAt === null ? { ...pass, ...getChanges(pass) } : pass,
   );
 
-const closeOpenPass = (passes: Pass[], nowMs: number): Pass[] =>
+const closeOpenPass = (passes: MeasuredPass[], nowMs: number): MeasuredPass[] =>
   updateOpenPass(passes, pass => ({
     endedAt: pass.pausedAt ?? clampTimestamp(nowMs, pass.resumedAt),
     pausedAt: null,
   }));
 
-const resumeOpenPass = (passes: Pass[], nowMs: number): Pass[] =>
+const resumeOpenPass = (
+  passes: MeasuredPass[],
+  nowMs: number,
+): MeasuredPass[] =>
   updateOpenPass(passes, pass => {
     const pausedAt = pass.pausedAt ?? pass.resumedAt;
     const resumedAt = clampTimestamp(nowMs, pausedAt);
     return {
       pausedAt: null,
       resumedAt,
-      pausedDurationS: pass.pausedDurationS + getIntervalS(pausedAt, resumedAt),
+      pauses: [...pass.pauses, { startedAt: pausedAt, endedAt: resumedAt }],
     };
   });
 
@@ -60,16 +65,17 @@ export const applyRecord = (
     return state;
   }
   const { action, passIndex } = getRecordTarget(state.passes, nowMs);
-  const newPass: Pass = {
+  const newPass: MeasuredPass = {
     ...newPassKeys,
     index: passIndex,
     startedAt: toTimestamp(nowMs),
     endedAt: null,
     pausedAt: null,
     resumedAt: toTimestamp(nowMs),
-    pausedDurationS: 0,
-    distanceM: 0,
-    addedAreaM2: 0,
+    pauses: [],
+    trim: null,
+    driveStartedAt: null,
+    ...EMPTY_PASS_MEASUREMENTS,
   };
   const passes =
     action === 'resume'
@@ -108,17 +114,14 @@ export const applyReopen = (state: EventState): EventState =>
     ? { ...state, status: 'paused', finishedAt: null }
     : state;
 
-/** Adds `increment` to one metric of a pass. Rounding cannot make the metric negative. */
-export const incrementPassMetric = (
+/** Notes a drive in a pass, or with null that the offer to end the pass there has been made. */
+export const setDriveStart = (
   state: EventState,
   passId: string,
-  metric: 'distanceM' | 'addedAreaM2',
-  increment: number,
+  driveStartedAt: Pass['driveStartedAt'],
 ): EventState => ({
   ...state,
   passes: state.passes.map(pass =>
-    pass.id === passId
-      ? { ...pass, [metric]: Math.max(0, pass[metric] + increment) }
-      : pass,
+    pass.id === passId ? { ...pass, driveStartedAt } : pass,
   ),
 });

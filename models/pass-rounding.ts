@@ -1,4 +1,4 @@
-import type { Pass, UnitSystem } from '.';
+import type { MeasuredPass, UnitSystem } from '.';
 import { AREA_SCALES, LENGTH_SCALES } from './units';
 
 /** Returns a function that rounds successive values so that their sum is the rounded total. */
@@ -16,7 +16,10 @@ const createCumulativeRounder = (
 };
 
 /** Rounds each pass's metrics to whole display units that add up to the event's displayed totals. */
-export const roundPassMetrics = (passes: Pass[], units: UnitSystem): Pass[] => {
+export const roundPassMetrics = (
+  passes: MeasuredPass[],
+  units: UnitSystem,
+): MeasuredPass[] => {
   const roundDistance = createCumulativeRounder(
     LENGTH_SCALES[units].smallUnitSize,
   );

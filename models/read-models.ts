@@ -1,12 +1,10 @@
-import type {
-  Find,
-  FindType,
-  Land,
-  Pass,
-  Photo,
-  SearchEvent,
-  Timestamp,
-} from '.';
+import type { Land, MeasuredPass, SearchEvent, Timestamp } from '.';
+import type { EventMetrics } from './event-metrics';
+
+type Outlined = {
+  /** The outline, for thumbnails, bounds and the first paint. Never measured. */
+  footprintGeoJson: string | null;
+};
 
 export type LandOverview = Land & {
   eventCount: number;
@@ -14,33 +12,27 @@ export type LandOverview = Land & {
   photoCount: number;
   /** Time of the latest pass or find. */
   lastVisitedAt: Timestamp | null;
-  /** Area of the union of the land's events. */
+  /** Area of the union of the land's passes since `coveredSince`. */
   coveredAreaM2: number;
-  /** Simplified union, in the format of `SearchEvent.footprintGeoJson`. */
-  footprintGeoJson: string | null;
 };
 
-export type EventOverview = SearchEvent & {
-  passCount: number;
-  findCount: number;
-  photoCount: number;
+export type LandDetail = LandOverview &
+  Outlined & {
+    passCount: number;
+    /** The narrowest swath of the land's events; null without an event. */
+    minSwathM: number | null;
+  };
+
+export type EventOverview = SearchEvent &
+  EventMetrics & {
+    passCount: number;
+    findCount: number;
+    photoCount: number;
+  };
+
+export type EventWithPasses = SearchEvent & {
+  /** Ascending by `index`. Only the last pass can be open. */
+  passes: MeasuredPass[];
 };
 
-export type EventDetail = EventOverview & {
-  /** Ascending by `index`. */
-  passes: Pass[];
-};
-
-export type FindMarker = Pick<
-  Find,
-  'id' | 'lat' | 'lng' | 'type' | 'customLabel' | 'markerColor' | 'markerIcon'
->;
-
-export type FindDetail = Find & { photos: Photo[] };
-
-export type FindSummary = {
-  /** Descending by `count`; types without a find are omitted. */
-  typeCounts: { type: FindType; count: number }[];
-  /** Every photo of the event, oldest find first. */
-  photos: Photo[];
-};
+export type EventDetail = EventOverview & EventWithPasses & Outlined;

@@ -1,5 +1,5 @@
 import type { Coordinate, LocationFix } from '.';
-import { getCountedDistanceM, getDistanceM } from './track-distance';
+import { getDistanceM } from './track-distance';
 
 const MAX_ACCURACY_M = 25;
 const MAX_SPEED_MPS = 3;
@@ -14,7 +14,6 @@ const RESTART_FIX_COUNT = 3;
 export type FilteredFix<Fix> = {
   fix: Fix;
   isSegmentStart: boolean;
-  addedDistanceM: number;
 };
 
 /** Takes fixes in delivery order. Its result can include fixes that it rejected earlier. */
@@ -24,7 +23,6 @@ type SegmentState = {
   /** The last accepted fix, stored or not. */
   referenceFix: LocationFix;
   lastStoredFix: LocationFix;
-  lastCountedFix: LocationFix;
 };
 
 export const hasValidCoordinates = ({ lat, lng }: Coordinate): boolean =>
@@ -57,11 +55,7 @@ const extendSegment = <Fix extends LocationFix>(
     return [];
   }
   segment.lastStoredFix = fix;
-  const distanceM = getCountedDistanceM(segment.lastCountedFix, fix);
-  if (distanceM !== null) {
-    segment.lastCountedFix = fix;
-  }
-  return [{ fix, isSegmentStart: false, addedDistanceM: distanceM ?? 0 }];
+  return [{ fix, isSegmentStart: false }];
 };
 
 /** Creates the filter for the fixes that follow one Record command. */
@@ -82,12 +76,11 @@ export const createTrackFilter = <
     const newSegment = {
       referenceFix: fix,
       lastStoredFix: fix,
-      lastCountedFix: fix,
     };
     segment = newSegment;
     resetRejections();
     return [
-      { fix, isSegmentStart: true, addedDistanceM: 0 },
+      { fix, isSegmentStart: true },
       ...laterFixes.flatMap(laterFix => extendSegment(newSegment, laterFix)),
     ];
   };

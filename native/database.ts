@@ -48,6 +48,11 @@ const executeTransaction = async (
   connection: Connection,
   statements: SqlStatement[],
 ): Promise<void> => {
+  // One statement is atomic by itself, which saves two round trips for each track point.
+  if (statements.length === 1) {
+    await executeStatement(connection, statements[0]);
+    return;
+  }
   try {
     for (const statement of [
       { sql: 'BEGIN' },

@@ -2,6 +2,7 @@ import type { Dependencies } from '../services/dependencies';
 import { appStateSource } from './app-state-source';
 import { createConnectivitySource } from './connectivity-source';
 import { openDatabase } from './database';
+import { createNativeFiles } from './files';
 import { headingSource } from './heading-source';
 import { createBackgroundTracker } from './location/background-tracker';
 import { createForegroundWatcher } from './location/foreground-watcher';
@@ -20,6 +21,7 @@ export const createNativeDependencies = (): Dependencies => ({
   permissionClient,
   photoPicker: createPhotoPicker(),
   photoStorage,
+  files: createNativeFiles(),
   connectivitySource: createConnectivitySource(),
   appStateSource,
   clock: { getTimeMs: () => Date.now() },

@@ -1,73 +1,76 @@
-import { createStore } from 'zustand/vanilla';
+import { createBackupService } from './backup/backup-service';
+import { createBoundaryService } from './boundary/boundary-service';
+import { createBoundaryUpdater } from './boundary/boundary-updater';
+import type { Collaborators } from './collaborators';
 import { logFailure } from './concurrency/background-tasks';
 import type { Database, Dependencies } from './dependencies';
+import { createEventEditor } from './events/event-editor';
+import { createEventImporter } from './events/event-importer';
 import { createEventService } from './events/event-service';
+import { createEventStore } from './events/event-store';
+import { createPassService } from './events/pass-service';
+import { createExchangeService } from './exchange/exchange-service';
 import { createFindService } from './finds/find-service';
 import { createPhotoFiles } from './finds/photo-files';
 import { createDerivedData } from './footprint/derived-data';
 import { createFootprintMerger } from './footprint/footprint-merger';
-import { watchPassPoints } from './footprint/pass-points';
-import { createTileSource } from './footprint/tile-sources';
+import { createTileSourceFactory } from './footprint/tile-sources';
 import { createLandService } from './lands/land-service';
-import { createAccessMonitor } from './location/access-monitor';
-import { createHeadingFeed } from './location/heading-feed';
-import { createPositionFeed } from './location/position-feed';
+import { createLocationService } from './location/location-service';
 import { createRecordingService } from './recording/recording-service';
-import type { DeleteEvents } from './recording/recording-service';
 import { createServiceContext } from './service-context';
 import { createSettingsService } from './settings-service';
 import { runStartupStep } from './startup-error';
 import { migrateDatabase } from './storage/migrate-database';
 import { MIGRATIONS } from './storage/migrations';
-import type { DeviceState } from './service-context';
 import type { Services } from './types';
 
 const startServices = async (
   dependencies: Dependencies,
   database: Database,
 ): Promise<Services> => {
-  const { clock, appStateSource, permissionClient } = dependencies;
-  const context = createServiceContext(database, clock);
-  const deviceStore = createStore<DeviceState>(() => ({
-    isOnline: true,
-    isAppActive: appStateSource.isActive(),
-  }));
+  const { appStateSource } = dependencies;
+  const context = createServiceContext(database, dependencies);
+  const { clock, deviceStore } = context;
   const settings = await createSettingsService(database);
-  const accessMonitor = await createAccessMonitor(context, permissionClient);
-  const positionFeed = createPositionFeed(
+  const { location, accessMonitor, positionFeed } = await createLocationService(
     context,
-    dependencies.locationSource,
-    accessMonitor,
-    deviceStore,
+    dependencies,
   );
-  const headingFeed = createHeadingFeed(
-    dependencies.headingSource,
-    accessMonitor.store,
-    deviceStore,
-  );
-  const merger = createFootprintMerger(context);
-  const derivedData = createDerivedData(context, merger);
   const photoFiles = createPhotoFiles(context, dependencies.photoStorage);
-  const { recording, deleteEvents, recoverKilledRecording } =
-    createRecordingService(context, {
+  const eventStore = createEventStore(context);
+  const editor = createEventEditor(
+    context,
+    eventStore,
+    photoFiles.deleteOrphanedFiles,
+  );
+  const importer = createEventImporter(context, eventStore, editor);
+  const merger = createFootprintMerger(context, eventStore, editor);
+  const boundaryUpdater = createBoundaryUpdater(context);
+  const derivedData = createDerivedData(context, {
+    eventStore,
+    editor,
+    merger,
+    refreshBoundary: boundaryUpdater.refreshBoundary,
+  });
+  const { recording, recoverKilledRecording } = createRecordingService(
+    context,
+    {
       accessMonitor,
       positionFeed,
+      eventStore,
       merger,
       derivedData,
-    });
-  const deleteEventsAndFiles: DeleteEvents = async (isDeleted, statements) => {
-    await deleteEvents(isDeleted, statements);
-    await photoFiles.deleteOrphanedFiles();
-  };
+    },
+  );
 
   await recoverKilledRecording();
 
   // No later step rejects, so a failed startup leaves no subscription or background task.
-  await Promise.all([
-    accessMonitor.refreshAccess(),
-    photoFiles.openDirectory(),
-  ]);
-  derivedData.refreshAfterWrite();
+  await accessMonitor.refreshAccess();
+  photoFiles.deleteOrphanedFiles();
+  importer.recoverKilledImport();
+  derivedData.refreshAllLands();
   deviceStore.setState({ isAppActive: appStateSource.isActive() });
   appStateSource.watchAppState(isAppActive => {
     deviceStore.setState({ isAppActive });
@@ -77,31 +80,35 @@ const startServices = async (
     deviceStore.setState({ isOnline }),
   );
 
+  const events = createEventService(context, eventStore, editor, derivedData);
+  const passes = createPassService(context, eventStore, editor);
+  const footprints = {
+    store: merger.store,
+    getTileSource: createTileSourceFactory(context, merger, derivedData),
+    getOutline: derivedData.readOutline,
+  };
+  const collaborators: Collaborators = {
+    dependencies,
+    settings,
+    events,
+    passes,
+    importer,
+    footprints,
+    derivedData,
+    photoFiles,
+  };
   return {
-    lands: createLandService(context, derivedData, deleteEventsAndFiles),
-    events: createEventService(
-      context,
-      merger,
-      derivedData,
-      deleteEventsAndFiles,
-    ),
+    lands: createLandService(context, editor, derivedData, recording.store),
+    events,
+    passes,
+    boundaries: createBoundaryService(context, collaborators, boundaryUpdater),
+    backup: createBackupService(context, collaborators),
+    exchange: createExchangeService(context, collaborators),
     finds: createFindService(context, dependencies, photoFiles),
     settings,
     recording,
-    footprints: {
-      store: merger.store,
-      getTileSource: scope => createTileSource(context, scope),
-      watchPassPoints: (passId, onPoints, onError) =>
-        watchPassPoints(context, passId, onPoints, onError),
-    },
-    location: {
-      store: accessMonitor.store,
-      watchPosition: positionFeed.watchPosition,
-      watchHeading: headingFeed.watchHeading,
-      requestForegroundAccess: accessMonitor.requestForegroundAccess,
-      requestBackgroundAccess: accessMonitor.requestBackgroundAccess,
-      openDeviceSettings: () => permissionClient.openSettings(),
-    },
+    footprints,
+    location,
     deviceStore,
     clock,
     subscribeToChanges: context.dataChanges.subscribe,

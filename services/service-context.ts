@@ -1,12 +1,11 @@
-import type { TileChange } from '../geometry/types';
-import type { TrackPoint } from '../models';
+import { createStore } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 import { createBackgroundTasks } from './concurrency/background-tasks';
 import type { BackgroundTasks } from './concurrency/background-tasks';
 import { createEmitter } from './concurrency/emitter';
 import type { Emitter } from './concurrency/emitter';
-import type { Clock, Database } from './dependencies';
-import { createEventCache } from './storage/event-cache';
-import type { EventCache } from './storage/event-cache';
+import { createYield } from './concurrency/yield';
+import type { Clock, Database, Dependencies } from './dependencies';
 import { createWriteQueue } from './storage/write-queue';
 import type { WriteQueue } from './storage/write-queue';
 
@@ -16,33 +15,31 @@ export type DeviceState = { isOnline: boolean; isAppActive: boolean };
 export type ServiceContext = {
   database: Database;
   clock: Clock;
+  deviceStore: StoreApi<DeviceState>;
   tasks: BackgroundTasks;
   writeQueue: WriteQueue;
-  eventCache: EventCache;
   /** Backs `Services.subscribeToChanges`. */
   dataChanges: Emitter;
-  /** `ownerId` is an event id or a land id. */
-  tileChanges: Emitter<{ ownerId: string; change: TileChange }>;
-  /** An event's outline has been stored, or the event has been deleted. */
-  outlineChanges: Emitter<{ landId: string; eventId: string }>;
-  /** Points of one pass, emitted before they commit. */
-  newPoints: Emitter<TrackPoint[]>;
+  /** Ends the current JavaScript task, on a locked screen too. */
+  yieldToEventLoop: () => Promise<void>;
 };
 
 export const createServiceContext = (
   database: Database,
-  clock: Clock,
+  { clock, appStateSource }: Dependencies,
 ): ServiceContext => {
   const tasks = createBackgroundTasks();
+  const deviceStore = createStore<DeviceState>(() => ({
+    isOnline: true,
+    isAppActive: appStateSource.isActive(),
+  }));
   return {
     database,
     clock,
+    deviceStore,
     tasks,
     writeQueue: createWriteQueue(database, tasks),
-    eventCache: createEventCache(database),
     dataChanges: createEmitter(),
-    tileChanges: createEmitter(),
-    outlineChanges: createEmitter(),
-    newPoints: createEmitter(),
+    yieldToEventLoop: createYield(database, deviceStore),
   };
 };

@@ -2,8 +2,9 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Settings } from '../models';
-import { parseInput, settingsSchema } from '../models/validation';
-import type { Database } from './dependencies';
+import { parseInput } from '../models/validation';
+import { settingsSchema } from '../models/settings';
+import type { Database, SqlStatement, SqlValue } from './dependencies';
 import { buildUpdate } from './storage/sql';
 
 export type SettingsService = {
@@ -14,18 +15,26 @@ export type SettingsService = {
 
 const SETTINGS_ROW_ID = 1;
 
-type SettingsRow = Omit<Settings, 'followDefault'> & { followDefault: number };
+type SettingsRow = Record<keyof Settings, SqlValue>;
+
+const buildSettingsUpdate = (settings: Settings): SqlStatement =>
+  buildUpdate('settings', SETTINGS_ROW_ID, {
+    ...settings,
+    followDefault: Number(settings.followDefault),
+    keepScreenOn: Number(settings.keepScreenOn),
+  });
 
 export const createSettingsService = async (
   database: Database,
 ): Promise<SettingsService> => {
-  const [row] = await database.queryRows<SettingsRow>(
-    'SELECT units, defaultSwathM, defaultMapStyle, followDefault FROM settings',
+  const [row] = await database.queryRows<SettingsRow>('SELECT * FROM settings');
+  const store = createStore<Settings>(() =>
+    settingsSchema.parse({
+      ...row,
+      followDefault: row.followDefault === 1,
+      keepScreenOn: row.keepScreenOn === 1,
+    }),
   );
-  const store = createStore<Settings>(() => ({
-    ...row,
-    followDefault: row.followDefault === 1,
-  }));
   const mutex = new Mutex();
 
   return {
@@ -36,12 +45,7 @@ export const createSettingsService = async (
           ...store.getState(),
           ...changes,
         });
-        await database.executeBatch([
-          buildUpdate('settings', SETTINGS_ROW_ID, {
-            ...settings,
-            followDefault: Number(settings.followDefault),
-          }),
-        ]);
+        await database.executeBatch([buildSettingsUpdate(settings)]);
         store.setState(settings);
       }),
   };

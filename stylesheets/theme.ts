@@ -28,6 +28,9 @@ const LIGHT_THEME = {
   footprintFill: 'rgba(242, 106, 0, 0.5)',
   otherEventsFill: 'rgba(123, 79, 214, 0.3)',
   mapPath: '#8f2d00',
+  uncoveredFill: 'rgba(255, 230, 0, 0.55)',
+  uncoveredStroke: '#5c5200',
+  boundaryStroke: '#26343d',
   mapLabel: 'rgba(255, 255, 255, 0.8)',
 };
 
@@ -57,11 +60,13 @@ const DARK_THEME: Theme = {
   footprintFill: 'rgba(255, 128, 26, 0.65)',
   otherEventsFill: 'rgba(156, 120, 255, 0.35)',
   mapPath: '#ffe9d9',
+  boundaryStroke: '#ffffff',
   mapLabel: 'rgba(9, 9, 9, 0.72)',
 };
 
 export const MAP_COLORS = {
   footprint: '#f26a00',
+  uncovered: '#f5d400',
   position: '#0b6fa4',
   stalePosition: '#5f6b73',
   accuracyFill: 'rgba(11, 111, 164, 0.16)',

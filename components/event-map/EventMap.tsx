@@ -3,13 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Land } from '../../models';
-import type { EventDetail, FindMarker } from '../../models/read-models';
-import { commonStyles } from '../../stylesheets/theme';
+import type { EventDetail, LandDetail } from '../../models/read-models';
+import type { FindMarker } from '../../models/find';
+import { commonStyles, useTheme } from '../../stylesheets/theme';
 import { FindPreview } from '../finds/FindPreview';
 import { useServices } from '../app/app-context';
 import { CompassIcon, LocateFixedIcon } from '../generic/icons';
-import { createFootprintOverlay } from '../map/footprint-overlay';
+import {
+  getEventLayers,
+  getOtherEventLayers,
+  getPathLayers,
+} from '../map/layers/coverage-layers';
 import { MapButton } from '../map/MapButton';
 import { MapStyleButton, useMapStyle } from '../map/MapStyleButton';
 import { MapView } from '../map/MapView';
@@ -20,11 +24,10 @@ import { MapControls, TITLE_BAR_HEIGHT_DP } from './MapControls';
 import { RecordingControls } from '../recording/RecordingControls';
 import { SheetDetails } from './SheetDetails';
 import { useEventCamera } from './use-event-camera';
-import { useOtherFootprint } from './use-other-footprint';
 
 type Props = {
   event: EventDetail;
-  land: Land;
+  land: LandDetail;
   markers: FindMarker[];
   initialFindId: string | null;
 };
@@ -36,6 +39,7 @@ export const EventMap = ({
   initialFindId,
 }: Props): ReactElement => {
   const { t } = useTranslation();
+  const theme = useTheme();
   const { location } = useServices();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
@@ -59,7 +63,7 @@ export const EventMap = ({
     event.passes.find(pass => pass.endedAt === null)?.id ??
     null;
 
-  const otherFootprint = useOtherFootprint(event);
+  const otherEventLayers = getOtherEventLayers(land, event, theme);
 
   useEffect(() => {
     location.requestForegroundAccess();
@@ -79,13 +83,14 @@ export const EventMap = ({
           top: insets.top + TITLE_BAR_HEIGHT_DP,
           bottom: sheetHeightDp,
         }}
-        footprint={createFootprintOverlay(
-          { type: 'event', eventId },
-          [event],
-          event.footprintGeoJson,
-        )}
-        otherFootprint={isOtherCoverageShown ? otherFootprint : undefined}
-        passId={drawnPassId}
+        layers={[
+          ...(isOtherCoverageShown ? otherEventLayers : []),
+          ...getEventLayers(event, theme),
+          ...getPathLayers(
+            event.passes.find(({ id }) => id === drawnPassId),
+            theme,
+          ),
+        ]}
         markers={markers}
         selectedFindId={selectedFindId}
         isFollowing={camera.isFollowing}
@@ -133,7 +138,7 @@ export const EventMap = ({
                 camera.fitFootprint();
               }}
               otherCoverageSwitch={
-                otherFootprint
+                otherEventLayers.length > 0
                   ? {
                       value: isOtherCoverageShown,
                       onChange: setIsOtherCoverageShown,

@@ -21,7 +21,7 @@ import { RecordingBar } from '../recording/RecordingBar';
 import { RecordingNotices } from '../recording/RecordingNotices';
 import { MapButton } from '../map/MapButton';
 import { useAppNavigation } from '../navigation';
-import { TitleChip } from './TitleChip';
+import { TitleChip } from '../recording/TitleChip';
 
 export const TITLE_BAR_HEIGHT_DP = 68;
 

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { getDistanceToBoundsM } from '../../geometry/bounds';
-import type { Bounds, Coordinate, Land, SearchEvent } from '../../models';
+import type { Bounds, Coordinate, Land } from '../../models';
+import type { EventDetail } from '../../models/read-models';
 import { useServices } from '../app/app-context';
 import { useNextPosition } from '../location/location-hooks';
 import {
@@ -24,7 +25,7 @@ type EventCamera = {
 
 /** Opens on the saved footprint and finds, else on the user, else on the land's centre. */
 export const useEventCamera = (
-  event: SearchEvent,
+  event: EventDetail,
   land: Land,
   markers: Coordinate[],
 ): EventCamera => {

@@ -5,6 +5,7 @@ import type { EventOverview, LandOverview } from '../../models/read-models';
 import { commonStyles } from '../../stylesheets/theme';
 import { formatArea } from '../../translation/measurements';
 import { FootprintThumbnail } from '../map/FootprintThumbnail';
+import { useServiceQuery } from '../app/queries';
 import { useUnits } from '../app/app-context';
 import { AppText, Caption } from '../generic/AppText';
 import { CountPill } from '../generic/CountPill';
@@ -26,6 +27,12 @@ export const EntityOverview = ({
   const { t } = useTranslation();
   const units = useUnits();
   const isNarrow = useIsNarrow();
+  const outline = useServiceQuery(['outline', entity.id], ({ footprints }) =>
+    footprints.getOutline({
+      type: 'landId' in entity ? 'event' : 'land',
+      id: entity.id,
+    }),
+  );
   const findPill = (
     <CountPill label={t('counts.finds', { count: entity.findCount })} />
   );
@@ -35,7 +42,7 @@ export const EntityOverview = ({
   return (
     <View style={styles.overview}>
       <FootprintThumbnail
-        geoJson={entity.footprintGeoJson}
+        geoJson={outline.data ?? null}
         style={[styles.thumbnail, isNarrow && styles.narrowThumbnail]}
       />
       <View style={styles.lines}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toCalendarDate } from '../../models/calendar-date';
 import type { EventOverview } from '../../models/read-models';
 import { createSwathEntry, swathEntrySchema } from '../../models/swath-entry';
-import { eventSchema } from '../../models/validation';
+import { eventInputSchema } from '../../models/search-event';
 import { decimalSeparator } from '../../translation/locale-formats';
 import { getSwathUnitLabel } from '../../translation/measurements';
 import { Field } from '../forms/Field';
@@ -16,7 +16,7 @@ import { QueryFallbackScreen } from '../app/QueryFallback';
 import { useAppNavigation } from '../navigation';
 import type { ScreenProps } from '../navigation';
 
-const eventFormSchema = eventSchema.extend({ swathM: swathEntrySchema });
+const eventFormSchema = eventInputSchema.extend({ swathM: swathEntrySchema });
 
 const EventForm = ({
   landId,

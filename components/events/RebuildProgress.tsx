@@ -6,7 +6,7 @@ import { useServices } from '../app/app-context';
 import { Caption } from '../generic/AppText';
 import { useVisibleStore } from '../app/live-state';
 
-/** Renders nothing unless the footprint of `eventId` is being rebuilt. */
+/** Renders nothing unless the footprint of `eventId` is being rebuilt, or cannot be. */
 export const RebuildProgress = ({
   eventId,
 }: {
@@ -15,11 +15,18 @@ export const RebuildProgress = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const percent = useVisibleStore(useServices().footprints.store, state => {
-    const fraction = state.rebuildProgress[eventId];
-    return fraction === undefined ? null : Math.floor(fraction * 100);
+    const progress = state.rebuildProgress[eventId];
+    return typeof progress === 'number' ? Math.floor(progress * 100) : progress;
   });
-  if (percent === null) {
+  if (percent === undefined) {
     return null;
+  }
+  if (percent === 'failed') {
+    return (
+      <Caption role="alert" color="error">
+        {t('events.mergeFailed')}
+      </Caption>
+    );
   }
   const label = t('events.rebuilding', { percent });
   return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FIND_TYPES } from '../../models';
 import type { FindDraft } from '../../models';
 import { DEFAULT_MARKERS } from '../../models/markers';
-import { findSchema } from '../../models/validation';
+import { findInputSchema } from '../../models/find';
 import { formatCoordinate } from '../../translation/measurements';
 import { ChoiceField } from '../forms/ChoiceField';
 import { FormScreen } from '../forms/FormScreen';
@@ -40,7 +40,7 @@ const FindForm = ({
   const confirmDelete = useConfirmedDelete();
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const { form, leaveForm, updateValues, ...saveControls } = useEntityForm({
-    schema: findSchema,
+    schema: findInputSchema,
     initialValues: initialDraft,
     isInitiallyUnsaved: isRestored,
     saveValues: (_output, values) => finds.saveFind(values),

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DEFAULT_MARKERS } from '../../models/markers';
-import type { FindSummary } from '../../models/read-models';
+import type { FindSummary } from '../../models/find';
 import { commonStyles } from '../../stylesheets/theme';
 import { formatNumber } from '../../translation/locale-formats';
 import { AppText } from '../generic/AppText';

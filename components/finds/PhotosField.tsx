@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DraftPhoto, FindDraft, PhotoSource } from '../../models';
-import { MAX_PHOTO_COUNT } from '../../models/validation';
+import { MAX_PHOTO_COUNT } from '../../models/find';
 import type { AddPhotosResult } from '../../services/finds/types';
 import { commonStyles } from '../../stylesheets/theme';
 import { Field } from '../forms/Field';

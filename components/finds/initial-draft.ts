@@ -1,7 +1,7 @@
 import type { FindDraft } from '../../models';
 import { getCurrentFix } from '../../models/gps-quality';
 import { DEFAULT_MARKERS } from '../../models/markers';
-import type { FindDetail } from '../../models/read-models';
+import type { FindDetail } from '../../models/find';
 import type { Services } from '../../services/types';
 import type { RouteParams } from '../navigation';
 

@@ -37,7 +37,7 @@ export const LandDetailScreen = ({
       {query.data && !query.isError ? (
         <EventList
           events={query.data.events}
-          header={<LandHeader {...query.data} />}
+          header={<LandHeader land={query.data.land} />}
           footer={<LandTotals {...query.data} />}
         />
       ) : (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LandOverview } from '../../models/read-models';
-import { landSchema } from '../../models/validation';
-import type { LandInput } from '../../models/validation';
+import { landInputSchema } from '../../models/land';
+import type { LandInput } from '../../models/land';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
 import { useEntityForm } from '../forms/use-entity-form';
@@ -28,7 +28,7 @@ const LandForm = ({ land }: { land?: LandOverview }): ReactElement => {
     center: land ? getLandCenter(land) : null,
   };
   const { form, leaveForm, ...saveControls } = useEntityForm({
-    schema: landSchema,
+    schema: landInputSchema,
     initialValues,
     saveValues: (_output, input) =>
       land

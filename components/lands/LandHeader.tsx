@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { EventOverview, LandOverview } from '../../models/read-models';
-import { SIZES } from '../../stylesheets/theme';
+import type { LandDetail } from '../../models/read-models';
+import { SIZES, useTheme } from '../../stylesheets/theme';
 import { useServices } from '../app/app-context';
 import { Caption, Heading } from '../generic/AppText';
 import { Banner } from '../generic/Banner';
@@ -16,17 +16,18 @@ import {
   getPointBounds,
 } from '../map/content-bounds';
 import { EmbeddedMap } from '../map/EmbeddedMap';
-import { createFootprintOverlay } from '../map/footprint-overlay';
+import { getLandLayers } from '../map/layers/coverage-layers';
 import { useAppNavigation } from '../navigation';
 
 const MAP_HEIGHT_FRACTION = 0.26;
 const MAX_MAP_HEIGHT_DP = 220;
 
-type Props = { land: LandOverview; events: EventOverview[] };
+type Props = { land: LandDetail };
 
 /** The land's map, name and note. */
-export const LandHeader = ({ land, events }: Props): ReactElement => {
+export const LandHeader = ({ land }: Props): ReactElement => {
   const { t } = useTranslation();
+  const theme = useTheme();
   const { finds } = useServices();
   const navigation = useAppNavigation();
   const height = Math.min(
@@ -53,11 +54,7 @@ export const LandHeader = ({ land, events }: Props): ReactElement => {
     <>
       <EmbeddedMap
         bounds={contentBounds ?? getPointBounds(getLandCenter(land))}
-        footprint={createFootprintOverlay(
-          { type: 'land', landId: land.id },
-          events,
-          land.footprintGeoJson,
-        )}
+        layers={getLandLayers(land, theme)}
         markers={markers}
         onMarkerPress={openFind}
         style={{ height }}

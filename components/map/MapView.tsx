@@ -18,20 +18,17 @@ import { createCameraController } from './camera-controller';
 import type { MapViewProps } from './map-view-props';
 import { MapCaptions } from './MapCaptions';
 import { MapSurfaces } from './MapSurfaces';
-import { useFootprintChunks, usePathLines } from './layers/use-drawn-layers';
+import { useDrawnLayers } from './layers/use-drawn-layers';
 import { useViewport } from './use-viewport';
 
 /** A pressed cluster of up to this many finds is listed; a larger one is zoomed into. */
 const MAX_LISTED_FIND_COUNT = 6;
-/** Share of the polygon and vertex budget; `otherFootprint` has the rest. */
-const FOOTPRINT_BUDGET_SHARE = 0.6;
 
 const MeasuredMap = ({
   layout,
   fitRequestCount,
   mapStyle,
   markers,
-  passId = null,
   selectedFindId = null,
   pin = null,
   isFollowing,
@@ -76,19 +73,11 @@ const MeasuredMap = ({
   const drawnViewport = isVisible ? viewport : null;
   const [hasReadError, setHasReadError] = useState(false);
   const handleReadError = useLatestCallback(() => setHasReadError(true));
-  const otherFootprintChunks = useFootprintChunks(
-    props.otherFootprint,
-    1 - FOOTPRINT_BUDGET_SHARE,
+  const layers = useDrawnLayers(
+    props.layers ?? [],
     drawnViewport,
     handleReadError,
   );
-  const footprintChunks = useFootprintChunks(
-    props.footprint,
-    FOOTPRINT_BUDGET_SHARE,
-    drawnViewport,
-    handleReadError,
-  );
-  const pathLines = usePathLines(passId, drawnViewport, handleReadError);
   const clusters = useMemo(
     () => clusterMarkers(markers ?? [], viewport),
     [markers, viewport],
@@ -130,9 +119,7 @@ const MeasuredMap = ({
       mapStyle={mapStyle}
       isVisible={isVisible}
       overlays={{
-        otherFootprintChunks,
-        footprintChunks,
-        pathLines,
+        layers,
         clusters,
         selectedFindId,
         pin,

@@ -1,11 +1,8 @@
 import type { Ref } from 'react';
-import type { PathLine } from '../../geometry/rendering/path-layer';
-import type { RenderChunk } from '../../geometry/types';
 import type { Coordinate, MapStyle } from '../../models';
-import type { FindMarker } from '../../models/read-models';
+import type { FindMarker } from '../../models/find';
 import type { MapCamera, MapLayout } from './camera';
-
-export const PATH_WIDTH_DP = 2;
+import type { DrawnLayer } from './layers/map-layer';
 
 export type FindCluster = {
   key: string;
@@ -15,11 +12,8 @@ export type FindCluster = {
 
 export type UserPosition = Coordinate & { accuracyM: number; isStale: boolean };
 
-/** An unchanged list, chunk or line keeps its identity between renders. */
 export type MapOverlays = {
-  otherFootprintChunks: RenderChunk[];
-  footprintChunks: RenderChunk[];
-  pathLines: PathLine[];
+  layers: DrawnLayer[];
   clusters: FindCluster[];
   selectedFindId: string | null;
   pin: Coordinate | null;

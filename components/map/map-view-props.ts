@@ -1,15 +1,7 @@
 import type { Bounds, Coordinate, MapStyle } from '../../models';
-import type { FindMarker } from '../../models/read-models';
-import type { FootprintScope } from '../../services/footprint/types';
+import type { FindMarker } from '../../models/find';
 import type { MapPadding } from './camera';
-
-export type FootprintOverlay = {
-  scope: FootprintScope;
-  /** Simplified GeoJSON, drawn until the tiles have loaded. */
-  outlineGeoJson: string | null;
-  /** The narrowest swath in `scope`. */
-  swathM: number;
-};
+import type { MapLayer } from './layers/map-layer';
 
 /** Objects and arrays other than `markers` are compared by value. */
 export type MapViewProps = {
@@ -22,11 +14,8 @@ export type MapViewProps = {
   fitRequestCount?: number;
   mapStyle: MapStyle;
   padding?: MapPadding;
-  footprint?: FootprintOverlay;
-  /** Drawn underneath `footprint`, in the secondary colour. */
-  otherFootprint?: FootprintOverlay;
-  /** The pass whose path is drawn. */
-  passId?: string | null;
+  /** From the bottom up. */
+  layers?: MapLayer[];
   markers?: FindMarker[];
   selectedFindId?: string | null;
   /** A plain pin, for a land's centre. */

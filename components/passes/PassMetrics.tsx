@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Pass } from '../../models';
+import type { MeasuredPass } from '../../models';
 import { getDurationS } from '../../models/pass-duration';
 import { formatDate } from '../../translation/locale-formats';
 import {
@@ -13,7 +13,7 @@ import { useServices, useUnits } from '../app/app-context';
 import { AppText, Caption } from '../generic/AppText';
 
 /** A pass's start, duration, distance and the new ground that it added. `pass` comes from `roundPassMetrics`. */
-export const PassMetrics = ({ pass }: { pass: Pass }): ReactElement => {
+export const PassMetrics = ({ pass }: { pass: MeasuredPass }): ReactElement => {
   const { t } = useTranslation();
   const units = useUnits();
   const durationS = getDurationS([pass], useServices().clock.getTimeMs());

@@ -21,7 +21,10 @@ export const RecordingNotices = ({
   const { t } = useTranslation();
   const { recording } = useServices();
   const openEventMap = useOpenEventMap();
-  const hasWriteError = useStore(recording.store, state => state.hasWriteError);
+  const hasWriteError = useStore(
+    recording.store,
+    state => state.writeError !== null,
+  );
   const interruption = useStore(recording.store, state => state.interruption);
   return (
     <>

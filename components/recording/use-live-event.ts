@@ -1,13 +1,15 @@
 import { useState } from 'react';
+import { getEventMetrics } from '../../models/event-metrics';
 import type { EventDetail } from '../../models/read-models';
 import type { ActiveRecording } from '../../services/recording/types';
 import { useServices } from '../app/app-context';
 import { useVisibleStore } from '../app/live-state';
 
-/** Adds what the recorder has measured since `event` was read to the event and its open pass. */
+/** `event` with the recorder's current passes and metrics. */
 export const useLiveEvent = (
   event: EventDetail,
 ): { event: EventDetail; recording: ActiveRecording | null } => {
+  const { clock } = useServices();
   const recording = useVisibleStore(
     useServices().recording.store,
     ({ activeRecording }) =>
@@ -23,15 +25,9 @@ export const useLiveEvent = (
   if (!totals) {
     return { event, recording };
   }
-  const { distanceM, coveredAreaM2 } = totals;
-  const passes = event.passes.map(pass =>
-    pass.endedAt === null
-      ? {
-          ...pass,
-          distanceM: pass.distanceM + distanceM - event.distanceM,
-          addedAreaM2: pass.addedAreaM2 + coveredAreaM2 - event.coveredAreaM2,
-        }
-      : pass,
-  );
-  return { event: { ...event, distanceM, coveredAreaM2, passes }, recording };
+  const { passes } = totals;
+  return {
+    event: { ...event, ...getEventMetrics(passes, clock.getTimeMs()), passes },
+    recording,
+  };
 };

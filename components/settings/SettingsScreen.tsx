@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAP_STYLES, UNIT_SYSTEMS } from '../../models';
 import type { UnitSystem } from '../../models';
 import { createSwathEntry, swathEntrySchema } from '../../models/swath-entry';
-import { settingsSchema } from '../../models/validation';
+import { settingsSchema } from '../../models/settings';
 import { version } from '../../package.json';
 import { decimalSeparator } from '../../translation/locale-formats';
 import { getSwathUnitLabel } from '../../translation/measurements';
@@ -85,6 +85,11 @@ export const SettingsScreen = (): ReactElement => {
         label={t('settings.followDefault')}
         value={values.followDefault}
         onChange={followDefault => updateValues({ followDefault })}
+      />
+      <SwitchRow
+        label={t('settings.keepScreenOn')}
+        value={values.keepScreenOn}
+        onChange={keepScreenOn => updateValues({ keepScreenOn })}
       />
       <Button
         label={t('settings.locationPermission')}

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { roundPassMetrics } from '../../models/pass-rounding';
-import type { EventDetail, FindSummary } from '../../models/read-models';
+import type { EventDetail } from '../../models/read-models';
+import type { FindSummary } from '../../models/find';
 import {
   commonStyles,
   createThemedStyles,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { parseCalendarDate } from '../../models/calendar-date';
-import type { EventOverview } from '../../models/read-models';
+import type { EventDetail } from '../../models/read-models';
 import { commonStyles, createThemedStyles } from '../../stylesheets/theme';
 import { formatDate, formatNumber } from '../../translation/locale-formats';
 import { formatArea } from '../../translation/measurements';
@@ -15,7 +15,7 @@ import { FootprintThumbnail } from '../map/FootprintThumbnail';
 export const SummaryHeader = ({
   event,
 }: {
-  event: EventOverview;
+  event: EventDetail;
 }): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();

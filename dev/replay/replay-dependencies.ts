@@ -53,6 +53,7 @@ export const createReplayDependencies = (
         listFileNames: async () => [],
         getFileUri: fileName => fileName,
       },
+      files: {},
       headingSource: { watchHeading: watchNothing },
       connectivitySource: { watchConnectivity: watchNothing },
       appStateSource: { isActive: () => true, watchAppState: watchNothing },

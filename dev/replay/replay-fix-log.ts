@@ -51,7 +51,7 @@ export const replayFixLog = async (
       await runCommand(row.command);
     }
     await services.waitForIdle();
-    if (services.recording.store.getState().hasWriteError) {
+    if (services.recording.store.getState().writeError) {
       throw new Error(
         `A database write failed at ${new Date(timeMs).toISOString()}`,
       );

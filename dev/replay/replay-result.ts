@@ -1,20 +1,22 @@
 import { sumBy } from 'es-toolkit/math';
-import type { MultiLineString, MultiPolygon, Position } from 'geojson';
-import type { SearchEvent } from '../../models';
+import type { MultiLineString, MultiPolygon } from 'geojson';
 import { getActiveDurationS, getDurationS } from '../../models/pass-duration';
+import type { EventOverview } from '../../models/read-models';
+import { splitIntoLines } from '../../models/track-point';
 import type { Database } from '../../services/dependencies';
+import { readEventOverview } from '../../services/storage/event-queries';
+import { readPasses } from '../../services/storage/pass-queries';
 import {
-  readEventOverview,
-  readPasses,
-} from '../../services/storage/event-queries';
-import { readEventVertices } from '../../services/storage/point-queries';
+  readPointRange,
+  readPoints,
+} from '../../services/storage/point-queries';
 import { requireEntity } from '../../services/storage/sql';
-import { readAllEventTiles } from '../../services/storage/tile-queries';
+import { createTileReader } from '../../services/storage/tile-queries';
 import type { ReplayedEvent } from './replay-fix-log';
 
 type ReplayResult = {
   metrics: Pick<
-    SearchEvent,
+    EventOverview,
     'status' | 'distanceM' | 'coveredAreaM2' | 'durationS'
   > & {
     passCount: number;
@@ -36,29 +38,28 @@ export const readReplayResult = async (
     eventId,
   );
   const passes = await readPasses(database, eventId);
-  const vertices = await readEventVertices(
-    database,
-    eventId,
-    1,
-    Number.MAX_SAFE_INTEGER,
+  const tracks = await Promise.all(
+    passes.map(async ({ id, trim }) =>
+      readPoints(
+        database,
+        'track_points',
+        id,
+        await readPointRange(database, 'track_points', id, trim),
+      ),
+    ),
   );
-  const tiles = await readAllEventTiles(database, eventId);
-
-  const segments = new Map<string, Position[]>();
-  for (const { passId, segment, lat, lng } of vertices) {
-    const key = `${passId}/${segment}`;
-    const positions = segments.get(key) ?? [];
-    positions.push([lng, lat]);
-    segments.set(key, positions);
-  }
-  const lines = [...segments.values()].filter(line => line.length >= 2);
+  const lines = tracks
+    .flatMap(splitIntoLines)
+    .map(line => line.map(({ lat, lng }) => [lng, lat]));
+  const reader = createTileReader(database, { type: 'event', id: eventId });
+  const tiles = await reader.readTiles(await reader.listTiles());
 
   return {
     metrics: {
       status: event.status,
       passCount: passes.length,
       segmentCount: lines.length,
-      pointCount: vertices.length,
+      pointCount: sumBy(tracks, points => points.length),
       distanceM: sumBy(passes, pass => pass.distanceM),
       coveredAreaM2: event.coveredAreaM2,
       durationS: getDurationS(passes, endTimeMs),

@@ -53,7 +53,7 @@ export const createMemoryFootprint = (): MemoryFootprint => {
   };
   return {
     tileSource: {
-      listTileIndexes: async () => getTiles().map(({ x, y }) => ({ x, y })),
+      listTiles: async () => getTiles(),
       readTiles: async indexes => findTiles(indexes),
       subscribe: listener => {
         listeners.add(listener);

@@ -1,4 +1,4 @@
-import { del, entries, set } from 'idb-keyval';
+import { del, entries, keys, set } from 'idb-keyval';
 import type {
   PhotoPicker,
   PhotoStorage,
@@ -40,8 +40,13 @@ export const browserPhotoPicker: PhotoPicker = {
 };
 
 /** Stores each photo as a blob in IndexedDB. */
-export const createBrowserPhotoStorage = (): PhotoStorage => {
-  const uriByFileName = new Map<string, string>();
+export const createBrowserPhotoStorage = async (): Promise<PhotoStorage> => {
+  const uriByFileName = new Map(
+    (await entries<string, Blob>()).map(([fileName, blob]) => [
+      fileName,
+      URL.createObjectURL(blob),
+    ]),
+  );
   return {
     importFile: async (temporaryUri, fileName) => {
       assertStorageWritable();
@@ -49,15 +54,7 @@ export const createBrowserPhotoStorage = (): PhotoStorage => {
       uriByFileName.set(fileName, temporaryUri);
     },
     deleteFile: fileName => del(fileName),
-    listFileNames: async () => {
-      const files = await entries<string, Blob>();
-      for (const [fileName, blob] of files) {
-        if (!uriByFileName.has(fileName)) {
-          uriByFileName.set(fileName, URL.createObjectURL(blob));
-        }
-      }
-      return files.map(([fileName]) => fileName);
-    },
+    listFileNames: () => keys<string>(),
     getFileUri: fileName => uriByFileName.get(fileName) ?? '',
   };
 };

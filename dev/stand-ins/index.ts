@@ -5,6 +5,7 @@ import {
   createBrowserPhotoStorage,
 } from './browser-photos';
 import { controlStore } from './controls';
+import { createBrowserFiles } from './files';
 import { createSimulatedClock } from './simulated-clock';
 import {
   appStateSource,
@@ -14,7 +15,7 @@ import {
 } from './simulated-device';
 import { createSimulatedLocationSource } from './simulated-location';
 
-export const createBrowserDependencies = (): Dependencies => {
+export const createBrowserDependencies = async (): Promise<Dependencies> => {
   if (
     new URLSearchParams(window.location.search).get('location') === 'browser'
   ) {
@@ -27,7 +28,8 @@ export const createBrowserDependencies = (): Dependencies => {
     headingSource,
     permissionClient,
     photoPicker: browserPhotoPicker,
-    photoStorage: createBrowserPhotoStorage(),
+    photoStorage: await createBrowserPhotoStorage(),
+    files: createBrowserFiles(),
     connectivitySource,
     appStateSource,
     clock,

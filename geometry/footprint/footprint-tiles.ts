@@ -39,6 +39,8 @@ export type SwathBuffer = {
 
 /** Leaves room for the other columns of a 64 kB row. */
 const MAX_TILE_BYTE_COUNT = 63_000;
+/** In square grid units, about 0.014 m². Rounding leaves smaller slivers along a shared edge. */
+const MIN_DIFFERENCE_AREA = 10_000;
 
 /** A line with fewer than two points adds nothing. */
 export const bufferLines = (
@@ -172,5 +174,27 @@ export function* unionTiles(
   return yield* createTile(
     tiles[0],
     yield* unionRegions(regions, getCellRect(tiles[0])),
+  );
+}
+
+/** The part of `tile` that `subtractedTile`, of the same cell, does not cover. */
+export function* subtractTile(
+  tile: FootprintTile,
+  subtractedTile: FootprintTile,
+): Computation<FootprintTile> {
+  if (tile.geoJson === subtractedTile.geoJson) {
+    return yield* createTile(tile, []);
+  }
+  const rings = yield* parseRings(tile.geoJson);
+  const subtractedRings = yield* parseRings(subtractedTile.geoJson);
+  const difference = yield* unionRegions(
+    [rings, subtractedRings.map(ring => ring.reverse())],
+    getCellRect(tile),
+  );
+  return yield* createTile(
+    tile,
+    difference.filter(
+      ring => Math.abs(getRingArea(ring)) >= MIN_DIFFERENCE_AREA,
+    ),
   );
 }

@@ -31,7 +31,7 @@ const clipToRect = (rings: Ring[], rect: GridRect): Ring[] => {
     ],
   ]);
   const solution: Ring[] = [];
-  if (!clipper.execute(ClipType.Intersection, FillRule.NonZero, solution)) {
+  if (!clipper.execute(ClipType.Intersection, FillRule.Positive, solution)) {
     throw new Error(
       `Clipper failed on ${rings.length} rings in rect ${JSON.stringify(rect)}`,
     );
@@ -67,7 +67,7 @@ const clipToHalfPlane = (
   return clipped;
 };
 
-/** The non-zero union of `rings` inside `rect`. Large inputs are halved, and the halves stitched. */
+/** The part of `rect` where `rings` have a positive winding number. Large inputs are halved, and the halves stitched. */
 function* unionRings(rings: Ring[], rect: GridRect): Computation<Ring[]> {
   const width = rect.maxX - rect.minX;
   const height = rect.maxY - rect.minY;

@@ -106,7 +106,7 @@ export const createFootprintLayer = ({
   ): Promise<ChunkNode> => {
     const tree = root ?? createRootNode();
     if (!root) {
-      const tileIndexes = await tileSource.listTileIndexes();
+      const tileIndexes = await tileSource.listTiles();
       assertCurrent();
       await run(
         mapInSteps(

@@ -30,7 +30,13 @@ import {
   UNITS_PER_DEGREE,
 } from '../tile-grid';
 import type { GridPoint } from '../tile-grid';
-import type { Computation, FootprintTile, RenderPolygon } from '../types';
+import type { ComputationRunner } from '../computation';
+import type {
+  Computation,
+  FootprintTile,
+  RenderPolygon,
+  TileReader,
+} from '../types';
 
 const MAX_BYTE_COUNT = 16_000;
 const MAX_POLYGON_COUNT = 64;
@@ -211,7 +217,16 @@ export const buildOutline = (
   tiles: FootprintTile[],
 ): Computation<string | null> => mergeOutlines(tiles.map(tile => tile.geoJson));
 
-/** Longitudes are normalized to [-180, 180]. */
+/** The `footprintGeoJson` of an event or a land. */
+export const computeOutline = async (
+  reader: TileReader,
+  runComputation: ComputationRunner,
+): Promise<string | null> =>
+  runComputation(
+    buildOutline(await reader.readTiles(await reader.listTiles())),
+  );
+
+/** Throws if `geoJson` is malformed. Longitudes are normalized to [-180, 180]. */
 export const parseOutline = (geoJson: string): RenderPolygon[] =>
   completeComputation(
     toRenderPolygons(

@@ -6,10 +6,9 @@ import type { Camera, Details, Region } from 'react-native-maps';
 import { MAX_ZOOM, MIN_ZOOM } from '../../components/map/camera';
 import type { MapCamera } from '../../components/map/camera';
 import type { MapSurfaceProps } from '../../components/map/map-surface';
-import { useTheme } from '../../stylesheets/theme';
 import { fromLatLng, toLatLng } from './coordinates';
 import { GoogleClusters, GooglePin, GooglePosition } from './GoogleMarkers';
-import { GoogleFootprint, GooglePath } from './GoogleShapes';
+import { GoogleLayers } from './GoogleShapes';
 
 const ANIMATION_DURATION_MS = 250;
 
@@ -31,7 +30,6 @@ export const GoogleMap = ({
   overlays,
   ...props
 }: MapSurfaceProps): ReactElement => {
-  const theme = useTheme();
   const mapRef = useRef<NativeMapView>(null);
   const movementRef = useRef({
     count: 0,
@@ -132,17 +130,7 @@ export const GoogleMap = ({
         props.onLongPress(fromLatLng(nativeEvent.coordinate))
       }
     >
-      <GoogleFootprint
-        chunks={overlays.otherFootprintChunks}
-        fillColor={theme.otherEventsFill}
-        zIndex={1}
-      />
-      <GoogleFootprint
-        chunks={overlays.footprintChunks}
-        fillColor={theme.footprintFill}
-        zIndex={2}
-      />
-      <GooglePath lines={overlays.pathLines} color={theme.mapPath} />
+      <GoogleLayers layers={overlays.layers} />
       {/* The only overlay that is updated while mounted, so it remounts after navigation. */}
       {props.isVisible && overlays.position && (
         <GooglePosition position={overlays.position} />

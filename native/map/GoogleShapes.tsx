@@ -1,6 +1,7 @@
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
+import type { ReactElement } from 'react';
 import { Polygon, Polyline } from 'react-native-maps';
-import { PATH_WIDTH_DP } from '../../components/map/map-surface';
+import type { DrawnLayer } from '../../components/map/layers/map-layer';
 import type { PathLine } from '../../geometry/rendering/path-layer';
 import type { RenderChunk } from '../../geometry/types';
 import { toLatLng } from './coordinates';
@@ -8,9 +9,7 @@ import { toLatLng } from './coordinates';
 // A mounted shape is never updated: iOS compares holes only by count, and Android restores
 // first-mount geometry after navigation. New content has a new key, and so a new native view.
 
-const PATH_Z_INDEX = 3;
-
-type FillProps = { fillColor: string; zIndex: number };
+type FillProps = { fillColor?: string; zIndex: number };
 
 const ChunkPolygons = memo(
   ({ chunk, ...fillProps }: FillProps & { chunk: RenderChunk }) =>
@@ -26,27 +25,40 @@ const ChunkPolygons = memo(
     )),
 );
 
-export const GoogleFootprint = memo(
-  ({ chunks, ...fillProps }: FillProps & { chunks: RenderChunk[] }) =>
-    chunks.map(chunk => (
-      <ChunkPolygons key={chunk.key} chunk={chunk} {...fillProps} />
-    )),
-);
+type LineProps = {
+  line: PathLine;
+  strokeColor?: string;
+  strokeWidth?: number;
+  zIndex: number;
+};
 
-const PathPolyline = memo(
-  ({ line, color }: { line: PathLine; color: string }) => (
-    <Polyline
-      coordinates={line.coordinates.map(toLatLng)}
-      strokeColor={color}
-      strokeWidth={PATH_WIDTH_DP}
-      zIndex={PATH_Z_INDEX}
-    />
-  ),
-);
+const PathPolyline = memo(({ line, ...strokeProps }: LineProps) => (
+  <Polyline coordinates={line.coordinates.map(toLatLng)} {...strokeProps} />
+));
 
-export const GooglePath = memo(
-  ({ lines, color }: { lines: PathLine[]; color: string }) =>
-    lines.map(line => (
-      <PathPolyline key={line.key} line={line} color={color} />
-    )),
-);
+export const GoogleLayers = ({
+  layers,
+}: {
+  layers: DrawnLayer[];
+}): ReactElement[] =>
+  layers.map(({ key, style, chunks, lines }, index) => (
+    <Fragment key={key}>
+      {chunks.map(chunk => (
+        <ChunkPolygons
+          key={chunk.key}
+          chunk={chunk}
+          fillColor={style.fillColor}
+          zIndex={index + 1}
+        />
+      ))}
+      {lines.map(line => (
+        <PathPolyline
+          key={line.key}
+          line={line}
+          strokeColor={style.strokeColor}
+          strokeWidth={style.strokeWidthDp}
+          zIndex={index + 1}
+        />
+      ))}
+    </Fragment>
+  ));

@@ -1,3 +1,5 @@
+import { logError } from '../errors';
+
 export type BackgroundTasks = {
   /** Resolves when `task` settles. A rejection is logged with `description`. */
   trackTask: (description: string, task: Promise<unknown>) => Promise<void>;
@@ -7,8 +9,7 @@ export type BackgroundTasks = {
 export const logFailure = (
   description: string,
   task: Promise<unknown>,
-): Promise<unknown> =>
-  task.catch(error => console.warn(`Failed to ${description}`, error));
+): Promise<unknown> => task.catch(error => logError(description, error));
 
 export const createBackgroundTasks = (): BackgroundTasks => {
   const runningTasks = new Set<Promise<void>>();

@@ -1,105 +1,63 @@
-import { sumBy } from 'es-toolkit/math';
-import { Mutex } from 'async-mutex';
 import uuid from 'react-native-uuid';
-import { getDurationS } from '../../models/pass-duration';
+import { getEventMetrics } from '../../models/event-metrics';
 import type { EventOverview } from '../../models/read-models';
+import { eventInputSchema } from '../../models/search-event';
 import { toTimestamp } from '../../models/timestamp';
-import { eventSchema, parseInput } from '../../models/validation';
-import type { EventInput } from '../../models/validation';
+import { parseInput } from '../../models/validation';
 import type { DerivedData } from '../footprint/derived-data';
-import type { FootprintMerger } from '../footprint/footprint-merger';
-import { buildFootprintReset, resetFootprint } from '../footprint/merge-batch';
-import type { DeleteEvents } from '../recording/recording-service';
 import type { ServiceContext } from '../service-context';
 import {
-  readEventHeader,
+  readEvent,
   readEventOverview,
   readEventOverviews,
-  readPasses,
 } from '../storage/event-queries';
-import {
-  buildDelete,
-  buildInsert,
-  buildUpdate,
-  requireEntity,
-} from '../storage/sql';
-import { buildTileRemovalMarks } from '../storage/dirty-flags';
+import { readPasses } from '../storage/pass-queries';
+import { buildDelete, buildInsert } from '../storage/sql';
+import type { EventEditor } from './event-editor';
+import type { EventStore } from './event-store';
+import { buildLandInvalidation } from './event-writes';
 import type { EventService } from './types';
 
 export const createEventService = (
-  context: ServiceContext,
-  merger: FootprintMerger,
+  { database, clock, dataChanges }: ServiceContext,
+  eventStore: EventStore,
+  { editEvents }: EventEditor,
   derivedData: DerivedData,
-  deleteEvents: DeleteEvents,
 ): EventService => {
-  const { database, clock, tasks, writeQueue, eventCache, dataChanges } =
-    context;
-  const updateMutex = new Mutex();
-
-  const applyCachedState = (overview: EventOverview): EventOverview => {
-    const event = eventCache.getCachedEvent(overview.id);
+  const applyCurrentState = (overview: EventOverview): EventOverview => {
+    const event = eventStore.getEvent(overview.id);
     if (!event) {
       return overview;
     }
-    const { status, finishedAt, passes } = event.state;
+    const { passes, ...columns } = event;
     return {
       ...overview,
-      status,
-      finishedAt,
+      ...columns,
+      ...getEventMetrics(passes, clock.getTimeMs()),
       passCount: passes.length,
-      distanceM: sumBy(passes, pass => pass.distanceM),
-      coveredAreaM2: sumBy(passes, pass => pass.addedAreaM2),
-      durationS: getDurationS(passes, clock.getTimeMs()),
     };
-  };
-
-  const updateEvent = async (
-    eventId: string,
-    input: EventInput,
-  ): Promise<void> => {
-    const columns = parseInput(eventSchema, input);
-    const event = requireEntity(
-      await eventCache.loadEvent(eventId),
-      'eventId',
-      eventId,
-    );
-    const hasNewSwath = columns.swathM !== event.swathM;
-    await writeQueue.commitImmediately(
-      [
-        buildUpdate('events', eventId, columns),
-        ...(hasNewSwath ? buildFootprintReset(eventId) : []),
-      ],
-      () => {
-        event.name = columns.name;
-        event.swathM = columns.swathM;
-        if (hasNewSwath) {
-          resetFootprint(context, event);
-          tasks.trackTask(
-            `rebuild the footprint of event ${eventId}`,
-            merger.rebuildFootprint(event).then(derivedData.refreshAfterWrite),
-          );
-        }
-      },
-    );
-    dataChanges.emit();
   };
 
   return {
     listEvents: async landId => {
-      derivedData.refreshOnRead();
-      return (await readEventOverviews(database, landId)).map(applyCachedState);
+      derivedData.refreshOnRead(landId);
+      return (await readEventOverviews(database, landId)).map(
+        applyCurrentState,
+      );
     },
     getEvent: async eventId => {
-      const [overview, storedPasses] = await Promise.all([
+      const [overview, storedPasses, footprintGeoJson] = await Promise.all([
         readEventOverview(database, eventId),
         readPasses(database, eventId),
+        derivedData.readOutline({ type: 'event', id: eventId }),
       ]);
-      const passes =
-        eventCache.getCachedEvent(eventId)?.state.passes ?? storedPasses;
-      return overview && { ...applyCachedState(overview), passes };
+      const passes = eventStore.getEvent(eventId)?.passes ?? storedPasses;
+      return (
+        overview && { ...applyCurrentState(overview), passes, footprintGeoJson }
+      );
     },
     createEvent: async (landId, input) => {
-      const columns = parseInput(eventSchema, input);
+      const columns = parseInput(eventInputSchema, input);
       const id = uuid.v4();
       const createdAt = toTimestamp(clock.getTimeMs());
       await database.executeBatch([
@@ -108,17 +66,32 @@ export const createEventService = (
       dataChanges.emit();
       return id;
     },
-    updateEvent: (eventId, input) =>
-      updateMutex.runExclusive(() => updateEvent(eventId, input)),
-    deleteEvent: async eventId => {
-      const header = await readEventHeader(database, eventId);
-      if (header) {
-        await deleteEvents(
-          event => event.id === eventId,
-          [...buildTileRemovalMarks(eventId), buildDelete('events', eventId)],
-        );
-        context.outlineChanges.emit({ landId: header.landId, eventId });
-      }
-    },
+    updateEvent: (id, input) =>
+      editEvents(async () => ({
+        updates: [{ id, ...parseInput(eventInputSchema, input) }],
+      })),
+    moveEvent: (id, landId) =>
+      editEvents(async () => ({
+        updates: [{ id, landId }],
+        statements: [
+          {
+            sql: 'UPDATE finds SET landId = ? WHERE eventId = ?',
+            parameters: [landId, id],
+          },
+        ],
+      })),
+    deleteEvent: eventId =>
+      editEvents(async () => {
+        const event = await readEvent(database, eventId);
+        return event
+          ? {
+              deletedEvents: [event],
+              statements: [
+                ...buildLandInvalidation(event),
+                buildDelete('events', eventId),
+              ],
+            }
+          : {};
+      }),
   };
 };

@@ -1,5 +1,5 @@
 import type { DraftPhoto, FindDraft, PhotoSource } from '../../models';
-import { MAX_PHOTO_COUNT } from '../../models/validation';
+import { MAX_PHOTO_COUNT } from '../../models/find';
 import type {
   Dependencies,
   PhotoPickResult,

@@ -1,11 +1,13 @@
 import uuid from 'react-native-uuid';
 import type { FindDraft } from '../../models';
 import { toTimestamp } from '../../models/timestamp';
-import { findSchema, parseInput } from '../../models/validation';
+import { findInputSchema } from '../../models/find';
+import { parseInput } from '../../models/validation';
 import type { Dependencies } from '../dependencies';
 import type { ServiceContext } from '../service-context';
-import { readEventHeader } from '../storage/event-queries';
+import { readEvent } from '../storage/event-queries';
 import {
+  buildFindInsert,
   readDraft,
   readFind,
   readFindMarkers,
@@ -37,11 +39,11 @@ export const createFindService = (
 
   const saveFind = async (draft: FindDraft): Promise<string> => {
     const { findId, eventId, position, photos, ...fields } = parseInput(
-      findSchema,
+      findInputSchema,
       draft,
     );
     const { landId } = requireEntity(
-      await readEventHeader(database, eventId),
+      await readEvent(database, eventId),
       'eventId',
       eventId,
     );
@@ -54,15 +56,17 @@ export const createFindService = (
     const columns = { ...fields, ...position, updatedAt };
     await closeDraft(
       [
-        savedFind
-          ? buildUpdate('finds', id, columns)
-          : buildInsert('finds', {
+        ...(savedFind
+          ? [buildUpdate('finds', id, columns)]
+          : buildFindInsert({
               ...columns,
               id,
               eventId,
               landId,
               foundAt: updatedAt,
-            }),
+              positionSource: null,
+              accuracyM: null,
+            })),
         buildDelete('photos', id, 'findId'),
         ...photos.map(photo =>
           buildInsert('photos', {

@@ -21,8 +21,6 @@ export type PhotoFiles = {
   deleteIfUnreferenced: (fileNames: string[]) => Promise<void>;
   /** Applies `deleteIfUnreferenced` to the whole photo directory. */
   deleteOrphanedFiles: () => Promise<void>;
-  /** Resolves once photo URIs are valid, then deletes orphaned files in the background. */
-  openDirectory: () => Promise<void>;
 };
 
 export const createPhotoFiles = (
@@ -51,14 +49,6 @@ export const createPhotoFiles = (
     }
   };
 
-  const deleteOrphans = (listing: Promise<string[]>): Promise<void> =>
-    tasks.trackTask(
-      'delete orphaned photo files',
-      listing.then(fileNames =>
-        mutex.runExclusive(() => deleteUnreferencedFiles(fileNames)),
-      ),
-    );
-
   return {
     mutex,
     importPhoto: async ({ temporaryUri, width, height }, source) => {
@@ -79,11 +69,12 @@ export const createPhotoFiles = (
         'delete unreferenced photo files',
         deleteUnreferencedFiles(fileNames),
       ),
-    deleteOrphanedFiles: () => deleteOrphans(photoStorage.listFileNames()),
-    openDirectory: async () => {
-      const listing = photoStorage.listFileNames();
-      deleteOrphans(listing);
-      await Promise.allSettled([listing]);
-    },
+    deleteOrphanedFiles: () =>
+      tasks.trackTask(
+        'delete orphaned photo files',
+        mutex.runExclusive(async () =>
+          deleteUnreferencedFiles(await photoStorage.listFileNames()),
+        ),
+      ),
   };
 };

@@ -1,9 +1,5 @@
 import type { DraftPhoto, FindDraft, PhotoSource } from '../../models';
-import type {
-  FindDetail,
-  FindMarker,
-  FindSummary,
-} from '../../models/read-models';
+import type { FindDetail, FindMarker, FindSummary } from '../../models/find';
 
 export type AddPhotosResult = {
   /** The draft's photos, followed by the added ones. */

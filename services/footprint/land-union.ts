@@ -1,67 +1,128 @@
-import { chunk } from 'es-toolkit/array';
-import { runComputation, yieldWithTimer } from '../../geometry/computation';
+import { chunk, groupBy, partition, uniq } from 'es-toolkit/array';
+import { createComputationRunner } from '../../geometry/computation';
 import { unionTiles } from '../../geometry/footprint/footprint-tiles';
 import { getTileKey } from '../../geometry/tile-grid';
-import type { FootprintTile, TileIndex } from '../../geometry/types';
-import type { Database } from '../dependencies';
+import type {
+  Computation,
+  FootprintTile,
+  TileChange,
+  TileIndex,
+} from '../../geometry/types';
+import { buildBoundaryFlags } from '../boundary/boundary-flags';
 import type { ServiceContext } from '../service-context';
-import { buildDelete, GEOJSON_ROW_PAGE_SIZE } from '../storage/sql';
-import { readStaleTileMarks } from '../storage/dirty-flags';
+import {
+  buildTileFlagDeletes,
+  readDirtyTileFlags,
+} from '../storage/dirty-flags';
+import type { DirtyTileFlag } from '../storage/dirty-flags';
 import {
   buildLandTileDelete,
-  buildTileUpsert,
-  LAND_TILES,
-  readOverlappingTiles,
+  buildTileUpserts,
+  createTileReader,
+  readContributors,
+  TILE_PAGE_SIZE,
 } from '../storage/tile-queries';
+import type { TileOwner } from '../storage/tile-queries';
 
-/** Computes the union of the land's events at each index. Omits indexes that no event covers. */
-export const computeUnionTiles = async (
-  database: Database,
-  landId: string,
-  indexes: TileIndex[],
-  excludedEventId?: string,
-): Promise<FootprintTile[]> => {
+/** More tiles than this are reduced to their unions before the next read. */
+const MAX_HELD_TILE_COUNT = 8 * TILE_PAGE_SIZE;
+
+type TileRequest = { owner: TileOwner; indexes: TileIndex[] };
+
+function* unionByIndex(tiles: FootprintTile[]): Computation<FootprintTile[]> {
   const unions: FootprintTile[] = [];
-  for (const index of indexes) {
-    const tiles = (await readOverlappingTiles(database, landId, index))
-      .filter(tile => tile.eventId !== excludedEventId)
-      .map(({ x, y, areaM2, geoJson }) => ({ x, y, areaM2, geoJson }));
-    if (tiles.length > 0) {
-      unions.push(await runComputation(unionTiles(tiles), yieldWithTimer));
-    }
+  for (const group of Object.values(groupBy(tiles, getTileKey))) {
+    unions.push(yield* unionTiles(group));
   }
   return unions;
-};
+}
 
-export const refreshStaleLandTiles = async (
-  { database, tileChanges }: ServiceContext,
+/**
+ * Updates the land's flagged tiles. Where events have only added ground, it is added to the stored
+ * union, and no other event is read. `partialEventIds` contribute their partial footprints.
+ * Resolves with the distinct `addedEventId` values of the flags.
+ */
+export const updateLandUnion = async (
+  { database, yieldToEventLoop }: ServiceContext,
   landId: string,
-): Promise<void> => {
-  const allMarks = await readStaleTileMarks(database, landId);
+  partialEventIds: Set<string>,
+  onChange: (change: TileChange) => void,
+): Promise<string[]> => {
+  const land: TileOwner = { type: 'land', id: landId };
+  const runComputation = createComputationRunner(yieldToEventLoop);
+
+  const listRequests = async (
+    cells: DirtyTileFlag[][],
+  ): Promise<TileRequest[]> => {
+    const [grownCells, invalidCells] = partition(cells, flags =>
+      flags.every(flag => flag.addedEventId !== ''),
+    );
+    const invalidIndexes = invalidCells.map(([index]) => index);
+    const contributors =
+      invalidIndexes.length > 0
+        ? await readContributors(database, landId, invalidIndexes)
+        : [];
+    const flagsByEventId = groupBy(
+      grownCells.flat(),
+      flag => flag.addedEventId,
+    );
+    return [
+      { owner: land, indexes: grownCells.map(([index]) => index) },
+      ...Object.entries(flagsByEventId).map(([id, indexes]): TileRequest => ({
+        owner: { type: partialEventIds.has(id) ? 'partial' : 'event', id },
+        indexes,
+      })),
+      ...contributors.map(owner => ({ owner, indexes: invalidIndexes })),
+    ];
+  };
+
+  const computeUnions = async (
+    cells: DirtyTileFlag[][],
+  ): Promise<FootprintTile[]> => {
+    let tiles: FootprintTile[] = [];
+    for (const { owner, indexes } of await listRequests(cells)) {
+      if (tiles.length > MAX_HELD_TILE_COUNT) {
+        tiles = await runComputation(unionByIndex(tiles));
+      }
+      tiles.push(
+        ...(await createTileReader(database, owner).readTiles(indexes)),
+      );
+    }
+    return runComputation(unionByIndex(tiles));
+  };
+
+  const flags = await readDirtyTileFlags(database, landId);
   let hasDeletedTile = false;
   try {
-    for (const marks of chunk(allMarks, GEOJSON_ROW_PAGE_SIZE)) {
-      const tiles = await computeUnionTiles(database, landId, marks);
+    for (const cells of chunk(
+      Object.values(groupBy(flags, getTileKey)),
+      TILE_PAGE_SIZE,
+    )) {
+      const tiles = await computeUnions(cells);
       const coveredKeys = new Set(tiles.map(getTileKey));
-      const emptyIndexes = marks.filter(
-        mark => !coveredKeys.has(getTileKey(mark)),
-      );
+      const emptyIndexes = cells
+        .map(([index]) => index)
+        .filter(index => !coveredKeys.has(getTileKey(index)));
       await database.executeBatch([
-        ...tiles.map(tile => buildTileUpsert(LAND_TILES, landId, tile)),
-        ...emptyIndexes.map(index => buildLandTileDelete(landId, index)),
-        ...marks.map(mark => buildDelete('stale_land_tiles', mark.id)),
+        ...buildTileUpserts(land, tiles),
+        ...(emptyIndexes.length > 0
+          ? [buildLandTileDelete(landId, emptyIndexes)]
+          : []),
+        ...buildBoundaryFlags(
+          landId,
+          cells.map(([index]) => index),
+        ),
+        ...buildTileFlagDeletes(cells.flat()),
       ]);
       hasDeletedTile ||= emptyIndexes.length > 0;
       if (!hasDeletedTile) {
-        tileChanges.emit({
-          ownerId: landId,
-          change: { type: 'update', tiles },
-        });
+        onChange({ type: 'update', tiles });
       }
     }
   } finally {
     if (hasDeletedTile) {
-      tileChanges.emit({ ownerId: landId, change: { type: 'reset' } });
+      onChange({ type: 'reset' });
     }
   }
+  return uniq(flags.map(flag => flag.addedEventId));
 };

@@ -1,28 +1,23 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { TileSource } from '../../geometry/types';
-import type { TrackPoint } from '../../models';
-import type { Unsubscribe } from '../dependencies';
 
-/** `other-events` is the union of the land's events except `eventId`. */
+/** `other-events` is the land's footprint without that of `eventId`. */
 export type FootprintScope =
   | { type: 'event'; eventId: string }
   | { type: 'other-events'; landId: string; eventId: string }
   | { type: 'land'; landId: string };
 
-export type PathPoint = Pick<TrackPoint, 'lat' | 'lng' | 'segment'>;
+export type OutlineOwner = { type: 'event' | 'land'; id: string };
 
 export type FootprintState = {
-  /** Fraction in [0, 1] by event id, for each running rebuild. */
-  rebuildProgress: Record<string, number | undefined>;
+  /** By event id: the fraction in [0, 1] of a running rebuild, or that merging keeps failing. */
+  rebuildProgress: Record<string, number | 'failed' | undefined>;
 };
 
 export type FootprintService = {
   store: StoreApi<FootprintState>;
+  /** A read that meets a corrupt tile resolves once the footprint has been rebuilt. */
   getTileSource: (scope: FootprintScope) => TileSource;
-  /** Delivers each point of the pass once, in order: stored points in pages, then new ones. */
-  watchPassPoints: (
-    passId: string,
-    onPoints: (points: PathPoint[]) => void,
-    onError: (error: unknown) => void,
-  ) => Unsubscribe;
+  /** Null if there is no footprint, and while a corrupt outline is rebuilt. */
+  getOutline: (owner: OutlineOwner) => Promise<string | null>;
 };

@@ -1,27 +1,43 @@
 import uuid from 'react-native-uuid';
 import type { Land } from '../../models';
+import { landInputSchema, landSchema } from '../../models/land';
+import type { LandInput } from '../../models/land';
+import type { LandOverview } from '../../models/read-models';
 import { toTimestamp } from '../../models/timestamp';
-import { landSchema, parseInput } from '../../models/validation';
-import type { LandInput } from '../../models/validation';
+import { parseInput } from '../../models/validation';
+import type { EventEditor } from '../events/event-editor';
 import type { DerivedData } from '../footprint/derived-data';
-import type { DeleteEvents } from '../recording/recording-service';
+import type { RecordingService } from '../recording/types';
 import type { ServiceContext } from '../service-context';
-import { readLandOverview, readLandOverviews } from '../storage/land-queries';
+import { buildDirtyLandFlag } from '../storage/dirty-flags';
+import { readEventIds } from '../storage/event-queries';
+import {
+  buildLandInsert,
+  readLand,
+  readLandDetail,
+  readLandOverviews,
+} from '../storage/land-queries';
 import {
   buildDelete,
-  buildInsert,
   buildUpdate,
   requireEntity,
+  sortDescending,
 } from '../storage/sql';
 import type { LandService } from './types';
 
+type LandColumns = Pick<
+  Land,
+  'name' | 'note' | 'centerLat' | 'centerLng' | 'updatedAt'
+>;
+
 export const createLandService = (
   { database, clock, dataChanges }: ServiceContext,
+  { editEvents }: EventEditor,
   derivedData: DerivedData,
-  deleteEvents: DeleteEvents,
+  recordingStore: RecordingService['store'],
 ): LandService => {
-  const parseColumns = (input: LandInput): Omit<Land, 'id' | 'createdAt'> => {
-    const { name, note, center } = parseInput(landSchema, input);
+  const parseColumns = (input: LandInput): LandColumns => {
+    const { name, note, center } = parseInput(landInputSchema, input);
     return {
       name,
       note,
@@ -31,31 +47,67 @@ export const createLandService = (
     };
   };
 
+  const applyCurrentVisit = <Overview extends LandOverview>(
+    land: Overview,
+  ): Overview =>
+    recordingStore.getState().activeRecording?.landId === land.id
+      ? { ...land, lastVisitedAt: toTimestamp(clock.getTimeMs()) }
+      : land;
+
   return {
-    listLands: () => {
+    listLands: async () => {
       derivedData.refreshOnRead();
-      return readLandOverviews(database);
+      return sortDescending(
+        (await readLandOverviews(database)).map(applyCurrentVisit),
+        land => land.lastVisitedAt ?? land.createdAt,
+      );
     },
-    getLand: landId => readLandOverview(database, landId),
+    getLand: async landId => {
+      const [land, footprintGeoJson] = await Promise.all([
+        readLandDetail(database, landId),
+        derivedData.readOutline({ type: 'land', id: landId }),
+      ]);
+      return land && { ...applyCurrentVisit(land), footprintGeoJson };
+    },
     createLand: async input => {
       const columns = parseColumns(input);
       const id = uuid.v4();
       await database.executeBatch([
-        buildInsert('lands', { ...columns, id, createdAt: columns.updatedAt }),
+        buildLandInsert({
+          ...columns,
+          id,
+          boundary: null,
+          coveredSince: null,
+          createdAt: columns.updatedAt,
+        }),
       ]);
       dataChanges.emit();
       return id;
     },
     updateLand: async (landId, input) => {
       const columns = parseColumns(input);
-      requireEntity(await readLandOverview(database, landId), 'landId', landId);
+      requireEntity(await readLand(database, landId), 'landId', landId);
       await database.executeBatch([buildUpdate('lands', landId, columns)]);
       dataChanges.emit();
     },
+    setCoveredSince: async (landId, date) => {
+      await database.executeBatch([
+        buildUpdate('lands', landId, {
+          coveredSince: parseInput(landSchema.shape.coveredSince, date),
+          updatedAt: toTimestamp(clock.getTimeMs()),
+        }),
+        buildDirtyLandFlag(landId),
+      ]);
+      derivedData.refreshLand(landId);
+      dataChanges.emit();
+    },
     deleteLand: landId =>
-      deleteEvents(
-        event => event.landId === landId,
-        [buildDelete('lands', landId)],
-      ),
+      editEvents(async () => ({
+        deletedEvents: (await readEventIds(database, landId)).map(id => ({
+          id,
+          landId,
+        })),
+        statements: [buildDelete('lands', landId)],
+      })),
   };
 };

@@ -14,7 +14,7 @@ import type { LocationAccess, LocationState } from './types';
 
 type Permission = keyof LocationPermissions;
 
-/** Derives `access` and `backgroundAccess` from the system's answers and the stored refusals. */
+/** Derives `access` and `backgroundAccess` from the system's responses and the stored denials. */
 export type AccessMonitor = {
   store: StoreApi<LocationState>;
   /** Keeps the previous access if the check fails. */
@@ -26,7 +26,7 @@ export type AccessMonitor = {
   subscribeToChecks: (listener: () => void) => Unsubscribe;
 };
 
-const isRefusal = (status: LocationPermissions[Permission]): boolean =>
+const isDenial = (status: LocationPermissions[Permission]): boolean =>
   status === 'requestable' || status === 'denied';
 
 export const createAccessMonitor = async (
@@ -34,9 +34,9 @@ export const createAccessMonitor = async (
   permissionClient: PermissionClient,
 ): Promise<AccessMonitor> => {
   const rows = await database.queryRows<{ permission: Permission }>(
-    'SELECT permission FROM permission_refusals',
+    'SELECT permission FROM permission_denials',
   );
-  const refusals = new Set(rows.map(row => row.permission));
+  const denials = new Set(rows.map(row => row.permission));
   const store = createStore<LocationState>(() => ({
     access: 'undetermined',
     backgroundAccess: 'undetermined',
@@ -49,7 +49,7 @@ export const createAccessMonitor = async (
     background: 'requestable',
   };
   let areServicesDisabled = false;
-  let answerCount = 0;
+  let responseCount = 0;
 
   const resolveStatus = (
     permission: Permission,
@@ -58,7 +58,7 @@ export const createAccessMonitor = async (
     if (status !== 'requestable') {
       return status;
     }
-    return refusals.has(permission) ? 'denied' : 'undetermined';
+    return denials.has(permission) ? 'denied' : 'undetermined';
   };
 
   const getAccess = (): LocationAccess => {
@@ -86,16 +86,15 @@ export const createAccessMonitor = async (
     }
   };
 
-  const setRefused = (permission: Permission, isRefused: boolean): void => {
-    if (refusals.has(permission) === isRefused) {
+  const setDenied = (permission: Permission, isDenied: boolean): void => {
+    if (denials.has(permission) === isDenied) {
       return;
     }
-    refusals[isRefused ? 'add' : 'delete'](permission);
-    const statement = isRefused
-      ? buildInsert('permission_refusals', { permission }, 'INSERT OR IGNORE')
-      : buildDelete('permission_refusals', permission, 'permission');
+    denials[isDenied ? 'add' : 'delete'](permission);
+    const statement = isDenied
+      ? buildInsert('permission_denials', { permission }, 'INSERT OR IGNORE')
+      : buildDelete('permission_denials', permission, 'permission');
     writeQueue.enqueueWrite({
-      type: 'permission',
       eventId: null,
       statements: [statement],
     });
@@ -104,20 +103,20 @@ export const createAccessMonitor = async (
 
   const setPermissions = (newPermissions: LocationPermissions): void => {
     permissions = newPermissions;
-    // A grant cancels a refusal, so an expired one-time grant can be requested again.
-    for (const permission of [...refusals]) {
-      if (!isRefusal(permissions[permission])) {
-        setRefused(permission, false);
+    // A grant cancels a denial, so an expired one-time grant can be requested again.
+    for (const permission of [...denials]) {
+      if (!isDenial(permissions[permission])) {
+        setDenied(permission, false);
       }
     }
     publishAccess();
   };
 
   const checkPermissions = async (): Promise<void> => {
-    const answerCountAtStart = answerCount;
+    const responseCountAtStart = responseCount;
     const checkedPermissions = await permissionClient.checkLocation();
-    // Closing a prompt activates the app, so a check can overlap the user's answer.
-    if (answerCount === answerCountAtStart) {
+    // Closing a prompt activates the app, so a check can overlap the user's response.
+    if (responseCount === responseCountAtStart) {
       setPermissions(checkedPermissions);
     }
     checks.emit();
@@ -130,10 +129,10 @@ export const createAccessMonitor = async (
   ): Promise<void> =>
     promptMutex.runExclusive(async () => {
       if (canPrompt(store.getState())) {
-        const answer = await showPrompt();
-        answerCount += 1;
-        setRefused(permission, isRefusal(answer[permission]));
-        setPermissions(answer);
+        const response = await showPrompt();
+        responseCount += 1;
+        setDenied(permission, isDenial(response[permission]));
+        setPermissions(response);
         await writeQueue.flushWrites();
       }
     });

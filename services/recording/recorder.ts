@@ -1,61 +1,59 @@
-import { sumBy } from 'es-toolkit/math';
-import { Mutex } from 'async-mutex';
 import uuid from 'react-native-uuid';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import type { Pass } from '../../models';
 import { applyRecord } from '../../models/event-state';
 import type { EventState } from '../../models/event-state';
 import { getActiveDurationS } from '../../models/pass-duration';
+import type { EventWithPasses } from '../../models/read-models';
+import type { EventStore } from '../events/event-store';
 import type { FootprintMerger } from '../footprint/footprint-merger';
 import type { PositionFeed, TrackingMode } from '../location/position-feed';
 import type { ServiceContext } from '../service-context';
-import type { CachedEvent } from '../storage/event-cache';
-import { buildTransitionWrites } from '../storage/event-queries';
-import { buildStaleEventMark } from '../storage/dirty-flags';
 import type { ActiveRecording, Interruption, RecordingState } from './types';
-import { createRecordingSession, getLastPass } from './recording-session';
+import { createRecordingSession } from './recording-session';
 import type { RecordingSession } from './recording-session';
 
 export type Transition = (state: EventState, nowMs: number) => EventState;
 
-/** Changes event states in memory, queues their writes, and keeps tracking in step with them. */
+/** Keeps tracking in step with event states. The caller of each asynchronous method holds `EventStore.mutex`. */
 type Recorder = {
   store: StoreApi<RecordingState>;
-  /** Serializes commands and fixes. The caller of each asynchronous method holds it. */
-  mutex: Mutex;
-  getRecordingEvent: () => CachedEvent | null;
+  getRecordingEventId: () => string | null;
   /** Resolves false, with the event unchanged, if tracking does not start. */
-  startRecording: (event: CachedEvent, mode: TrackingMode) => Promise<boolean>;
+  startRecording: (eventId: string, mode: TrackingMode) => Promise<boolean>;
   /** Keeps the current mode if `mode` does not start. */
   switchTrackingMode: (mode: TrackingMode) => Promise<void>;
   applyTransition: (
-    event: CachedEvent,
+    eventId: string,
     transition: Transition,
     interruptionCause?: Interruption['cause'],
   ) => Promise<void>;
 };
 
+const getLastPass = ({ passes }: EventWithPasses): Pass =>
+  passes[passes.length - 1];
+
 const describeRecording = (
-  event: CachedEvent,
+  event: EventWithPasses,
   trackingMode: TrackingMode,
 ): ActiveRecording => {
-  const { passes } = event.state;
+  const { passes } = event;
   const resumedAtMs = Date.parse(getLastPass(event).resumedAt);
   return {
     eventId: event.id,
     eventName: event.name,
     landId: event.landId,
     trackingMode,
-    distanceM: sumBy(passes, pass => pass.distanceM),
-    coveredAreaM2: sumBy(passes, pass => pass.addedAreaM2),
+    passes,
     activeDurationAtResumeS: getActiveDurationS(passes, resumedAtMs),
     resumedAtMs,
   };
 };
 
 const describeInterruption = (
-  event: CachedEvent,
+  event: EventWithPasses,
   cause: Interruption['cause'],
 ): Interruption => {
   const { pausedAt, endedAt, resumedAt } = getLastPass(event);
@@ -71,16 +69,17 @@ const describeInterruption = (
 export const createRecorder = (
   context: ServiceContext,
   positionFeed: PositionFeed,
+  eventStore: EventStore,
   merger: FootprintMerger,
 ): Recorder => {
-  const { clock, writeQueue, eventCache } = context;
-  const mutex = new Mutex();
+  const { clock, writeQueue } = context;
   const store = createStore<RecordingState>(() => ({
     activeRecording: null,
     interruption: null,
-    hasWriteError: false,
+    writeError: null,
   }));
   let session: RecordingSession | null = null;
+  let trackingStop: Promise<void> | undefined;
   let trackingMode: TrackingMode = 'foreground';
 
   /** Keeps the identity of an unchanged value, so that its subscribers do not render. */
@@ -94,59 +93,52 @@ export const createRecorder = (
   };
 
   const publishState = (): void => {
+    const recordingEvent = session && eventStore.getEvent(session.eventId);
     publishValue(
       'activeRecording',
-      session && describeRecording(session.event, trackingMode),
+      recordingEvent?.status === 'recording'
+        ? describeRecording(recordingEvent, trackingMode)
+        : null,
     );
     const { interruption } = store.getState();
     if (interruption) {
-      const event = eventCache.getCachedEvent(interruption.eventId);
+      const event = eventStore.getEvent(interruption.eventId);
       publishValue(
         'interruption',
-        event?.state.status === 'paused'
+        event?.status === 'paused'
           ? describeInterruption(event, interruption.cause)
           : null,
       );
     }
   };
 
-  const changeState = (
-    event: CachedEvent,
-    transition: Transition,
-    nowMs: number,
-  ): void => {
-    const previousState = event.state;
-    event.state = transition(previousState, nowMs);
-    if (event.state === previousState) {
-      return;
-    }
-    const statements = buildTransitionWrites(
-      event.id,
-      previousState,
-      event.state,
-      nowMs,
-    );
-    if (previousState.status === 'recording') {
-      statements.push(buildStaleEventMark(event.id));
-    }
-    writeQueue.enqueueWrite({ type: 'state', eventId: event.id, statements });
-    writeQueue.flushWrites();
-  };
-
-  writeQueue.store.subscribe(({ hasWriteError }) =>
-    store.setState({ hasWriteError }),
+  writeQueue.store.subscribe(({ writeError }) =>
+    store.setState({ writeError }),
   );
-  context.newPoints.subscribe(publishState);
-  context.tileChanges.subscribe(publishState);
-  context.dataChanges.subscribe(publishState);
+  // A deletion also ends a recording.
+  eventStore.changes.subscribe(() => {
+    if (
+      session &&
+      eventStore.getEvent(session.eventId)?.status !== 'recording'
+    ) {
+      session.endSession();
+      session = null;
+      trackingStop = positionFeed.stopTracking();
+    }
+    publishState();
+  });
 
   return {
     store,
-    mutex,
-    getRecordingEvent: () => session?.event ?? null,
-    startRecording: async (event, mode) => {
+    getRecordingEventId: () => session?.eventId ?? null,
+    startRecording: async (eventId, mode) => {
       const startedAtMs = clock.getTimeMs();
-      const newSession = createRecordingSession(context, merger, mutex, event);
+      const newSession = createRecordingSession(
+        context,
+        merger,
+        eventStore,
+        eventId,
+      );
       if (
         !(await positionFeed.startTracking({
           mode,
@@ -156,11 +148,9 @@ export const createRecorder = (
         newSession.endSession();
         return false;
       }
-      const newPassKeys = { id: uuid.v4(), eventId: event.id };
-      changeState(
-        event,
-        (state, nowMs) => applyRecord(state, nowMs, newPassKeys),
-        startedAtMs,
+      const newPassKeys = { id: uuid.v4(), eventId };
+      eventStore.applyTransition(eventId, state =>
+        applyRecord(state, startedAtMs, newPassKeys),
       );
       session = newSession;
       trackingMode = mode;
@@ -177,16 +167,12 @@ export const createRecorder = (
         publishState();
       }
     },
-    applyTransition: async (event, transition, interruptionCause) => {
-      changeState(event, transition, clock.getTimeMs());
-      let trackingStop: Promise<void> | undefined;
-      if (session?.event === event && event.state.status !== 'recording') {
-        session.endSession();
-        session = null;
-        trackingStop = positionFeed.stopTracking();
-      }
-      publishState();
-      if (interruptionCause) {
+    applyTransition: async (eventId, transition, interruptionCause) => {
+      eventStore.applyTransition(eventId, state =>
+        transition(state, clock.getTimeMs()),
+      );
+      const event = eventStore.getEvent(eventId);
+      if (event && interruptionCause) {
         publishValue(
           'interruption',
           describeInterruption(event, interruptionCause),

@@ -4,30 +4,22 @@ import {
   applyReopen,
   applyStop,
 } from '../../models/event-state';
-import type { SqlStatement } from '../dependencies';
+import type { EventStore } from '../events/event-store';
 import type { DerivedData } from '../footprint/derived-data';
 import type { FootprintMerger } from '../footprint/footprint-merger';
 import type { AccessMonitor } from '../location/access-monitor';
 import type { PositionFeed, TrackingMode } from '../location/position-feed';
 import type { ServiceContext } from '../service-context';
-import type { CachedEvent } from '../storage/event-cache';
 import { readRecordingEventId } from '../storage/event-queries';
-import { requireEntity } from '../storage/sql';
 import type { Interruption, RecordingService, RecordResult } from './types';
 import type { LocationAccess } from '../location/types';
 import { createRecorder } from './recorder';
 import type { Transition } from './recorder';
-import { getLastPass } from './recording-session';
-
-/** Commits `statements`, which delete the events that match `isDeleted`, after ending their recording. */
-export type DeleteEvents = (
-  isDeleted: (event: CachedEvent) => boolean,
-  statements: SqlStatement[],
-) => Promise<void>;
 
 type Collaborators = {
   accessMonitor: AccessMonitor;
   positionFeed: PositionFeed;
+  eventStore: EventStore;
   merger: FootprintMerger;
   derivedData: DerivedData;
 };
@@ -43,15 +35,21 @@ const getAccessLossCause = (
 
 export const createRecordingService = (
   context: ServiceContext,
-  { accessMonitor, positionFeed, merger, derivedData }: Collaborators,
+  {
+    accessMonitor,
+    positionFeed,
+    eventStore,
+    merger,
+    derivedData,
+  }: Collaborators,
 ): {
   recording: RecordingService;
-  deleteEvents: DeleteEvents;
   recoverKilledRecording: () => Promise<void>;
 } => {
-  const { database, tasks, writeQueue, eventCache, dataChanges } = context;
-  const recorder = createRecorder(context, positionFeed, merger);
-  const { mutex, store } = recorder;
+  const { database, tasks, writeQueue, dataChanges } = context;
+  const recorder = createRecorder(context, positionFeed, eventStore, merger);
+  const { store } = recorder;
+  const { mutex } = eventStore;
 
   const getPermittedMode = (): TrackingMode =>
     accessMonitor.store.getState().backgroundAccess === 'granted'
@@ -59,19 +57,21 @@ export const createRecordingService = (
       : 'foreground';
 
   /** Runs outside `mutex`, so that no write or merge delays the next command. */
-  const completeCommand = async (
-    event: CachedEvent | null | undefined,
-  ): Promise<void> => {
-    if (!event) {
+  const completeCommand = async (eventId: string | null): Promise<void> => {
+    if (eventId === null) {
       return;
     }
     await writeQueue.flushWrites();
-    if (event.state.status !== 'recording') {
-      const merge = merger.mergePoints(event);
-      if (!merger.isRebuilding(event.id)) {
+    const event = eventStore.getEvent(eventId);
+    if (event && event.status !== 'recording') {
+      const merge = merger.mergePoints(eventId);
+      if (!merger.isRebuilding(eventId)) {
         await merge;
       }
-      derivedData.refreshAfterWrite();
+      // After Pause, the outline and the land are refreshed only when a list shows them.
+      if (event.passes.at(-1)?.endedAt !== null) {
+        derivedData.refreshLand(event.landId);
+      }
     }
     dataChanges.emit();
   };
@@ -80,32 +80,27 @@ export const createRecordingService = (
     (transition: Transition) =>
     async (eventId: string): Promise<void> => {
       await mutex.runExclusive(async () => {
-        const event = await eventCache.loadEvent(eventId);
-        if (event) {
-          await recorder.applyTransition(event, transition);
+        if (await eventStore.loadEvent(eventId)) {
+          await recorder.applyTransition(eventId, transition);
         }
       });
-      await completeCommand(eventCache.getCachedEvent(eventId));
+      await completeCommand(eventId);
     };
 
   const startRecording = async (eventId: string): Promise<RecordResult> => {
-    const recordingEvent = recorder.getRecordingEvent();
-    if (recordingEvent) {
-      return recordingEvent.id === eventId
+    const recordingEventId = recorder.getRecordingEventId();
+    if (recordingEventId !== null) {
+      return recordingEventId === eventId
         ? 'recording'
         : 'other-event-recording';
     }
-    const event = requireEntity(
-      await eventCache.loadEvent(eventId),
-      'eventId',
-      eventId,
-    );
+    await eventStore.prepareRecording(eventId);
     const hasAccess = (): boolean =>
       accessMonitor.store.getState().access === 'granted';
     await accessMonitor.refreshAccess();
     if (
       hasAccess() &&
-      (await recorder.startRecording(event, getPermittedMode()))
+      (await recorder.startRecording(eventId, getPermittedMode()))
     ) {
       if (!hasAccess()) {
         verifyRecording();
@@ -117,42 +112,43 @@ export const createRecordingService = (
 
   /** Closes the pass at its last point, or at the latest Record if no point followed that. */
   const stopAtLastPoint = (
-    event: CachedEvent,
+    eventId: string,
     cause: Interruption['cause'],
-  ): Promise<void> => {
-    const { id: passId, resumedAt } = getLastPass(event);
-    const { lastPoint } = event;
-    const endedAt =
-      lastPoint?.passId === passId ? lastPoint.timestamp : resumedAt;
-    return recorder.applyTransition(
-      event,
-      state => applyStop(state, Date.parse(endedAt)),
+  ): Promise<void> =>
+    recorder.applyTransition(
+      eventId,
+      state => {
+        const { id, resumedAt } = state.passes[state.passes.length - 1];
+        return applyStop(
+          state,
+          Date.parse(eventStore.getLastPoint(id)?.timestamp ?? resumedAt),
+        );
+      },
       cause,
     );
-  };
 
-  /** Resolves with the recording event if it had to be paused. */
-  const reconcileTracking = async (): Promise<CachedEvent | null> => {
-    const event = recorder.getRecordingEvent();
-    if (event === null) {
+  /** Resolves with the id of the recording event if it had to be paused. */
+  const reconcileTracking = async (): Promise<string | null> => {
+    const eventId = recorder.getRecordingEventId();
+    if (eventId === null) {
       return null;
     }
     const mode = getPermittedMode();
     const hasTrackingEnded = await positionFeed.hasTrackingEnded();
     const lossCause = getAccessLossCause(accessMonitor.store.getState().access);
     if (hasTrackingEnded && (lossCause || mode === 'background')) {
-      await stopAtLastPoint(event, lossCause ?? 'tracking-ended');
+      await stopAtLastPoint(eventId, lossCause ?? 'tracking-ended');
     } else if (lossCause) {
-      await recorder.applyTransition(event, applyPause, lossCause);
+      await recorder.applyTransition(eventId, applyPause, lossCause);
     } else {
       await recorder.switchTrackingMode(mode);
       return null;
     }
-    return event;
+    return eventId;
   };
 
   const verifyRecording = (): void => {
-    if (recorder.getRecordingEvent()) {
+    if (recorder.getRecordingEventId()) {
       tasks.trackTask(
         'verify location tracking',
         mutex.runExclusive(reconcileTracking).then(completeCommand),
@@ -176,7 +172,7 @@ export const createRecordingService = (
       recordEvent: async eventId => {
         const result = await mutex.runExclusive(() => startRecording(eventId));
         if (result === 'recording') {
-          await completeCommand(eventCache.getCachedEvent(eventId));
+          await completeCommand(eventId);
         }
         return result;
       },
@@ -186,33 +182,14 @@ export const createRecordingService = (
       reopenEvent: createCommand(applyReopen),
       dismissInterruption: () => store.setState({ interruption: null }),
     },
-    deleteEvents: async (isDeleted, statements) => {
-      try {
-        await mutex.runExclusive(async () => {
-          const event = recorder.getRecordingEvent();
-          if (event && isDeleted(event)) {
-            await recorder.applyTransition(event, applyPause);
-          }
-          await writeQueue.commitImmediately(statements, async () => {
-            const eventIds = new Set<string | null>(
-              await eventCache.evictEvents(isDeleted),
-            );
-            writeQueue.dropWrites(write => eventIds.has(write.eventId));
-          });
-        });
-      } finally {
-        derivedData.refreshAfterWrite();
-        dataChanges.emit();
-      }
-    },
     recoverKilledRecording: async () => {
       const eventId = await readRecordingEventId(database);
-      const event = eventId && (await eventCache.loadEvent(eventId));
-      if (event) {
+      if (eventId !== null) {
+        await eventStore.prepareRecording(eventId);
         await mutex.runExclusive(() =>
-          stopAtLastPoint(event, 'process-killed'),
+          stopAtLastPoint(eventId, 'process-killed'),
         );
-        await completeCommand(event);
+        await completeCommand(eventId);
       }
     },
   };

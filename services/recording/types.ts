@@ -1,14 +1,14 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { Timestamp } from '../../models';
+import type { MeasuredPass, Timestamp } from '../../models';
+import type { WriteError } from '../storage/write-queue';
 
 export type ActiveRecording = {
   eventId: string;
   eventName: string;
   landId: string;
   trackingMode: 'background' | 'foreground';
-  /** Totals over every pass of the event. */
-  distanceM: number;
-  coveredAreaM2: number;
+  /** The event's passes with their current metrics. */
+  passes: MeasuredPass[];
   /** The event's `activeDurationS` at `resumedAtMs`. */
   activeDurationAtResumeS: number;
   resumedAtMs: number;
@@ -31,8 +31,8 @@ export type RecordingState = {
   activeRecording: ActiveRecording | null;
   /** Cleared when it is dismissed, or its event is recorded, finished or deleted. */
   interruption: Interruption | null;
-  /** True from a failed write until every pending write has committed. */
-  hasWriteError: boolean;
+  /** Set from a failed write until every pending write has committed. */
+  writeError: WriteError | null;
 };
 
 export type RecordResult =

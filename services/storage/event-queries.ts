@@ -1,30 +1,12 @@
-import { sumBy } from 'es-toolkit/math';
-import type { Pass, SearchEvent } from '../../models';
-import type { EventState } from '../../models/event-state';
-import { getDurationS } from '../../models/pass-duration';
+import type { SearchEvent } from '../../models';
 import type { EventOverview } from '../../models/read-models';
-import type { Database, SqlStatement } from '../dependencies';
-import {
-  buildInsert,
-  buildUpdate,
-  GEOJSON_ROW_PAGE_SIZE,
-  queryFirstRow,
-  queryInPages,
-  sortDescending,
-} from './sql';
+import type { Database } from '../dependencies';
+import { queryFirstRow, queryInPages, sortDescending } from './sql';
 
-/** An event without its metrics and outline. */
-export type EventHeader = Pick<
-  SearchEvent,
-  'id' | 'landId' | 'name' | 'swathM' | 'status' | 'finishedAt'
-> & {
-  /** `sequence` of the last track point that the tiles include. */
-  mergedPointSequence: number;
-};
-
-const HEADER_COLUMNS = 'id, landId, name, swathM, status, finishedAt';
+const EVENT_COLUMNS =
+  'id, landId, name, date, swathM, status, finishedAt, createdAt';
 const OVERVIEW_COLUMNS = `
-  ${HEADER_COLUMNS}, date, coveredAreaM2, distanceM, durationS, createdAt, footprintGeoJson,
+  ${EVENT_COLUMNS}, coveredAreaM2, distanceM, durationS,
   (SELECT COUNT(*) FROM passes WHERE eventId = events.id) AS passCount,
   (SELECT COUNT(*) FROM finds WHERE eventId = events.id) AS findCount,
   (SELECT COUNT(*) FROM finds CROSS JOIN photos ON findId = finds.id
@@ -34,13 +16,11 @@ const readLandEvents = <Row>(
   database: Database,
   landId: string,
   columns: string,
-  pageSize?: number,
 ): Promise<Row[]> =>
   queryInPages<Row>(database, {
     table: 'events',
     columns,
     filter: { column: 'landId', value: landId },
-    pageSize,
   });
 
 export const readEventOverviews = async (
@@ -48,12 +28,7 @@ export const readEventOverviews = async (
   landId: string,
 ): Promise<EventOverview[]> =>
   sortDescending(
-    await readLandEvents<EventOverview>(
-      database,
-      landId,
-      OVERVIEW_COLUMNS,
-      GEOJSON_ROW_PAGE_SIZE,
-    ),
+    await readLandEvents<EventOverview>(database, landId, OVERVIEW_COLUMNS),
     event => `${event.date} ${event.createdAt}`,
   );
 
@@ -63,19 +38,6 @@ export const readEventIds = async (
 ): Promise<string[]> => {
   const rows = await readLandEvents<{ id: string }>(database, landId, 'id');
   return rows.map(row => row.id);
-};
-
-export const readEventOutlines = async (
-  database: Database,
-  landId: string,
-): Promise<string[]> => {
-  const rows = await readLandEvents<Pick<SearchEvent, 'footprintGeoJson'>>(
-    database,
-    landId,
-    'footprintGeoJson',
-    GEOJSON_ROW_PAGE_SIZE,
-  );
-  return rows.flatMap(row => row.footprintGeoJson ?? []);
 };
 
 export const readEventOverview = (
@@ -88,15 +50,13 @@ export const readEventOverview = (
     [eventId],
   );
 
-export const readEventHeader = (
+export const readEvent = (
   database: Database,
   eventId: string,
-): Promise<EventHeader | null> =>
-  queryFirstRow(
-    database,
-    `SELECT ${HEADER_COLUMNS}, mergedPointSequence FROM events WHERE id = ?`,
-    [eventId],
-  );
+): Promise<SearchEvent | null> =>
+  queryFirstRow(database, `SELECT ${EVENT_COLUMNS} FROM events WHERE id = ?`, [
+    eventId,
+  ]);
 
 export const readRecordingEventId = async (
   database: Database,
@@ -107,44 +67,3 @@ export const readRecordingEventId = async (
   );
   return row?.id ?? null;
 };
-
-export const readPasses = (
-  database: Database,
-  eventId: string,
-): Promise<Pass[]> =>
-  database.queryRows(
-    'SELECT * FROM passes WHERE eventId = ? ORDER BY "index"',
-    [eventId],
-  );
-
-/** Leaves `distanceM` and `addedAreaM2` to the writes of points and tiles. */
-const buildPassUpsert = (pass: Pass): SqlStatement[] => {
-  const { id, eventId, index, startedAt } = pass;
-  const { endedAt, pausedAt, resumedAt, pausedDurationS } = pass;
-  const timing = { endedAt, pausedAt, resumedAt, pausedDurationS };
-  return [
-    buildInsert(
-      'passes',
-      { id, eventId, index, startedAt, ...timing },
-      'INSERT OR IGNORE',
-    ),
-    buildUpdate('passes', id, timing),
-  ];
-};
-
-export const buildTransitionWrites = (
-  eventId: string,
-  previousState: EventState,
-  { status, finishedAt, passes }: EventState,
-  nowMs: number,
-): SqlStatement[] => [
-  buildUpdate('events', eventId, {
-    status,
-    finishedAt,
-    distanceM: sumBy(passes, pass => pass.distanceM),
-    durationS: getDurationS(passes, nowMs),
-  }),
-  ...passes
-    .filter((pass, index) => pass !== previousState.passes[index])
-    .flatMap(buildPassUpsert),
-];

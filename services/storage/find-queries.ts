@@ -1,10 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 import type { Find, FindDraft, Photo } from '../../models';
-import type {
-  FindDetail,
-  FindMarker,
-  FindSummary,
-} from '../../models/read-models';
+import type { FindDetail, FindMarker, FindSummary } from '../../models/find';
+import { findDraftSchema } from '../../models/find';
 import type { Database, SqlStatement } from '../dependencies';
 import {
   buildDelete,
@@ -89,7 +86,7 @@ export const readDraft = async (
     database,
     'SELECT draftJson FROM find_draft',
   );
-  return row && JSON.parse(row.draftJson);
+  return row && findDraftSchema.parse(JSON.parse(row.draftJson));
 };
 
 export const buildDraftUpsert = (draft: FindDraft): SqlStatement =>
@@ -106,3 +103,20 @@ export const buildDraftUpsert = (draft: FindDraft): SqlStatement =>
 
 export const buildDraftDelete = (): SqlStatement =>
   buildDelete('find_draft', DRAFT_ROW_ID);
+
+/** A find without a `findNumber` gets the next one. Later numbers continue above the highest. */
+export const buildFindInsert = (
+  find: Omit<Find, 'findNumber'> & { findNumber?: number },
+): SqlStatement[] => [
+  buildInsert('finds', { ...find, findNumber: find.findNumber ?? 0 }),
+  {
+    sql: `UPDATE finds SET findNumber = (SELECT lastFindNumber + 1 FROM find_counter)
+          WHERE id = ? AND findNumber = 0`,
+    parameters: [find.id],
+  },
+  {
+    sql: `UPDATE find_counter
+          SET lastFindNumber = MAX(lastFindNumber, (SELECT findNumber FROM finds WHERE id = ?))`,
+    parameters: [find.id],
+  },
+];

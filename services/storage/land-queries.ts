@@ -1,47 +1,81 @@
-import type { Coordinate } from '../../models';
-import type { LandOverview } from '../../models/read-models';
+import type { Coordinate, Land } from '../../models';
+import type { LandDetail, LandOverview } from '../../models/read-models';
 import type { Database, SqlStatement } from '../dependencies';
-import {
-  GEOJSON_ROW_PAGE_SIZE,
-  queryFirstRow,
-  queryInPages,
-  sortDescending,
-} from './sql';
+import { buildInsert, queryFirstRow, queryInPages } from './sql';
 
+type LandRow<Result> = Omit<Result, 'boundary'> & {
+  boundaryJson: string | null;
+};
+
+const LAND_COLUMNS =
+  'id, name, note, centerLat, centerLng, boundaryJson, coveredSince, createdAt, updatedAt';
 const OVERVIEW_COLUMNS = `
-  id, name, note, centerLat, centerLng, createdAt, updatedAt, coveredAreaM2, footprintGeoJson,
+  ${LAND_COLUMNS}, coveredAreaM2,
   (SELECT COUNT(*) FROM events WHERE landId = lands.id) AS eventCount,
   (SELECT COUNT(*) FROM finds WHERE landId = lands.id) AS findCount,
   (SELECT COUNT(*) FROM finds CROSS JOIN photos ON findId = finds.id
    WHERE landId = lands.id) AS photoCount,
   NULLIF(MAX(
     COALESCE((SELECT MAX(foundAt) FROM finds WHERE landId = lands.id), ''),
-    COALESCE((SELECT MAX(COALESCE(endedAt, pausedAt, resumedAt))
+    COALESCE((SELECT MAX(COALESCE(trimEndedAt, endedAt, pausedAt, resumedAt))
               FROM events CROSS JOIN passes ON eventId = events.id
               WHERE landId = lands.id), '')
   ), '') AS lastVisitedAt`;
+const DETAIL_COLUMNS = `
+  ${OVERVIEW_COLUMNS},
+  (SELECT COUNT(*) FROM events CROSS JOIN passes ON eventId = events.id
+   WHERE landId = lands.id) AS passCount,
+  (SELECT MIN(swathM) FROM events WHERE landId = lands.id) AS minSwathM`;
 
-export const readLandOverviews = async (
-  database: Database,
-): Promise<LandOverview[]> =>
-  sortDescending(
-    await queryInPages<LandOverview>(database, {
-      table: 'lands',
-      columns: OVERVIEW_COLUMNS,
-      pageSize: GEOJSON_ROW_PAGE_SIZE,
-    }),
-    land => land.lastVisitedAt ?? land.createdAt,
-  );
+const parseLandRow = <Result extends Land>({
+  boundaryJson,
+  ...columns
+}: LandRow<Result>): Result =>
+  ({
+    ...columns,
+    boundary: JSON.parse(boundaryJson ?? 'null'),
+  }) as unknown as Result;
 
-export const readLandOverview = (
+const readLandRow = async <Result extends Land>(
   database: Database,
   landId: string,
-): Promise<LandOverview | null> =>
-  queryFirstRow(
+  columns: string,
+): Promise<Result | null> => {
+  const row = await queryFirstRow<LandRow<Result>>(
     database,
-    `SELECT ${OVERVIEW_COLUMNS} FROM lands WHERE id = ?`,
+    `SELECT ${columns} FROM lands WHERE id = ?`,
     [landId],
   );
+  return row && parseLandRow(row);
+};
+
+export const readLand = (
+  database: Database,
+  landId: string,
+): Promise<Land | null> => readLandRow(database, landId, LAND_COLUMNS);
+
+export const readLandDetail = (
+  database: Database,
+  landId: string,
+): Promise<Omit<LandDetail, 'footprintGeoJson'> | null> =>
+  readLandRow(database, landId, DETAIL_COLUMNS);
+
+/** In insertion order. */
+export const readLandOverviews = async (
+  database: Database,
+): Promise<LandOverview[]> => {
+  const rows = await queryInPages<LandRow<LandOverview>>(database, {
+    table: 'lands',
+    columns: OVERVIEW_COLUMNS,
+  });
+  return rows.map(parseLandRow<LandOverview>);
+};
+
+export const buildLandInsert = ({ boundary, ...columns }: Land): SqlStatement =>
+  buildInsert('lands', {
+    ...columns,
+    boundaryJson: boundary && JSON.stringify(boundary),
+  });
 
 /** Sets the center of a land that has none. */
 export const buildDefaultCenterUpdate = (
@@ -61,3 +95,15 @@ export const buildLandFootprintUpdate = (
         WHERE id = ?`,
   parameters: [footprintGeoJson, landId],
 });
+
+/** Sets the center of a land that has none to the middle point of its first walked pass. */
+export const buildTrackCenterUpdate = (landId: string): SqlStatement => {
+  const point = `FROM events CROSS JOIN passes ON eventId = events.id
+    CROSS JOIN track_points ON passId = passes.id AND sequence = firstSequence + pointCount / 2
+    WHERE landId = lands.id AND passes.distanceM > 0 LIMIT 1`;
+  return {
+    sql: `UPDATE lands SET centerLat = (SELECT lat ${point}), centerLng = (SELECT lng ${point})
+          WHERE id = ? AND centerLat IS NULL`,
+    parameters: [landId],
+  };
+};

@@ -1,3 +1,10 @@
+import { BACKUP_STATEMENTS } from './schema-2/backup';
+import { BOUNDARY_STATEMENTS } from './schema-2/boundary';
+import { EVENT_STATEMENTS } from './schema-2/events';
+import { EXCHANGE_STATEMENTS } from './schema-2/exchange';
+import { FIND_STATEMENTS } from './schema-2/finds';
+import { RECORDING_STATEMENTS } from './schema-2/recording';
+
 /** Element N upgrades schema version N to N + 1. Append only: a released element never changes. */
 export const MIGRATIONS: string[][] = [
   [
@@ -145,5 +152,13 @@ export const MIGRATIONS: string[][] = [
       UNIQUE (landId, x, y)
     )`,
     `CREATE INDEX stale_land_tiles_by_land ON stale_land_tiles (landId)`,
+  ],
+  [
+    ...EVENT_STATEMENTS,
+    ...FIND_STATEMENTS,
+    ...RECORDING_STATEMENTS,
+    ...BOUNDARY_STATEMENTS,
+    ...BACKUP_STATEMENTS,
+    ...EXCHANGE_STATEMENTS,
   ],
 ];

@@ -1,50 +1,59 @@
-import type { TrackPoint } from '../../models';
+import type { Interval, TrackPoint } from '../../models';
 import type { Database } from '../dependencies';
-import { INTEGER_PARAMETER, queryFirstRow } from './sql';
+import { INTEGER_PARAMETER } from './sql';
 
-export type TrackVertex = Pick<
-  TrackPoint,
-  'passId' | 'sequence' | 'segment' | 'lat' | 'lng'
->;
+/** `staged_points` holds the points of passes that are being imported or restored. */
+export type PointTable = 'track_points' | 'staged_points';
 
-const VERTEX_COLUMNS = 'passId, sequence, segment, lat, lng';
+export type PointRange = { firstSequence: number; pointCount: number };
 
-/** `sequence` ascends with the pass index, so ordering by both needs no sort. */
-const EVENT_POINTS =
-  'passes CROSS JOIN track_points ON passId = passes.id WHERE eventId = ?';
+export const POINT_PAGE_SIZE = 500;
 
-export const readEventVertices = (
+export const readPoints = (
   database: Database,
-  eventId: string,
-  firstSequence: number,
-  limit: number,
-): Promise<TrackVertex[]> =>
-  database.queryRows(
-    `SELECT ${VERTEX_COLUMNS} FROM ${EVENT_POINTS} AND sequence >= ${INTEGER_PARAMETER}
-     ORDER BY "index", sequence LIMIT ${limit}`,
-    [eventId, firstSequence],
-  );
-
-export const readPassVertices = (
-  database: Database,
+  table: PointTable,
   passId: string,
-  firstSequence: number,
-  limit: number,
-): Promise<TrackVertex[]> =>
+  { firstSequence, pointCount }: PointRange,
+): Promise<TrackPoint[]> =>
   database.queryRows(
-    `SELECT ${VERTEX_COLUMNS} FROM track_points
-     WHERE passId = ? AND sequence >= ${INTEGER_PARAMETER}
-     ORDER BY sequence LIMIT ${limit}`,
+    `SELECT * FROM ${table} WHERE passId = ? AND sequence >= ${INTEGER_PARAMETER}
+     ORDER BY sequence LIMIT ${pointCount}`,
     [passId, firstSequence],
   );
 
-export const readLastPoint = (
+/** The points from the first to the last that is timed inside `interval`; null selects all. */
+export const readPointRange = async (
   database: Database,
-  eventId: string,
-): Promise<TrackPoint | null> =>
-  queryFirstRow(
-    database,
-    `SELECT track_points.* FROM ${EVENT_POINTS}
-     ORDER BY "index" DESC, sequence DESC LIMIT 1`,
-    [eventId],
+  table: PointTable,
+  passId: string,
+  interval: Interval | null,
+): Promise<PointRange> => {
+  const points = `FROM ${table} WHERE passId = ?${interval ? ' AND timestamp BETWEEN ? AND ?' : ''}`;
+  const parameters = interval
+    ? [passId, interval.startedAt, interval.endedAt]
+    : [passId];
+  const [{ firstSequence, lastSequence }] = await database.queryRows<{
+    firstSequence: number;
+    lastSequence: number;
+  }>(
+    `SELECT COALESCE((SELECT MIN(sequence) ${points}), 1) AS firstSequence,
+            COALESCE((SELECT MAX(sequence) ${points}), 0) AS lastSequence`,
+    [...parameters, ...parameters],
+  );
+  return { firstSequence, pointCount: lastSequence - firstSequence + 1 };
+};
+
+export const splitIntoPages = ({
+  firstSequence,
+  pointCount,
+}: PointRange): PointRange[] =>
+  Array.from(
+    { length: Math.ceil(pointCount / POINT_PAGE_SIZE) },
+    (_, pageIndex) => ({
+      firstSequence: firstSequence + pageIndex * POINT_PAGE_SIZE,
+      pointCount: Math.min(
+        POINT_PAGE_SIZE,
+        pointCount - pageIndex * POINT_PAGE_SIZE,
+      ),
+    }),
   );

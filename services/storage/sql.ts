@@ -1,29 +1,64 @@
+import { chunk } from 'es-toolkit/array';
 import type { Database, SqlStatement, SqlValue } from '../dependencies';
 
 /** Values by column name. Names come from source code, never from user input. */
 type Columns = Record<string, SqlValue>;
 
+type InsertCommand = 'INSERT' | 'INSERT OR IGNORE' | 'INSERT OR REPLACE';
+
 /** Rows per query, chosen so that parsing one result stays a short JavaScript task. */
 export const SMALL_ROW_PAGE_SIZE = 250;
-export const GEOJSON_ROW_PAGE_SIZE = 16;
+
+const MAX_PARAMETER_COUNT = 999;
 
 /** A numeric SELECT parameter, which Android binds as a string. */
 export const INTEGER_PARAMETER = 'CAST(? AS INTEGER)';
 
+const formatNames = (names: string[]): string =>
+  names.map(name => `"${name}"`).join(', ');
+
 export const formatPlaceholders = (count: number): string =>
   Array(count).fill('?').join(', ');
+
+/**
+ * As few statements as the parameter limit allows. `formatSql` receives a VALUES clause for some
+ * of `rows`, and `trailingParameters` are bound after it.
+ */
+export const buildBulkStatements = (
+  rows: SqlValue[][],
+  formatSql: (values: string) => string,
+  trailingParameters: SqlValue[] = [],
+): SqlStatement[] => {
+  const columnCount = rows[0]?.length ?? 1;
+  const placeholders = `(${formatPlaceholders(columnCount)})`;
+  const maxRowCount = Math.min(
+    SMALL_ROW_PAGE_SIZE,
+    Math.floor((MAX_PARAMETER_COUNT - trailingParameters.length) / columnCount),
+  );
+  return chunk(rows, maxRowCount).map(page => ({
+    sql: formatSql(`VALUES ${page.map(() => placeholders).join(', ')}`),
+    parameters: [...page.flat(), ...trailingParameters],
+  }));
+};
+
+/** Every row has the columns of the first. */
+export const buildInserts = (
+  table: string,
+  rows: Columns[],
+  command: InsertCommand = 'INSERT',
+): SqlStatement[] => {
+  const names = Object.keys(rows[0] ?? {});
+  return buildBulkStatements(
+    rows.map(row => names.map(name => row[name])),
+    values => `${command} INTO ${table} (${formatNames(names)}) ${values}`,
+  );
+};
 
 export const buildInsert = (
   table: string,
   columns: Columns,
-  command: 'INSERT' | 'INSERT OR IGNORE' | 'INSERT OR REPLACE' = 'INSERT',
-): SqlStatement => {
-  const names = Object.keys(columns).map(name => `"${name}"`);
-  return {
-    sql: `${command} INTO ${table} (${names.join(', ')}) VALUES (${formatPlaceholders(names.length)})`,
-    parameters: Object.values(columns),
-  };
-};
+  command?: InsertCommand,
+): SqlStatement => buildInserts(table, [columns], command)[0];
 
 export const buildUpdate = (
   table: string,
@@ -35,6 +70,24 @@ export const buildUpdate = (
     sql: `UPDATE ${table} SET ${assignments.join(', ')} WHERE id = ?`,
     parameters: [...Object.values(columns), id],
   };
+};
+
+/** `INSERT OR REPLACE` would delete the row's children, and SQLite 3.9 has no UPSERT. */
+export const buildUpsert = (
+  table: string,
+  id: string,
+  columns: Columns,
+): SqlStatement[] => {
+  const names = Object.keys(columns);
+  return [
+    buildUpdate(table, id, columns),
+    {
+      sql: `INSERT INTO ${table} (id, ${formatNames(names)})
+            SELECT ${formatPlaceholders(names.length + 1)}
+            WHERE NOT EXISTS (SELECT 1 FROM ${table} WHERE id = ?)`,
+      parameters: [id, ...Object.values(columns), id],
+    },
+  ];
 };
 
 export const buildDelete = (

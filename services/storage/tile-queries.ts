@@ -1,130 +1,132 @@
 import { chunk } from 'es-toolkit/array';
-import type { FootprintTile, TileIndex } from '../../geometry/types';
+import { attempt } from 'es-toolkit/util';
+import { parseMultiPolygon } from '../../geometry/multi-polygon';
+import { getTileKey } from '../../geometry/tile-grid';
+import type {
+  FootprintTile,
+  TileIndex,
+  TileReader,
+} from '../../geometry/types';
 import type { Database, SqlStatement } from '../dependencies';
-import { GEOJSON_ROW_PAGE_SIZE, INTEGER_PARAMETER, queryInPages } from './sql';
+import { buildBulkStatements, INTEGER_PARAMETER, queryInPages } from './sql';
 
-type TileTable = { table: string; ownerTable: string; ownerColumn: string };
+export const TILE_PAGE_SIZE = 24;
 
-export const EVENT_TILES: TileTable = {
-  table: 'event_tiles',
-  ownerTable: 'events',
-  ownerColumn: 'eventId',
+const TILE_TABLES = {
+  event: { table: 'event_tiles', ownerTable: 'events', ownerColumn: 'eventId' },
+  partial: {
+    table: 'partial_tiles',
+    ownerTable: 'partial_footprints',
+    ownerColumn: 'eventId',
+  },
+  land: { table: 'land_tiles', ownerTable: 'lands', ownerColumn: 'landId' },
 };
 
-export const LAND_TILES: TileTable = {
-  table: 'land_tiles',
-  ownerTable: 'lands',
-  ownerColumn: 'landId',
-};
+/** Identifies one stored footprint. The `id` of a partial footprint is that of its event. */
+export type TileOwner = { type: keyof typeof TILE_TABLES; id: string };
 
-const TILE_COLUMNS = 'x, y, areaM2, geoJson';
-const IS_REQUESTED = 'x = requestedX AND y = requestedY';
+export class CorruptTileError extends Error {
+  readonly owner: TileOwner;
+  readonly indexes: TileIndex[];
 
-export const readTileIndexes = (
-  database: Database,
-  { table, ownerColumn }: TileTable,
-  ownerId: string,
-): Promise<TileIndex[]> =>
-  queryInPages(database, {
-    table,
-    columns: 'x, y',
-    filter: { column: ownerColumn, value: ownerId },
-  });
-
-export const readAllEventTiles = (
-  database: Database,
-  eventId: string,
-): Promise<FootprintTile[]> =>
-  queryInPages(database, {
-    table: 'event_tiles',
-    columns: TILE_COLUMNS,
-    filter: { column: 'eventId', value: eventId },
-    pageSize: GEOJSON_ROW_PAGE_SIZE,
-  });
-
-const readMatchingTiles = async (
-  database: Database,
-  table: string,
-  indexes: TileIndex[],
-  condition: Required<SqlStatement>,
-): Promise<FootprintTile[]> => {
-  const indexRow = `SELECT ${INTEGER_PARAMETER} AS requestedX, ${INTEGER_PARAMETER} AS requestedY`;
-  const tiles: FootprintTile[] = [];
-  for (const page of chunk(indexes, GEOJSON_ROW_PAGE_SIZE)) {
-    const rows = await database.queryRows<FootprintTile>(
-      `SELECT ${TILE_COLUMNS} FROM (${page.map(() => indexRow).join(' UNION ALL ')})
-       CROSS JOIN ${table} ON ${IS_REQUESTED} WHERE ${condition.sql}`,
-      [...page.flatMap(({ x, y }) => [x, y]), ...condition.parameters],
+  constructor(owner: TileOwner, indexes: TileIndex[]) {
+    super(
+      `Tile ${getTileKey(indexes[0])} of ${owner.type} ${owner.id} is not a MultiPolygon`,
     );
-    tiles.push(...rows);
+    this.owner = owner;
+    this.indexes = indexes;
   }
-  return tiles;
-};
+}
 
-export const readTiles = (
-  database: Database,
-  { table, ownerColumn }: TileTable,
-  ownerId: string,
-  indexes: TileIndex[],
-): Promise<FootprintTile[]> =>
-  readMatchingTiles(database, table, indexes, {
-    sql: `${ownerColumn} = ?`,
-    parameters: [ownerId],
-  });
-
-/** Reads the land's tiles that are not stale and to which `eventId` contributes nothing. */
-export const readLandTilesWithoutEvent = (
-  database: Database,
-  landId: string,
-  eventId: string,
-  indexes: TileIndex[],
-): Promise<FootprintTile[]> =>
-  readMatchingTiles(database, 'land_tiles', indexes, {
-    sql: `landId = ?
-      AND NOT EXISTS (SELECT 1 FROM stale_land_tiles WHERE landId = ? AND ${IS_REQUESTED})
-      AND NOT EXISTS (SELECT 1 FROM event_tiles WHERE eventId = ? AND ${IS_REQUESTED})`,
-    parameters: [landId, landId, eventId],
-  });
-
-/** Reads the tile at `index` of each event of the land. */
-export const readOverlappingTiles = async (
-  database: Database,
-  landId: string,
-  { x, y }: TileIndex,
-): Promise<(FootprintTile & { eventId: string })[]> => {
-  type Row = FootprintTile & { eventId: string; eventRowId: number };
-  const tiles: Row[] = [];
-  for (;;) {
-    const page = await database.queryRows<Row>(
-      `SELECT events.rowid AS eventRowId, eventId, ${TILE_COLUMNS}
-       FROM events CROSS JOIN event_tiles ON eventId = events.id
-       WHERE landId = ? AND events.rowid > ${INTEGER_PARAMETER}
-         AND x = ${INTEGER_PARAMETER} AND y = ${INTEGER_PARAMETER}
-       ORDER BY events.rowid LIMIT ${GEOJSON_ROW_PAGE_SIZE}`,
-      [landId, tiles.at(-1)?.eventRowId ?? 0, x, y],
-    );
-    tiles.push(...page);
-    if (page.length < GEOJSON_ROW_PAGE_SIZE) {
-      return tiles;
-    }
-  }
-};
-
-/** Has no effect if the owner has been deleted. */
-export const buildTileUpsert = (
-  { table, ownerTable, ownerColumn }: TileTable,
-  ownerId: string,
-  { x, y, areaM2, geoJson }: FootprintTile,
-): SqlStatement => ({
-  sql: `INSERT OR REPLACE INTO ${table} (${ownerColumn}, ${TILE_COLUMNS})
-        SELECT id, ?, ?, ?, ? FROM ${ownerTable} WHERE id = ?`,
-  parameters: [x, y, areaM2, geoJson, ownerId],
+/** A subquery with the columns `requestedX` and `requestedY`. */
+const selectIndexes = (indexes: TileIndex[]): Required<SqlStatement> => ({
+  sql: indexes
+    .map(
+      () =>
+        `SELECT ${INTEGER_PARAMETER} AS requestedX, ${INTEGER_PARAMETER} AS requestedY`,
+    )
+    .join(' UNION ALL '),
+  parameters: indexes.flatMap(({ x, y }) => [x, y]),
 });
 
+/** `readTiles` rejects with a `CorruptTileError` if a tile cannot be parsed. */
+export const createTileReader = (
+  database: Database,
+  owner: TileOwner,
+): TileReader => {
+  const { table, ownerColumn } = TILE_TABLES[owner.type];
+  return {
+    listTiles: () =>
+      queryInPages(database, {
+        table,
+        columns: 'x, y, areaM2',
+        filter: { column: ownerColumn, value: owner.id },
+      }),
+    readTiles: async indexes => {
+      const tiles: FootprintTile[] = [];
+      const corruptTiles: FootprintTile[] = [];
+      for (const page of chunk(indexes, TILE_PAGE_SIZE)) {
+        const { sql, parameters } = selectIndexes(page);
+        const rows = await database.queryRows<FootprintTile>(
+          `SELECT x, y, areaM2, geoJson FROM (${sql})
+           CROSS JOIN ${table} ON x = requestedX AND y = requestedY WHERE ${ownerColumn} = ?`,
+          [...parameters, owner.id],
+        );
+        for (const tile of rows) {
+          const [error] = attempt(() => parseMultiPolygon(tile.geoJson));
+          (error ? corruptTiles : tiles).push(tile);
+        }
+      }
+      if (corruptTiles.length > 0) {
+        throw new CorruptTileError(owner, corruptTiles);
+      }
+      return tiles;
+    },
+  };
+};
+
+/** The footprints of the land's union that have a tile at one of `indexes`. */
+export const readContributors = (
+  database: Database,
+  landId: string,
+  indexes: TileIndex[],
+): Promise<TileOwner[]> => {
+  const { sql, parameters } = selectIndexes(indexes);
+  const hasTile = (table: string): string =>
+    `EXISTS (SELECT 1 FROM (${sql}) CROSS JOIN ${table}
+             ON eventId = events.id AND x = requestedX AND y = requestedY)`;
+  return database.queryRows(
+    `SELECT events.id AS id, CASE WHEN progressJson IS NULL THEN 'event' ELSE 'partial' END AS type
+     FROM events LEFT JOIN partial_footprints ON partial_footprints.id = events.id
+     WHERE landId = ? AND CASE WHEN progressJson IS NULL
+       THEN ${hasTile('event_tiles')} ELSE ${hasTile('partial_tiles')} END`,
+    [landId, ...parameters, ...parameters],
+  );
+};
+
+/** The statements have no effect if the owner has been deleted. */
+export const buildTileUpserts = (
+  owner: TileOwner,
+  tiles: FootprintTile[],
+): SqlStatement[] => {
+  const { table, ownerTable, ownerColumn } = TILE_TABLES[owner.type];
+  return buildBulkStatements(
+    tiles.map(({ x, y, areaM2, geoJson }) => [x, y, areaM2, geoJson]),
+    values => `INSERT OR REPLACE INTO ${table} (${ownerColumn}, x, y, areaM2, geoJson)
+      SELECT id, tiles.* FROM (${values}) AS tiles, ${ownerTable} WHERE id = ?`,
+    [owner.id],
+  );
+};
+
+/** `indexes` has 1 to `TILE_PAGE_SIZE` elements. */
 export const buildLandTileDelete = (
   landId: string,
-  { x, y }: TileIndex,
-): SqlStatement => ({
-  sql: 'DELETE FROM land_tiles WHERE landId = ? AND x = ? AND y = ?',
-  parameters: [landId, x, y],
-});
+  indexes: TileIndex[],
+): SqlStatement => {
+  const { sql, parameters } = selectIndexes(indexes);
+  return {
+    sql: `DELETE FROM land_tiles WHERE rowid IN (SELECT land_tiles.rowid FROM (${sql})
+          CROSS JOIN land_tiles ON x = requestedX AND y = requestedY WHERE landId = ?)`,
+    parameters: [...parameters, landId],
+  };
+};

@@ -4,12 +4,14 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { BackgroundTasks } from '../concurrency/background-tasks';
 import { coalesceCalls } from '../concurrency/coalesce-calls';
 import type { Database, SqlStatement } from '../dependencies';
+import { isStorageFullError, logError } from '../errors';
 
 const MAX_WRITES_PER_TRANSACTION = 50;
 const RETRY_DELAY_MS = 5000;
 
-type PendingWrite = {
-  type: 'state' | 'point' | 'footprint' | 'permission';
+export type WriteError = 'storage-full' | 'other';
+
+export type PendingWrite = {
   eventId: string | null;
   statements: SqlStatement[];
   onCommit?: () => void;
@@ -17,11 +19,14 @@ type PendingWrite = {
 
 /** Holds writes in memory until they commit, in order. */
 export type WriteQueue = {
-  store: StoreApi<{ hasWriteError: boolean }>;
+  /** `writeError` is set from a failed write until every pending write has committed. */
+  store: StoreApi<{ writeError: WriteError | null }>;
   enqueueWrite: (write: PendingWrite) => void;
   dropWrites: (isObsolete: (write: PendingWrite) => boolean) => void;
   /** Attempts every pending write. Resolves after a failure too, which leaves the rest pending. */
   flushWrites: () => Promise<void>;
+  /** Like `flushWrites`, but rejects with the cause of a failure. */
+  commitWrites: () => Promise<void>;
   /**
    * Commits `statements` ahead of the pending writes, or rejects without a retry. `onCommit` runs
    * before any further write, so it can drop the ones that `statements` made obsolete.
@@ -36,7 +41,9 @@ export const createWriteQueue = (
   database: Database,
   tasks: BackgroundTasks,
 ): WriteQueue => {
-  const store = createStore(() => ({ hasWriteError: false }));
+  const store = createStore<{ writeError: WriteError | null }>(() => ({
+    writeError: null,
+  }));
   const mutex = new Mutex();
   const pendingWrites = new Set<PendingWrite>();
   let retryTimer: ReturnType<typeof setTimeout> | null = null;
@@ -65,30 +72,38 @@ export const createWriteQueue = (
     }
   };
 
-  const setWriteError = (hasWriteError: boolean): void => {
+  const setWriteError = (writeError: WriteError | null): void => {
     if (retryTimer !== null) {
       clearTimeout(retryTimer);
     }
     // Each fix and command also flushes, so a suspended timer delays no recording write.
-    retryTimer = hasWriteError ? setTimeout(flushWrites, RETRY_DELAY_MS) : null;
-    if (store.getState().hasWriteError !== hasWriteError) {
-      store.setState({ hasWriteError });
+    retryTimer = writeError && setTimeout(flushWrites, RETRY_DELAY_MS);
+    if (store.getState().writeError !== writeError) {
+      store.setState({ writeError });
     }
   };
 
-  const attemptWrites = coalesceCalls(async () => {
+  const commitWrites = coalesceCalls(async () => {
     try {
       await commitPendingWrites();
-    } catch {
-      setWriteError(true);
+    } catch (error) {
+      const writeError = isStorageFullError(error) ? 'storage-full' : 'other';
+      if (store.getState().writeError !== writeError) {
+        logError('commit pending writes', error);
+      }
+      setWriteError(writeError);
+      throw error;
     }
     if (pendingWrites.size === 0) {
-      setWriteError(false);
+      setWriteError(null);
     }
   }, mutex);
 
   const flushWrites = (): Promise<void> =>
-    tasks.trackTask('flush pending writes', attemptWrites());
+    tasks.trackTask(
+      'flush pending writes',
+      Promise.allSettled([commitWrites()]),
+    );
 
   return {
     store,
@@ -102,6 +117,7 @@ export const createWriteQueue = (
         }
       }),
     flushWrites,
+    commitWrites,
     commitImmediately: async (statements, onCommit) => {
       await mutex.runExclusive(async () => {
         await database.executeBatch(statements);

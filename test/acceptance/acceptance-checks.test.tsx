@@ -52,7 +52,7 @@ test('3. Live footprint', async () => {
   await app.walkLine([0, 0], [0, 50]);
 
   expect(readMetric('Covered')).toBe(77);
-  await app.waitForOverlay('footprintChunks');
+  await app.waitForLayer('footprint');
   expect(screen.getByText('Recording')).toBeOnTheScreen();
 });
 
@@ -91,7 +91,7 @@ test('5. Background recording', async () => {
       'SELECT DISTINCT segment FROM track_points',
     ),
   ).toHaveLength(1);
-  await app.waitForOverlay('pathLines');
+  await app.waitForLayer('path');
 
   for (const buttonNames of [
     ['Pause'],
@@ -152,14 +152,14 @@ test('8. Map styles', async () => {
 
   const checkStyles = async () => {
     await findButton('Coin');
-    await app.waitForOverlay('footprintChunks');
+    await app.waitForLayer('footprint');
     const { camera } = app.map;
     for (const name of ['Satellite', 'Terrain']) {
       await pressButton('Map style');
       await pressControl('radio', name);
       expect(app.map.props.mapStyle).toBe(name.toLowerCase());
       expect(app.map.camera).toEqual(camera);
-      expect(app.map.props.overlays.footprintChunks).not.toHaveLength(0);
+      expect(app.countShapes('footprint')).toBeGreaterThan(0);
       expect(await findButton('Coin')).toBeOnTheScreen();
     }
   };

@@ -69,7 +69,7 @@ describe('the list', () => {
     let releaseReads;
     const readsReleased = new Promise(resolve => (releaseReads = resolve));
     app.device.storage.onDatabaseCall = (_type, [{ sql }]) =>
-      /SELECT[^]*\blat\b[^]*track_points/.test(sql) ? readsReleased : undefined;
+      sql.startsWith('SELECT * FROM track_points') ? readsReleased : undefined;
     await pressButton('Save');
 
     expect(
@@ -120,15 +120,15 @@ describe('a saved event on the map', () => {
   test('draws other events without counting them, and the selected pass', async () => {
     await launchWithTwoEvents();
     await app.openEvent();
-    await app.waitForOverlay('otherFootprintChunks');
+    await app.waitForLayer('other-events');
     expect(readMetric('Covered')).toBe(77);
-    expect(app.map.props.overlays.pathLines).toEqual([]);
+    expect(app.countShapes('path')).toBe(0);
 
     await pressButton('Show passes and layers');
     await pressControl('radio', /^Pass 1/);
-    await app.waitForOverlay('pathLines');
+    await app.waitForLayer('path');
     await pressControl('switch', 'Other events on this land');
-    expect(app.map.props.overlays.otherFootprintChunks).toEqual([]);
+    expect(app.countShapes('other-events')).toBe(0);
   });
 });
 

@@ -64,7 +64,6 @@ export const createFakeStorage = () => {
         }),
     };
 
-    let directoryUri: string | null = null;
     const photoStorage: PhotoStorage = {
       importFile: guardCall((temporaryUri, fileName) => {
         if (controls.isDiskFull || controls.failsToCopy) {
@@ -78,18 +77,8 @@ export const createFakeStorage = () => {
         controls.photoFiles.delete(fileName);
         controls.onWrite();
       }),
-      listFileNames: guardCall(() => {
-        directoryUri = controls.photoDirectoryUri;
-        return [...controls.photoFiles.keys()];
-      }),
-      getFileUri: fileName => {
-        if (directoryUri === null) {
-          throw new Error(
-            'getFileUri was called before listFileNames resolved',
-          );
-        }
-        return `${directoryUri}/${fileName}`;
-      },
+      listFileNames: guardCall(() => [...controls.photoFiles.keys()]),
+      getFileUri: fileName => `${controls.photoDirectoryUri}/${fileName}`,
     };
 
     const openDatabase = guardCall(async () => {
@@ -101,7 +90,7 @@ export const createFakeStorage = () => {
       return connection;
     });
 
-    return { openDatabase, photoStorage };
+    return { openDatabase, photoStorage, files: {} };
   };
 
   return { controls, createDependencies };

@@ -133,7 +133,7 @@ describe('life cycle', () => {
     expect(layer.getChunks()).toEqual([]);
   });
 
-  it.each(['listTileIndexes', 'readTiles'])(
+  it.each(['listTiles', 'readTiles'])(
     'reports a failure of %s, keeps its chunks and retries',
     async method => {
       const { layer, tileSource, onError, listener, addLine, getAreaError } =

@@ -44,7 +44,7 @@ export const createFixture = (
   const footprint = createMemoryFootprint();
   footprint.replaceTiles(tilesByLines.get(lines));
   const tileSource = {
-    listTileIndexes: jest.fn(footprint.tileSource.listTileIndexes),
+    listTiles: jest.fn(footprint.tileSource.listTiles),
     readTiles: jest.fn(footprint.tileSource.readTiles),
     subscribe: jest.fn(footprint.tileSource.subscribe),
   };

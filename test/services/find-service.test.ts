@@ -25,6 +25,9 @@ describe('a find', () => {
     expect(await app.finds.getFind(findId)).toEqual({
       ...ORIGIN,
       id: findId,
+      findNumber: 1,
+      positionSource: null,
+      accuracyM: null,
       eventId: app.eventId,
       landId: app.landId,
       type: 'custom',

@@ -32,9 +32,9 @@ const runFullScenario = async (app: TestApp) => {
 const readUserData = ({ device }: TestApp) =>
   Promise.all(
     [
-      'SELECT id, name, centerLat, centerLng FROM lands',
-      'SELECT id, name, swathM, finishedAt FROM events',
-      'SELECT id, startedAt, distanceM FROM passes',
+      'SELECT id, name, coveredSince FROM lands',
+      'SELECT id, landId, name, swathM, finishedAt FROM events',
+      'SELECT id, eventId, startedAt, trimStartedAt, trimEndedAt FROM passes',
       'SELECT * FROM track_points',
       'SELECT * FROM finds',
       'SELECT * FROM photos',
@@ -121,12 +121,12 @@ test.each<[string, (app: TestApp) => unknown]>([
   expect(app.getRecordingState().interruption).toBeNull();
 });
 
-test('a rebuild that is killed continues from its last batch, with progress', async () => {
+test('a rebuild that is killed continues from its last checkpoint, with progress', async () => {
   const app = await createTestApp();
-  await app.recordLine([0, 0], [500, 0]);
+  await app.recordLine([0, 0], [2000, 0]);
   await new Promise<void>(resolve => {
     app.footprints.store.subscribe(({ rebuildProgress }) => {
-      if (rebuildProgress[app.eventId]) {
+      if (rebuildProgress[app.eventId] > 0.8) {
         app.device.killApp();
         resolve();
       }
@@ -142,10 +142,10 @@ test('a rebuild that is killed continues from its last batch, with progress', as
   );
   await expectConsistentStorage(app);
   expect(fractions.find(fraction => fraction !== undefined)).toBeCloseTo(
-    0.25,
+    0.625,
     1,
   );
   expect((await app.getEvent()).coveredAreaM2).toEqual(
-    matchApproximately(getLineAreaM2(500, 3)),
+    matchApproximately(getLineAreaM2(2000, 3)),
   );
 });

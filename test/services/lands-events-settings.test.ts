@@ -121,6 +121,7 @@ test('overlapping settings changes all persist', async () => {
   await app.relaunchApp();
   expect(app.settings.store.getState()).toEqual({
     units: 'imperial',
+    keepScreenOn: false,
     defaultSwathM: 0.8,
     defaultMapStyle: 'standard',
     followDefault: false,

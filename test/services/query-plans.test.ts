@@ -3,7 +3,7 @@ import { createTestApp, EVENT_INPUT } from './test-app';
 import type { TestApp } from './test-app';
 
 const LARGE_TABLE_SCAN =
-  /^SCAN (passes|track_points|finds|photos|event_tiles|land_tiles|stale_land_tiles|events$)|AUTOMATIC/;
+  /^SCAN (passes|track_points|finds|photos|event_tiles|land_tiles|dirty_land_tiles|events$)|AUTOMATIC/;
 
 type PlanStep = { sql: string; detail: string };
 
@@ -68,8 +68,8 @@ test('recording, recovery, drawing, a rebuild and deletion scan no large table a
     await app.readScopeAreaM2({ type: 'event', eventId });
     await app.readScopeAreaM2({ type: 'land', landId });
     await app.readScopeAreaM2({ type: 'other-events', landId, eventId });
-    app.footprints.watchPassPoints(
-      (await app.getEvent()).passes[0].id,
+    app.passes.watchPoints(
+      (await app.getEvent()).passes[0],
       jest.fn(),
       jest.fn(),
     );

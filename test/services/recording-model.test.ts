@@ -127,7 +127,7 @@ const createSimulation = async (latencies: number[]) => {
 
   const readStoredAccuracies = async ({ id }: EventModel) => {
     const rows = await storage.queryRows(
-      'SELECT accuracyM FROM passes JOIN track_points ON passId = passes.id WHERE eventId = ? ORDER BY sequence',
+      'SELECT accuracyM FROM passes JOIN track_points ON passId = passes.id WHERE eventId = ? ORDER BY "index", sequence',
       [id],
     );
     return rows.map(row => row.accuracyM);
@@ -271,7 +271,7 @@ test(
               event.accuraciesM,
             );
           }
-          expect(app.getRecordingState().hasWriteError).toBe(false);
+          expect(app.getRecordingState().writeError).toBeNull();
           expect(
             takeWarnings().filter(warning => !warning.includes('disk is full')),
           ).toEqual([]);

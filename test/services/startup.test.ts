@@ -41,6 +41,7 @@ test('a fresh install has no data and the default settings', async () => {
     defaultSwathM: 1.5,
     defaultMapStyle: 'standard',
     followDefault: true,
+    keepScreenOn: false,
   });
 });
 
@@ -138,7 +139,7 @@ test('a failed migration leaves the database untouched, and a corrected one then
   ]);
 });
 
-test('a database from a newer version is refused and left untouched', async () => {
+test('a database from a newer version is rejected and left untouched', async () => {
   const device = await createDeviceWithVersion1();
   await device.storage.queryRows('INSERT INTO schema_versions VALUES (999)');
   const expected = await readContents(device);

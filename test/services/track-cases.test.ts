@@ -68,21 +68,19 @@ describe('a walk', () => {
     expect(await stopAndReadMetrics()).toMatchObject(matchSegments(50));
   });
 
-  test('at 0.3 m/s counts in full, whether the speed is reported or 0', async () => {
-    await app.device.walkLine([0, 0], [12, 0], { stepM: 0.3 });
-    await app.device.walkLine([12, 0], [12, 2.4], {
-      stepM: 0.3,
-      fix: { speedMps: 0 },
-    });
-    await app.device.walkLine([12, 2.4], [0, 2.4], {
-      stepM: 0.3,
-      fix: { speedMps: 0 },
-    });
-    expect(await stopAndReadMetrics()).toMatchObject({
-      ...matchSegments(26.4),
-      pointCount: 23,
-    });
-  });
+  test.each([0.3, 0])(
+    'at 0.3 m/s counts in full at a reported speed of %d',
+    async speedMps => {
+      const options = { stepM: 0.3, fix: { speedMps } };
+      await app.device.walkLine([0, 0], [12, 0], options);
+      await app.device.walkLine([12, 0], [12, 2.4], options);
+      await app.device.walkLine([12, 2.4], [0, 2.4], options);
+      expect(await stopAndReadMetrics()).toMatchObject({
+        ...matchSegments(26.4),
+        pointCount: 23,
+      });
+    },
+  );
 
   test('with 5 minutes of drift during a dig gains no distance and stays one segment', async () => {
     await app.device.walkLine([0, 0], [25, 0]);

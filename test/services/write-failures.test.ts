@@ -24,8 +24,12 @@ test('10 minutes on a full disk stay live, and every point is stored once there 
   await device.walkLine([10, 0], [760, 0]);
   const coveredAreaM2 = matchApproximately(getLineAreaM2(760));
   expect(app.getRecordingState()).toMatchObject({
-    hasWriteError: true,
-    activeRecording: { distanceM: matchApproximately(760), coveredAreaM2 },
+    writeError: 'storage-full',
+    activeRecording: {
+      passes: [
+        { distanceM: matchApproximately(760), addedAreaM2: coveredAreaM2 },
+      ],
+    },
   });
   expect(await app.readScopeAreaM2({ type: 'event', eventId })).toEqual(
     coveredAreaM2,
@@ -34,7 +38,7 @@ test('10 minutes on a full disk stay live, and every point is stored once there 
 
   device.storage.isDiskFull = false;
   await device.walkLine([760, 0], [770, 0]);
-  expect(app.getRecordingState().hasWriteError).toBe(false);
+  expect(app.getRecordingState().writeError).toBeNull();
   await app.relaunchApp();
   expect(await app.readStoredMetrics()).toMatchObject({
     pointCount: 617,
@@ -58,7 +62,7 @@ test('Finish on a full disk takes effect at once, and a timer retries its write'
 
   app.device.storage.isDiskFull = false;
   await jest.runAllTimersAsync();
-  expect(app.getRecordingState().hasWriteError).toBe(false);
+  expect(app.getRecordingState().writeError).toBeNull();
   expect(
     await app.device.storage.queryRows('SELECT * FROM events'),
   ).toMatchObject([expected]);
@@ -86,7 +90,7 @@ test('deleting an event drops its pending writes', async () => {
     }
   };
   await app.events.deleteEvent(app.eventId);
-  expect(app.getRecordingState().hasWriteError).toBe(false);
+  expect(app.getRecordingState().writeError).toBeNull();
   await expectConsistentStorage(app);
 });
 
@@ -94,7 +98,7 @@ test('a launch on a full disk recovers in memory and shows the data', async () =
   app.device.storage.isDiskFull = true;
   await app.relaunchApp();
   expect(app.getRecordingState()).toMatchObject({
-    hasWriteError: true,
+    writeError: 'storage-full',
     interruption: { cause: 'process-killed' },
   });
   expect(await app.lands.listLands()).toHaveLength(1);

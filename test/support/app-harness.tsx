@@ -162,10 +162,15 @@ export const setUpApp = () => {
         )
       )[0].count,
 
-    waitForOverlay: name =>
-      waitFor(() =>
-        expect(app.map.props.overlays[name].length).toBeGreaterThan(0),
-      ),
+    countShapes: layerKey => {
+      const layer = app.map.props.overlays.layers.find(
+        ({ key }) => key === layerKey,
+      );
+      return layer ? layer.chunks.length + layer.lines.length : 0;
+    },
+
+    waitForLayer: layerKey =>
+      waitFor(() => expect(app.countShapes(layerKey)).toBeGreaterThan(0)),
   };
 
   beforeEach(() => {

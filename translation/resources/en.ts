@@ -1,5 +1,8 @@
+import { backupTexts } from './en/backup';
+import { boundaryTexts } from './en/boundary';
 import { commonTexts } from './en/common';
 import { eventsTexts } from './en/events';
+import { exchangeTexts } from './en/exchange';
 import { findsTexts } from './en/finds';
 import { landsTexts } from './en/lands';
 import { mapTexts } from './en/map';
@@ -15,5 +18,8 @@ export const en = {
   ...recordingTexts,
   ...mapTexts,
   ...findsTexts,
+  ...boundaryTexts,
+  ...backupTexts,
+  ...exchangeTexts,
   ...settingsTexts,
 } as const;

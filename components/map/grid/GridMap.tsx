@@ -90,7 +90,7 @@ export const GridMap = ({
                 camera={camera}
                 radiusDp={Math.ceil(Math.hypot(layout.width, layout.height))}
               />
-              <GridShapes camera={camera} overlays={overlays} />
+              <GridShapes camera={camera} layers={overlays.layers} />
             </G>
             {positionPoint && (
               <Circle

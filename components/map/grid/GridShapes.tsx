@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import type { PathLine } from '../../../geometry/rendering/path-layer';
 import type { RenderChunk } from '../../../geometry/types';
-import { useTheme } from '../../../stylesheets/theme';
 import { getWorldSizeDp, projectCoordinate } from '../camera';
 import type { MapCamera } from '../camera';
-import { PATH_WIDTH_DP } from '../map-surface';
-import type { MapOverlays } from '../map-surface';
+import type { DrawnLayer } from '../layers/map-layer';
 import {
   createRelativePath,
   joinRelativePaths,
@@ -55,11 +53,10 @@ const ShapeLayer = memo(({ shapes, originX, originY, fill }: LayerProps) =>
   ),
 );
 
-type Props = { camera: MapCamera; overlays: MapOverlays };
+type Props = { camera: MapCamera; layers: DrawnLayer[] };
 
 /** Footprints and the pass line, north-up, with the camera's centre at (0, 0). */
-export const GridShapes = ({ camera, overlays }: Props): ReactElement => {
-  const theme = useTheme();
+export const GridShapes = ({ camera, layers }: Props): ReactElement => {
   const scale = getWorldSizeDp(camera.zoom) / WORLD_SIZE_UNITS;
   const center = projectCoordinate(camera.center);
   const [centerX, centerY] = [
@@ -81,24 +78,22 @@ export const GridShapes = ({ camera, overlays }: Props): ReactElement => {
         (originY - centerY) * scale,
       ]}
     >
-      <ShapeLayer
-        {...origin}
-        shapes={overlays.otherFootprintChunks}
-        fill={theme.otherEventsFill}
-      />
-      <ShapeLayer
-        {...origin}
-        shapes={overlays.footprintChunks}
-        fill={theme.footprintFill}
-      />
-      <G
-        stroke={theme.mapPath}
-        strokeWidth={PATH_WIDTH_DP / scale}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
-        <ShapeLayer {...origin} shapes={overlays.pathLines} fill="none" />
-      </G>
+      {layers.map(({ key, style, chunks, lines }) => (
+        <G
+          key={key}
+          stroke={style.strokeColor}
+          strokeWidth={(style.strokeWidthDp ?? 0) / scale}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          <ShapeLayer
+            {...origin}
+            shapes={chunks}
+            fill={style.fillColor ?? 'none'}
+          />
+          <ShapeLayer {...origin} shapes={lines} fill="none" />
+        </G>
+      ))}
     </G>
   );
 };

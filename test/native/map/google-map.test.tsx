@@ -123,14 +123,14 @@ test('a mounted shape is never updated, and each has the props that both platfor
 
 test('nothing renders in the background, and the map catches up afterwards', async () => {
   await recordLanes();
-  await app.perform(() => app.device.setAppActive(false));
+  await app.runInAct(() => app.device.setAppActive(false));
   await takeRenders();
   handle.animateCamera.mockClear();
   await app.walkLine([12, 0], [12, 20]);
   expect(await takeRenders()).toHaveLength(0);
   expect(handle.animateCamera).not.toHaveBeenCalled();
 
-  await app.perform(() => app.device.setAppActive(true));
+  await app.runInAct(() => app.device.setAppActive(true));
   const renders = await takeRenders();
   expect(renders.map(({ type }) => type)).toEqual(
     expect.arrayContaining(['Polygon', 'Polyline']),
@@ -141,7 +141,7 @@ test('nothing renders in the background, and the map catches up afterwards', asy
 test('Follow and Compass send centre and heading in one animation', async () => {
   await openMap();
   await pressControl('switch', 'Compass');
-  await app.perform(() => app.device.emitHeading(90));
+  await app.runInAct(() => app.device.emitHeading(90));
   const { lat, lng } = toCoordinate([0, 0]);
   expect(handle.animateCamera.mock.lastCall[0]).toStrictEqual({
     center: { latitude: lat, longitude: lng },

@@ -19,6 +19,8 @@ export const eventsTexts = {
     deleteMessage:
       'This also removes its covered ground, {{passes}}, {{finds}} and {{photos}}. It can’t be undone.',
     rebuilding: 'Redrawing covered ground · {{percent}}%',
+    mergeFailed:
+      'The covered ground couldn’t be updated, so the area is too low. Your route is saved, and Swathmap will try again.',
     status: {
       planned: 'Planned',
       recording: 'Recording',

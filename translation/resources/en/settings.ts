@@ -6,6 +6,7 @@ export const settingsTexts = {
     defaultSwath: 'Default swath width ({{unit}})',
     defaultMapStyle: 'Default map style',
     followDefault: 'Follow my position by default',
+    keepScreenOn: 'Keep the screen on while recording',
     locationPermission: 'Location permission settings',
     about: 'About',
     version: 'Swathmap {{version}}',

@@ -1,0 +1,3 @@
+import type { FileDependencies } from '../../services/files/file-dependencies';
+
+export const createNativeFiles = (): FileDependencies => ({});

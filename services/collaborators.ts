@@ -1,0 +1,19 @@
+import type { Dependencies } from './dependencies';
+import type { EventImporter } from './events/event-importer';
+import type { EventService, PassService } from './events/types';
+import type { PhotoFiles } from './finds/photo-files';
+import type { DerivedData } from './footprint/derived-data';
+import type { FootprintService } from './footprint/types';
+import type { SettingsService } from './settings-service';
+
+/** The services on which the boundary, backup and exchange services build. */
+export type Collaborators = {
+  dependencies: Dependencies;
+  settings: SettingsService;
+  events: EventService;
+  passes: PassService;
+  importer: EventImporter;
+  footprints: FootprintService;
+  derivedData: DerivedData;
+  photoFiles: PhotoFiles;
+};
