@@ -6,6 +6,7 @@ import type { Random } from './random';
 
 export const SCENARIO_NAMES = [
   'lanes',
+  'diagonal-lanes',
   'wander',
   'sparse-wander',
   'dense-patch',
@@ -21,6 +22,8 @@ type TrackOptions = {
   seed: number;
   /** Clockwise around `origin`. */
   rotationDeg?: number;
+  /** `low` by default. */
+  positionError?: keyof typeof ERROR_MODELS;
 };
 
 type Offset = { eastM: number; northM: number };
@@ -32,24 +35,40 @@ const METERS_PER_DEGREE = UNITS_PER_DEGREE / UNITS_PER_METER;
 const STEP_M = 1.2;
 const LANE_SPACING_M = 1.2;
 const BEACH_LENGTH_M = 10_000;
-/** GPS error per axis: a slow first-order Gauss–Markov drift plus independent jitter. */
-const DRIFT_DEVIATION_M = 0.8;
-const DRIFT_CORRELATION = 0.99;
-const JITTER_DEVIATION_M = 0.08;
+const DIAGONAL_LANE_SPACING_M = 2;
+const HECTARE_SIDE_M = 100;
+const ERROR_WARM_UP_COUNT = 500;
 
-/** Parallel lanes that fill a square. */
-const createLanesRoute = (pointCount: number): Route => {
-  const lanePointCount = Math.ceil(
-    Math.sqrt((pointCount * LANE_SPACING_M) / STEP_M),
-  );
+/** Position error per axis: noise through two low-pass filters, plus independent jitter. */
+const ERROR_MODELS = {
+  low: { deviationM: 0.8, timeConstantsS: [100, 0], jitterM: 0.08 },
+  /** Fitted to the deviation and autocorrelation of a stationary phone's log. */
+  phone: { deviationM: 2, timeConstantsS: [20, 3], jitterM: 0.03 },
+};
+
+/** Lanes from south to north and back, each `spacingM` east of the previous one. */
+const createLanesRoute = (lengthM: number, spacingM: number): Route => {
+  const lanePointCount = Math.ceil(lengthM / STEP_M);
   return index => {
     const laneIndex = Math.floor(index / lanePointCount);
     const stepIndex = index % lanePointCount;
     return {
-      eastM: laneIndex * LANE_SPACING_M,
+      eastM: laneIndex * spacingM,
       northM:
         (laneIndex % 2 ? lanePointCount - 1 - stepIndex : stepIndex) * STEP_M,
     };
+  };
+};
+
+const createSquareRoute = (pointCount: number, spacingM: number): Route =>
+  createLanesRoute(Math.sqrt(pointCount * STEP_M * spacingM), spacingM);
+
+const rotateOffset = ({ eastM, northM }: Offset, angleDeg: number): Offset => {
+  const sine = Math.sin((angleDeg * Math.PI) / 180);
+  const cosine = Math.cos((angleDeg * Math.PI) / 180);
+  return {
+    eastM: eastM * cosine + northM * sine,
+    northM: northM * cosine - eastM * sine,
   };
 };
 
@@ -89,23 +108,38 @@ const ROUTE_FACTORIES: Record<
   ScenarioName,
   (pointCount: number, random: Random) => Route
 > = {
-  lanes: createLanesRoute,
-  wander: (_, random) => createWanderRoute(100, random),
+  lanes: pointCount => createSquareRoute(pointCount, LANE_SPACING_M),
+  'diagonal-lanes': pointCount => {
+    const getOffset = createSquareRoute(pointCount, DIAGONAL_LANE_SPACING_M);
+    return index => rotateOffset(getOffset(index), 45);
+  },
+  wander: (_, random) => createWanderRoute(HECTARE_SIDE_M, random),
   'sparse-wander': (_, random) => createWanderRoute(316, random),
   'dense-patch': (_, random) => createWanderRoute(20, random),
   beach: () => getBeachOffset,
 };
 
-const createGpsError = (random: Random): (() => number) => {
-  let driftM = random.getNormal(DRIFT_DEVIATION_M);
-  return () => {
-    driftM =
-      DRIFT_CORRELATION * driftM +
-      random.getNormal(
-        DRIFT_DEVIATION_M * Math.sqrt(1 - DRIFT_CORRELATION ** 2),
-      );
-    return driftM + random.getNormal(JITTER_DEVIATION_M);
+const createPositionError = (
+  { deviationM, timeConstantsS, jitterM }: typeof ERROR_MODELS.low,
+  random: Random,
+): (() => number) => {
+  const [slowPole, fastPole] = timeConstantsS.map(timeS =>
+    Math.exp(-1 / timeS),
+  );
+  const product = slowPole * fastPole;
+  const varianceGain =
+    (1 + product) / ((1 - product) * (1 - slowPole ** 2) * (1 - fastPole ** 2));
+  let inputM = 0;
+  let driftM = 0;
+  const getErrorM = (): number => {
+    inputM =
+      fastPole * inputM +
+      random.getNormal(deviationM / Math.sqrt(varianceGain));
+    driftM = slowPole * driftM + inputM;
+    return driftM + random.getNormal(jitterM);
   };
+  Array.from({ length: ERROR_WARM_UP_COUNT }, getErrorM);
+  return getErrorM;
 };
 
 export const offsetCoordinate = (
@@ -120,31 +154,51 @@ export const offsetCoordinate = (
   ),
 });
 
+const sampleRoute = (
+  getOffset: Route,
+  { origin, pointCount, rotationDeg = 0, positionError = 'low' }: TrackOptions,
+  random: Random,
+): Coordinate[] => {
+  const getEastErrorM = createPositionError(
+    ERROR_MODELS[positionError],
+    random,
+  );
+  const getNorthErrorM = createPositionError(
+    ERROR_MODELS[positionError],
+    random,
+  );
+  return Array.from({ length: pointCount }, (_, index) => {
+    const { eastM, northM } = rotateOffset(getOffset(index), rotationDeg);
+    return offsetCoordinate(
+      origin,
+      eastM + getEastErrorM(),
+      northM + getNorthErrorM(),
+    );
+  });
+};
+
 /** One segment of points about 1.2 m apart, as a walker with one fix per second records it. */
 export const generateTrack = (
   scenario: ScenarioName,
-  { origin, pointCount, seed, rotationDeg = 0 }: TrackOptions,
+  options: TrackOptions,
 ): Coordinate[] => {
-  const random = createRandom(seed);
-  const getOffset = ROUTE_FACTORIES[scenario](pointCount, random);
-  const getEastErrorM = createGpsError(random);
-  const getNorthErrorM = createGpsError(random);
-  const sine = Math.sin((rotationDeg * Math.PI) / 180);
-  const cosine = Math.cos((rotationDeg * Math.PI) / 180);
-  return Array.from({ length: pointCount }, (_, index) => {
-    const { eastM, northM } = getOffset(index);
-    return offsetCoordinate(
-      origin,
-      eastM * cosine + northM * sine + getEastErrorM(),
-      northM * cosine - eastM * sine + getNorthErrorM(),
-    );
-  });
+  const random = createRandom(options.seed);
+  return sampleRoute(
+    ROUTE_FACTORIES[scenario](options.pointCount, random),
+    options,
+    random,
+  );
 };
 
 /** One track per event, `pointCount` points in all: partly overlapping plots, every fourth a wander. */
 export const generateLandTracks = (
   eventCount: number,
-  { origin, pointCount, seed }: Omit<TrackOptions, 'rotationDeg'>,
+  {
+    origin,
+    pointCount,
+    seed,
+    positionError,
+  }: Omit<TrackOptions, 'rotationDeg'>,
 ): Coordinate[][] => {
   const random = createRandom(seed);
   const eventPointCount = Math.round(pointCount / eventCount);
@@ -160,6 +214,32 @@ export const generateLandTracks = (
       pointCount: eventPointCount,
       seed: seed + index + 1,
       rotationDeg: random.getUniform(-15, 15),
+      positionError,
     }),
+  );
+};
+
+/**
+ * One track of `pointCount` points per visit to the hectare north-east of `origin`. Each visit
+ * crosses all of it in lanes, at right angles to the previous visit's.
+ */
+export const generateVisitTracks = (
+  visitCount: number,
+  options: Omit<TrackOptions, 'rotationDeg'>,
+): Coordinate[][] => {
+  const getOffset = createLanesRoute(
+    HECTARE_SIDE_M,
+    HECTARE_SIDE_M ** 2 / (options.pointCount * STEP_M),
+  );
+  const getTransposedOffset: Route = index => {
+    const { eastM, northM } = getOffset(index);
+    return { eastM: northM, northM: eastM };
+  };
+  return Array.from({ length: visitCount }, (_, index) =>
+    sampleRoute(
+      index % 2 ? getTransposedOffset : getOffset,
+      options,
+      createRandom(options.seed + index),
+    ),
   );
 };

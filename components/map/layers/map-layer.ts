@@ -1,6 +1,10 @@
 import type { PathLine } from '../../../geometry/rendering/path-layer';
-import type { RenderChunk } from '../../../geometry/types';
-import type { Pass } from '../../../models';
+import type {
+  RenderChunk,
+  RenderPolygon,
+  TileSource,
+} from '../../../geometry/types';
+import type { Coordinate, Pass } from '../../../models';
 import type { FootprintScope } from '../../../services/footprint/types';
 
 export type LayerStyle = {
@@ -20,7 +24,21 @@ type LayerContent =
       /** The narrowest swath in `scope`. */
       swathM: number;
     }
-  | { type: 'path'; pass: PathPass };
+  | {
+      type: 'tiles';
+      /** A new object restarts the layer. */
+      tileSource: TileSource;
+      /** Width of the narrowest feature in `tileSource`. */
+      minWidthM: number;
+    }
+  | { type: 'path'; pass: PathPass }
+  | {
+      type: 'shapes';
+      /** Filled if the style has a `fillColor`, and outlined if it has a `strokeColor`. */
+      polygons?: RenderPolygon[];
+      /** A long line is redrawn only where its `Coordinate` objects have changed. */
+      lines?: Coordinate[][];
+    };
 
 /** `key` is unique in a map, and stays the same while the layer's content changes. */
 export type MapLayer = LayerContent & { key: string; style: LayerStyle };
