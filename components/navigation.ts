@@ -4,23 +4,34 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
-import type { Coordinate } from '../models';
+import type { Coordinate, MarkerStyle } from '../models';
 
 export type RouteParams = {
   Lands: undefined;
   LandDetail: { landId: string };
   LandForm: { landId?: string };
+  LandMap: { landId: string };
+  BoundaryEditor: { landId: string };
+  GpxImport: { landId: string };
   EventForm: { landId: string; eventId?: string };
-  /** `findId` opens that find's preview. */
-  EventMap: { eventId: string; findId?: string };
+  /** `findId` opens that find's preview, and `savedFindId` announces that find's number. */
+  EventMap: { eventId: string; findId?: string; savedFindId?: string };
   EventSummary: { eventId: string };
-  /** `isRestored` opens the stored draft. */
+  /** `isRestored` opens the stored draft. `placedPosition` is the result of FindPosition. */
   FindForm: {
     eventId: string;
     findId?: string;
     position?: Coordinate;
+    placedPosition?: Coordinate;
     isRestored?: boolean;
   };
+  FindPosition: {
+    eventId: string;
+    findId: string | null;
+    position: Coordinate | null;
+    marker: MarkerStyle;
+  };
+  Finds: undefined;
   Settings: undefined;
 };
 

@@ -1,6 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
 import { readReplayResult } from '../../dev/replay/replay-result';
 import type { FindDraft } from '../../models';
+import { findDraftSchema } from '../../models/find';
+import { DEFAULT_MARKERS } from '../../models/markers';
 import { createServices } from '../../services';
 import { isStorageFullError } from '../../services/errors';
 import type { FootprintScope } from '../../services/footprint/types';
@@ -92,16 +94,12 @@ export const createTestApp = async (device = createFakeDevice()) => {
       await app.waitForIdle();
     },
     createDraft: (overrides: Partial<FindDraft> = {}): FindDraft => ({
-      findId: null,
-      eventId,
-      position: ORIGIN,
-      type: 'coin',
-      customLabel: '',
-      notes: '',
-      markerColor: '#a87400',
-      markerIcon: 'coins',
-      isMarkerCustomized: false,
-      photos: [],
+      ...findDraftSchema.parse({
+        eventId,
+        position: ORIGIN,
+        type: 'coin',
+        ...DEFAULT_MARKERS.coin,
+      }),
       ...overrides,
     }),
     saveFindWithPhotos: async (

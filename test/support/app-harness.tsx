@@ -8,6 +8,7 @@ import {
 } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { App } from '../../App';
+import { findDraftSchema } from '../../models/find';
 import { DEFAULT_MARKERS } from '../../models/markers';
 import { createServiceLoader } from '../../services';
 import { createFakeDevice } from '../fakes/fake-device';
@@ -108,17 +109,12 @@ export const setUpApp = () => {
 
     createFind: (eventId, type, offsetM, photoCount = 0) =>
       app.runInAct(async () => {
-        const draft = {
+        const draft = findDraftSchema.parse({
           ...DEFAULT_MARKERS[type],
-          findId: null,
           eventId,
           type,
           position: toCoordinate(offsetM),
-          customLabel: '',
-          notes: '',
-          isMarkerCustomized: false,
-          photos: [],
-        };
+        });
         while (draft.photos.length < photoCount) {
           draft.photos = (
             await app.services.finds.addPhotos(draft, 'camera')
