@@ -1,5 +1,8 @@
-import { distance } from '@turf/turf';
+import { distance, earthRadius } from '@turf/turf';
 import type { Bounds, Coordinate } from '../models';
+
+/** Along a meridian. */
+export const METERS_PER_DEGREE = (earthRadius * Math.PI) / 180;
 
 export const clampValue = (value: number, min: number, max: number): number =>
   value < min ? min : value > max ? max : value;
@@ -76,5 +79,48 @@ export const getDistanceToBoundsM = (
       clampValue(coordinate.lat, bounds.south, bounds.north),
     ],
     { units: 'meters' },
+  );
+};
+
+export const getPointBounds = (point: Coordinate | null): Bounds | null =>
+  point && getCoordinateBounds([point]);
+
+/** The multiple of 360° that brings `bounds` nearest to `reference`. */
+const getLongitudeOffset = (bounds: Bounds, reference: Bounds): number =>
+  Math.round(
+    (reference.west + reference.east - bounds.west - bounds.east) / 720,
+  ) * 360;
+
+export const unionBounds = (first: Bounds, second: Bounds): Bounds => {
+  const offset = getLongitudeOffset(second, first);
+  const west = Math.min(first.west, second.west + offset);
+  const wrapOffset = west < -180 ? 360 : 0;
+  return {
+    west: west + wrapOffset,
+    south: Math.min(first.south, second.south),
+    east: Math.max(first.east, second.east + offset) + wrapOffset,
+    north: Math.max(first.north, second.north),
+  };
+};
+
+/** An equirectangular approximation, for comparisons at the scale of a few kilometers. */
+const getSpanM = (latSpan: number, lngSpan: number, lat: number): number =>
+  Math.hypot(latSpan, lngSpan * Math.cos((lat * Math.PI) / 180)) *
+  METERS_PER_DEGREE;
+
+export const getDiagonalM = ({ west, south, east, north }: Bounds): number =>
+  getSpanM(north - south, east - west, (south + north) / 2);
+
+/** 0 if the bounds intersect. */
+export const getBoundsGapM = (first: Bounds, second: Bounds): number => {
+  const offset = getLongitudeOffset(second, first);
+  return getSpanM(
+    Math.max(0, first.south - second.north, second.south - first.north),
+    Math.max(
+      0,
+      first.west - second.east - offset,
+      second.west + offset - first.east,
+    ),
+    first.south,
   );
 };

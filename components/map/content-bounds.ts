@@ -1,26 +1,43 @@
-import { getCoordinateBounds } from '../../geometry/bounds';
+import { useMemo } from 'react';
+import { getCoordinateBounds, getPointBounds } from '../../geometry/bounds';
+import { extendFrame, getFrameBounds } from '../../geometry/framing';
 import { parseOutline } from '../../geometry/rendering/outline';
+import type { TileSummary } from '../../geometry/types';
 import type { Bounds, Coordinate, Land } from '../../models';
+import type { LandDetail } from '../../models/read-models';
 
-/** Bounds of a footprint outline and of `points`; null if both are empty. */
+export { getPointBounds };
+
+/** The frame of a footprint outline, `points` and `tiles`; null if all are empty. */
 export const getContentBounds = (
   outlineGeoJson: string | null,
-  points: Coordinate[],
+  points?: Coordinate[],
+  tiles?: TileSummary[],
 ): Bounds | null =>
-  getCoordinateBounds([
-    ...(outlineGeoJson === null ? [] : parseOutline(outlineGeoJson)).flatMap(
-      ({ outer }) => outer,
-    ),
-    ...points,
-  ]);
-
-export const getPointBounds = (point: Coordinate | null): Bounds | null =>
-  point && getCoordinateBounds([point]);
+  getFrameBounds({
+    polygons: outlineGeoJson === null ? [] : parseOutline(outlineGeoJson),
+    points,
+    tiles,
+  });
 
 export const getLandCenter = ({
   centerLat,
   centerLng,
-}: Land): Coordinate | null =>
+}: Pick<Land, 'centerLat' | 'centerLng'>): Coordinate | null =>
   centerLat === null || centerLng === null
     ? null
     : { lat: centerLat, lng: centerLng };
+
+/** The frame of a land: its boundary with nearby content, else its content, else its center. */
+export const useLandBounds = (
+  { boundary, footprintGeoJson, centerLat, centerLng }: LandDetail,
+  markers?: Coordinate[],
+): Bounds | null =>
+  useMemo(() => {
+    const boundaryBounds = getCoordinateBounds(boundary ?? []);
+    const contentBounds = getContentBounds(footprintGeoJson, markers);
+    return boundaryBounds
+      ? extendFrame(boundaryBounds, contentBounds)
+      : (contentBounds ??
+          getPointBounds(getLandCenter({ centerLat, centerLng })));
+  }, [boundary, centerLat, centerLng, footprintGeoJson, markers]);
