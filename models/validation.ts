@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const MAX_NAME_LENGTH = 60;
-const MAX_NOTE_LENGTH = 1000;
+export const MAX_NOTE_LENGTH = 1000;
 export const MIN_SWATH_M = 0.3;
 export const MAX_SWATH_M = 10;
 
@@ -19,7 +19,7 @@ export const addViolation = (
   message: string,
 ): void => context.addIssue({ code: 'custom', message, params: violation });
 
-const countCodePoints = (text: string): number => [...text].length;
+export const countCodePoints = (text: string): number => [...text].length;
 
 const createTextSchema = (maxLength: number): z.ZodString =>
   z

@@ -4,6 +4,9 @@ import { getLocales, getNumberFormatSettings } from 'react-native-localize';
 const DATE_FORMAT_OPTIONS = {
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   weekday: { weekday: 'long' },
+  month: { month: 'long' },
+  time: { hour: 'numeric', minute: '2-digit' },
+  timeWithSeconds: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
   dayAndTime: {
     day: 'numeric',
     month: 'short',

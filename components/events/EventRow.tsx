@@ -1,10 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { parseCalendarDate } from '../../models/calendar-date';
 import type { EventOverview } from '../../models/read-models';
 import { createThemedStyles, SIZES } from '../../stylesheets/theme';
-import { formatDate } from '../../translation/locale-formats';
 import { useServices } from '../app/app-context';
 import { useShowDialog } from '../generic/DialogProvider';
 import { IconButton } from '../generic/IconButton';
@@ -16,6 +14,7 @@ import {
 } from '../generic/icons';
 import { RebuildProgress } from './RebuildProgress';
 import { EntityOverview } from './EntityOverview';
+import { formatEventSubtitle } from './event-texts';
 import { StatusLabel } from './StatusLabel';
 import { Touchable } from '../generic/Touchable';
 import { useConfirmedDelete } from '../forms/use-confirmed-delete';
@@ -29,11 +28,11 @@ export const EventRow = memo(({ event }: { event: EventOverview }) => {
   const showDialog = useShowDialog();
   const confirmDelete = useConfirmedDelete();
   const { id: eventId, landId, name } = event;
-  const date = formatDate(parseCalendarDate(event.date));
   const passes = t('counts.passes', { count: event.passCount });
 
   const deleteEvent = (): void => {
     confirmDelete({
+      id: eventId,
       name,
       message: t('events.deleteMessage', {
         passes,
@@ -74,10 +73,7 @@ export const EventRow = memo(({ event }: { event: EventOverview }) => {
         style={styles.content}
         onPress={() => navigation.navigate('EventMap', { eventId })}
       >
-        <EntityOverview
-          entity={event}
-          subtitle={event.passCount > 0 ? `${date} · ${passes}` : date}
-        >
+        <EntityOverview entity={event} subtitle={formatEventSubtitle(event)}>
           <StatusLabel status={event.status} />
         </EntityOverview>
         <RebuildProgress eventId={eventId} />

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SIZES } from '../../stylesheets/theme';
-import { Heading } from '../generic/AppText';
+import { commonStyles, SIZES } from '../../stylesheets/theme';
+import { Caption, Heading } from '../generic/AppText';
 import { Banner } from '../generic/Banner';
 import { Button } from '../generic/Button';
 import { Screen } from '../app/Screen';
@@ -10,15 +10,20 @@ import type { SaveControls } from './use-entity-form';
 
 type Props = SaveControls & {
   title: string;
+  subtitle?: string;
   isSaveDisabled?: boolean;
+  /** Disables Save, and is shown above it. */
+  saveDisabledReason?: string;
   children: ReactNode;
 };
 
 export const FormScreen = ({
   title,
+  subtitle,
   saveForm,
-  hasSaveError,
+  saveError,
   isSaveDisabled,
+  saveDisabledReason,
   children,
 }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -27,12 +32,17 @@ export const FormScreen = ({
       isForm
       footer={
         <>
-          {hasSaveError && (
-            <Banner severity="error" message={t('errors.save')} />
+          {saveError !== null && (
+            <Banner severity="error" message={saveError} />
+          )}
+          {saveDisabledReason !== undefined && (
+            <Caption aria-live="polite" style={commonStyles.centeredText}>
+              {saveDisabledReason}
+            </Caption>
           )}
           <Button
             label={t('common.save')}
-            disabled={isSaveDisabled}
+            disabled={isSaveDisabled || saveDisabledReason !== undefined}
             onPress={() => saveForm()}
             style={styles.save}
           />
@@ -43,7 +53,10 @@ export const FormScreen = ({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <Heading variant="title">{title}</Heading>
+        <View>
+          <Heading variant="title">{title}</Heading>
+          {subtitle !== undefined && <Caption>{subtitle}</Caption>}
+        </View>
         {children}
       </ScrollView>
     </Screen>

@@ -1,9 +1,12 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShowDialog } from '../generic/DialogProvider';
+import { useServices } from '../app/app-context';
+import { useConfirmedAction } from './use-confirmed-action';
 
 type DeleteRequest = {
   name: string;
+  /** The id of an event or a land, whose running recording the confirmation then mentions. */
+  id?: string;
   /** Says what is removed with the entity. */
   message: string;
   deleteEntity: () => Promise<void>;
@@ -14,29 +17,28 @@ export const useConfirmedDelete = (): ((
   request: DeleteRequest,
 ) => Promise<boolean>) => {
   const { t } = useTranslation();
-  const showDialog = useShowDialog();
+  const { recording } = useServices();
+  const confirmAction = useConfirmedAction();
   return useCallback(
-    async ({ name, message, deleteEntity }) => {
-      let isDeleted = false;
-      await showDialog({
+    ({ name, id, message, deleteEntity }) => {
+      const { activeRecording } = recording.store.getState();
+      const isRecording =
+        activeRecording !== null &&
+        (id === activeRecording.eventId || id === activeRecording.landId);
+      return confirmAction({
         title: t('form.deleteTitle', { name }),
-        message,
+        message: isRecording
+          ? `${t('form.deleteRecording', { name: activeRecording.eventName })}\n\n${message}`
+          : message,
         confirmLabel: t('common.delete'),
         isDestructive: true,
-        confirmAction: async () => {
-          try {
-            await deleteEntity();
-            isDeleted = true;
-          } catch {
-            showDialog({
-              title: t('errors.deleteTitle'),
-              message: t('errors.deleteMessage'),
-            });
-          }
+        runAction: deleteEntity,
+        failure: {
+          title: t('errors.deleteTitle'),
+          description: 'delete the entity',
         },
       });
-      return isDeleted;
     },
-    [showDialog, t],
+    [confirmAction, recording, t],
   );
 };

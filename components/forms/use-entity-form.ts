@@ -9,9 +9,11 @@ import type {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { logError } from '../../services/errors';
 import { useShowDialog } from '../generic/DialogProvider';
 import { useSingleFlight } from '../generic/use-single-flight';
 import { createResolver } from './create-resolver';
+import { getFailureAdvice } from './failure-messages';
 
 type Options<Values, Output, Result> = {
   schema: z.ZodType<Output>;
@@ -27,18 +29,19 @@ type Options<Values, Output, Result> = {
 
 export type SaveControls = {
   saveForm: () => Promise<void>;
-  hasSaveError: boolean;
+  /** The message for the user after a failed save. */
+  saveError: string | null;
 };
 
 type EntityForm<Values extends FieldValues, Output> = SaveControls & {
   form: UseFormReturn<Values, unknown, Output>;
   /** Applies changes that the user made outside a text field. */
   updateValues: (changes: Partial<Values>) => void;
-  /** Runs `navigate` without asking about unsaved changes. */
+  /** Runs `navigate` without the discard confirmation. */
   leaveForm: (navigate: () => void) => void;
 };
 
-/** Validation, one save at a time, a save error that keeps the input, and the question before leaving. */
+/** Validation, one save at a time, a save error that keeps the input, and the discard confirmation. */
 export const useEntityForm = <Values extends FieldValues, Output, Result>({
   schema,
   initialValues,
@@ -50,7 +53,7 @@ export const useEntityForm = <Values extends FieldValues, Output, Result>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showDialog = useShowDialog();
-  const [hasSaveError, setHasSaveError] = useState(false);
+  const [saveError, setSaveError] = useState<string | null>(null);
   const isLeavingRef = useRef(false);
   const form = useForm<Values, unknown, Output>({
     defaultValues: initialValues as DefaultValues<Values>,
@@ -100,17 +103,18 @@ export const useEntityForm = <Values extends FieldValues, Output, Result>({
       if (isLeavingRef.current) {
         return;
       }
-      setHasSaveError(false);
+      setSaveError(null);
       try {
         const result = await saveValues(output, form.getValues());
         if (navigation.isFocused()) {
           leaveForm(() => (onSaved ? onSaved(result) : navigation.goBack()));
         }
-      } catch {
-        setHasSaveError(true);
+      } catch (error) {
+        logError('save the form', error);
+        setSaveError(t('errors.save', { advice: getFailureAdvice(error) }));
       }
     })(),
   );
 
-  return { form, saveForm, hasSaveError, updateValues, leaveForm };
+  return { form, saveForm, saveError, updateValues, leaveForm };
 };

@@ -4,34 +4,50 @@ import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
   Modal,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import { createThemedStyles, useTheme } from '../../stylesheets/theme';
 import { AppText, Heading } from './AppText';
+import { DoubleTapBoundary } from './DoubleTapBoundary';
+import { GuardedPressable } from './Touchable';
 
-type Props = {
+export type DialogProps = {
   title: string;
   message?: string;
   /** Replaces `children` with an activity indicator, and prevents dismissal. */
   isBusy?: boolean;
+  /** Distance of the card above the center of the screen. */
+  offsetDp?: number;
   onDismiss: () => void;
-  children: ReactNode;
+  children?: ReactNode;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
 };
 
 export const Dialog = ({
   title,
   message,
   isBusy,
+  offsetDp = 0,
   onDismiss,
   children,
-}: Props): ReactElement => {
+  footer,
+}: DialogProps): ReactElement => {
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
   const dismissDialog = isBusy ? noop : onDismiss;
+  const body = isBusy ? (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      size="large"
+      color={theme.accent}
+    />
+  ) : (
+    children
+  );
   return (
     <Modal
       aria-label={title}
@@ -40,40 +56,33 @@ export const Dialog = ({
       navigationBarTranslucent
       onRequestClose={dismissDialog}
     >
-      <View style={styles.scrim}>
-        <View accessibilityViewIsModal style={styles.card}>
+      <DoubleTapBoundary style={styles.scrim}>
+        <View
+          accessibilityViewIsModal
+          style={[styles.card, { marginBottom: 2 * offsetDp }]}
+        >
           <ScrollView contentContainerStyle={styles.content} bounces={false}>
             <Heading color="text">{title}</Heading>
             {message !== undefined && (
               <AppText color="secondaryText">{message}</AppText>
             )}
-            <View style={styles.actions}>
-              {isBusy ? (
-                <ActivityIndicator
-                  aria-label={t('common.loading')}
-                  size="large"
-                  color={theme.accent}
-                />
-              ) : (
-                children
-              )}
-            </View>
+            {body && <View style={styles.body}>{body}</View>}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-        <Pressable
+        <GuardedPressable
           accessible={false}
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
           onPress={dismissDialog}
         />
-      </View>
+      </DoubleTapBoundary>
     </Modal>
   );
 };
 
 const useStyles = createThemedStyles(theme => ({
   scrim: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: 24,
@@ -81,14 +90,17 @@ const useStyles = createThemedStyles(theme => ({
   },
   card: {
     zIndex: 1,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 360,
     maxHeight: '88%',
+    paddingBottom: 12,
     borderRadius: 16,
     borderWidth: 1,
     borderColor: theme.divider,
     backgroundColor: theme.surface,
   },
-  content: { gap: 8, padding: 20 },
-  actions: { gap: 8, marginTop: 8 },
+  content: { gap: 8, padding: 20, paddingBottom: 8 },
+  body: { gap: 8, marginTop: 8 },
+  footer: { gap: 8, paddingHorizontal: 20, paddingVertical: 8 },
 }));

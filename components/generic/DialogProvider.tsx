@@ -1,12 +1,18 @@
-import { createContext, useMemo, useState } from 'react';
+import { noop } from 'es-toolkit/function';
+import { createContext, Fragment, useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useRequiredContext } from './use-required-context';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { MenuRow } from './MenuRow';
+import type { DialogProps } from './Dialog';
+import { MenuList } from './MenuList';
 import type { MenuItem } from './MenuRow';
+import { ProgressBar } from './ProgressBar';
+import { ProgressContext } from './ProgressDialog';
+import type { ProgressDialogProps } from './ProgressDialog';
+import { TouchClearance } from './TouchClearance';
+import { useRequiredContext } from './use-required-context';
 
 type DialogOptions = {
   title: string;
@@ -15,6 +21,7 @@ type DialogOptions = {
   confirmLabel?: string;
   /** Runs after `confirmLabel` is pressed, while the dialog shows activity. It must not reject. */
   confirmAction?: () => Promise<void>;
+  /** Also keeps `confirmLabel` away from the control that opened the dialog. */
   isDestructive?: boolean;
   /** Defaults to Cancel with `confirmLabel`, and to Close without. */
   dismissLabel?: string;
@@ -23,10 +30,11 @@ type DialogOptions = {
 /** Replaces the open dialog. Resolves true if the user presses `confirmLabel`. */
 type ShowDialog = (options: DialogOptions) => Promise<boolean>;
 
-type DialogRequest = DialogOptions & {
-  resolve: (isConfirmed: boolean) => void;
-  isBusy?: boolean;
-};
+type DialogRequest = DialogOptions &
+  Pick<DialogProps, 'isBusy' | 'offsetDp'> & {
+    id: number;
+    resolve: (isConfirmed: boolean) => void;
+  };
 
 const DialogContext = createContext<ShowDialog | null>(null);
 DialogContext.displayName = 'DialogContext';
@@ -40,72 +48,111 @@ export const DialogProvider = ({
   children: ReactNode;
 }): ReactElement => {
   const { t } = useTranslation();
-  const [request, setRequest] = useState<DialogRequest | null>(null);
+  const [openRequest, setOpenRequest] = useState<DialogRequest | null>(null);
+  const [progressProps, setProgressProps] =
+    useState<ProgressDialogProps | null>(null);
 
   const showDialog = useMemo((): ShowDialog => {
-    let resolvePrevious: DialogRequest['resolve'] | undefined;
+    let previous: DialogRequest | undefined;
     return options =>
       new Promise(resolve => {
-        resolvePrevious?.(false);
-        resolvePrevious = resolve;
+        previous?.resolve(false);
+        previous = { ...options, id: (previous?.id ?? 0) + 1, resolve };
         Keyboard.dismiss();
-        setRequest({ ...options, resolve });
+        setOpenRequest(previous);
       });
   }, []);
 
-  const closeDialog = (isConfirmed: boolean): void => {
-    request?.resolve(isConfirmed);
-    setRequest(current =>
-      current?.resolve === request?.resolve ? null : current,
+  const renderRequest = (request: DialogRequest): ReactElement => {
+    const { id, items, confirmLabel, confirmAction, isDestructive } = request;
+    const updateRequest = (changes: Partial<DialogRequest> | null): void =>
+      setOpenRequest(current =>
+        current?.id === id ? changes && { ...current, ...changes } : current,
+      );
+    const closeDialog = (isConfirmed: boolean): void => {
+      request.resolve(isConfirmed);
+      updateRequest(null);
+    };
+    const dismissDialog = (): void => closeDialog(false);
+    const confirmDialog = async (): Promise<void> => {
+      if (confirmAction) {
+        updateRequest({ isBusy: true });
+        await confirmAction();
+      }
+      closeDialog(true);
+    };
+    const footer = (
+      <Fragment key={id}>
+        {confirmLabel !== undefined && (
+          <TouchClearance
+            onOverlap={offsetDp => isDestructive && updateRequest({ offsetDp })}
+          >
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={confirmDialog}
+            />
+          </TouchClearance>
+        )}
+        <Button
+          label={
+            request.dismissLabel ??
+            t(confirmLabel ? 'common.cancel' : 'common.close')
+          }
+          variant="outline"
+          onPress={dismissDialog}
+        />
+      </Fragment>
+    );
+    return (
+      <Dialog
+        title={request.title}
+        message={request.message}
+        isBusy={request.isBusy}
+        offsetDp={request.offsetDp}
+        onDismiss={dismissDialog}
+        footer={!request.isBusy && footer}
+      >
+        {items && <MenuList key={id} items={items} onClose={dismissDialog} />}
+      </Dialog>
     );
   };
 
-  const confirmDialog = async (): Promise<void> => {
-    if (request?.confirmAction) {
-      setRequest({ ...request, isBusy: true });
-      await request.confirmAction();
-    }
-    closeDialog(true);
+  const renderProgress = ({
+    progress,
+    onCancel,
+    ...texts
+  }: ProgressDialogProps): ReactElement => {
+    const percent = Math.floor((progress ?? 0) * 100);
+    return (
+      <Dialog
+        {...texts}
+        isBusy={progress === null}
+        onDismiss={noop}
+        footer={
+          onCancel && (
+            <Button
+              label={t('common.cancel')}
+              variant="outline"
+              onPress={onCancel}
+            />
+          )
+        }
+      >
+        <ProgressBar
+          label={t('common.percentDone', { percent })}
+          percent={percent}
+        />
+      </Dialog>
+    );
   };
 
   return (
     <DialogContext value={showDialog}>
-      {children}
-      {request && (
-        <Dialog
-          isBusy={request.isBusy}
-          title={request.title}
-          message={request.message}
-          onDismiss={() => closeDialog(false)}
-        >
-          {request.items?.map((item, index) => (
-            <MenuRow
-              key={index}
-              {...item}
-              onPress={() => {
-                // One batch, so a dialog that the item opens reuses the native modal.
-                closeDialog(false);
-                item.onPress();
-              }}
-            />
-          ))}
-          {request.confirmLabel !== undefined && (
-            <Button
-              label={request.confirmLabel}
-              variant={request.isDestructive ? 'danger' : 'primary'}
-              onPress={confirmDialog}
-            />
-          )}
-          <Button
-            label={
-              request.dismissLabel ??
-              t(request.confirmLabel ? 'common.cancel' : 'common.close')
-            }
-            variant="outline"
-            onPress={() => closeDialog(false)}
-          />
-        </Dialog>
-      )}
+      <ProgressContext value={setProgressProps}>{children}</ProgressContext>
+      {openRequest
+        ? renderRequest(openRequest)
+        : progressProps && renderProgress(progressProps)}
     </DialogContext>
   );
 };

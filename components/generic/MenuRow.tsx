@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonStyles, SIZES, useTheme } from '../../stylesheets/theme';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { CheckIcon } from './icons';
 import type { IconComponent } from './icons';
 import { Touchable } from './Touchable';
 
 export type MenuItem = {
   label: string;
+  /** A second line, below `label`. */
+  detail?: string;
   icon?: IconComponent;
   /** Set on every item of a single-choice menu. */
   isSelected?: boolean;
@@ -17,6 +19,7 @@ export type MenuItem = {
 
 export const MenuRow = ({
   label,
+  detail,
   icon: Icon,
   isSelected,
   isDestructive,
@@ -33,13 +36,15 @@ export const MenuRow = ({
       {Icon && (
         <Icon size={22} color={isDestructive ? theme.error : theme.accent} />
       )}
-      <AppText
-        variant={isSelected ? 'strong' : 'body'}
-        color={isDestructive ? 'error' : 'text'}
-        style={commonStyles.fill}
-      >
-        {label}
-      </AppText>
+      <View style={commonStyles.fill}>
+        <AppText
+          variant={isSelected ? 'strong' : 'body'}
+          color={isDestructive ? 'error' : 'text'}
+        >
+          {label}
+        </AppText>
+        {detail !== undefined && <Caption>{detail}</Caption>}
+      </View>
       {isSelected && <CheckIcon size={22} color={theme.accent} />}
     </Touchable>
   );
@@ -51,5 +56,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
+    paddingVertical: 4,
   },
 });

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { commonStyles, SIZES, useTheme } from '../../stylesheets/theme';
 import { AppText } from './AppText';
+import { blockSecondTap } from './double-tap-guard';
+import { GuardedPressable } from './Touchable';
 
 type Props = {
   label: string;
@@ -19,7 +21,7 @@ export const SwitchRow = ({
 }: Props): ReactElement => {
   const theme = useTheme();
   return (
-    <Pressable
+    <GuardedPressable
       accessible={false}
       tabIndex={-1}
       style={[commonStyles.row, styles.row]}
@@ -30,11 +32,14 @@ export const SwitchRow = ({
       <Switch
         aria-label={label}
         value={value}
-        onValueChange={onChange}
+        onValueChange={isOn => {
+          blockSecondTap();
+          onChange(isOn);
+        }}
         trackColor={{ true: theme.accent, false: theme.fieldBorder }}
         thumbColor={theme.onPrimary}
       />
-    </Pressable>
+    </GuardedPressable>
   );
 };
 

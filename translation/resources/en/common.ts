@@ -9,8 +9,10 @@ export const commonTexts = {
     edit: 'Edit',
     loading: 'Loading',
     openSettings: 'Open settings',
+    percentDone: '{{percent, number}}% done',
     retry: 'Retry',
     save: 'Save',
+    showMore: 'Show more',
   },
   counts: {
     events_zero: 'No events',
@@ -42,10 +44,12 @@ export const commonTexts = {
     readTitle: 'This couldn’t be loaded',
     markers: 'The finds on this land couldn’t be loaded.',
     readMessage: 'Nothing has been changed. Try again.',
-    save: 'Couldn’t save. Check that your phone has free storage, then try again.',
+    save: 'Couldn’t save. {{advice}}',
+    unchanged: 'Nothing has been changed. {{advice}}',
+    storageFull:
+      'Your phone’s storage is full. Free some space, then try again.',
+    tryAgain: 'Try again. If it keeps happening, restart Swathmap.',
     deleteTitle: 'Couldn’t delete',
-    deleteMessage:
-      'Nothing was removed. Check that your phone has free storage, then try again.',
     renderTitle: 'Something went wrong',
     renderMessage:
       'Your lands, events and finds are safe. If you were recording, the recording continues.',
@@ -78,5 +82,7 @@ export const commonTexts = {
     discard: 'Discard',
     keepEditing: 'Keep editing',
     deleteTitle: 'Delete “{{name}}”?',
+    deleteRecording:
+      '“{{name}}” is recording now. Deleting ends the recording.',
   },
 } as const;

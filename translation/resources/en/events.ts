@@ -28,6 +28,14 @@ export const eventsTexts = {
       finished: 'Finished',
     },
   },
+  chooser: {
+    lands: 'Choose a land.',
+    noLands: 'You have no other land yet.',
+    newLand: 'New land',
+    events: 'Choose an event on “{{name}}”.',
+    noEvents: '“{{name}}” has no other event yet.',
+    otherLand: 'Another land',
+  },
   metrics: {
     time: 'Time',
     distance: 'Distance',
