@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { commonStyles, SIZES } from '../../stylesheets/theme';
 import { Caption, Heading } from '../generic/AppText';
 import { Banner } from '../generic/Banner';
