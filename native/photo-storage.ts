@@ -1,9 +1,11 @@
 import RNFS from 'react-native-fs';
 import type { PhotoStorage } from '../services/dependencies';
+import { deletePath } from './files/delete-path';
+import { toFilePath, toFileUri } from './files/file-uri';
 
 const PHOTO_DIRECTORY = `${RNFS.DocumentDirectoryPath}/photos`;
 
-const getFilePath = (fileName: string): string => {
+export const getPhotoPath = (fileName: string): string => {
   // `unlink` is recursive, so a name that resolves to a directory would delete every photo.
   if (['', '.', '..'].includes(fileName) || fileName.includes('/')) {
     throw new Error(
@@ -20,21 +22,12 @@ const createPhotoDirectory = (): Promise<void> =>
 export const photoStorage: PhotoStorage = {
   importFile: async (temporaryUri, fileName) => {
     await createPhotoDirectory();
-    // The library strips `file://` but does not decode the rest.
-    await RNFS.moveFile(
-      decodeURIComponent(temporaryUri),
-      getFilePath(fileName),
-    );
+    await RNFS.moveFile(toFilePath(temporaryUri), getPhotoPath(fileName));
   },
-  deleteFile: async fileName => {
-    const filePath = getFilePath(fileName);
-    if (await RNFS.exists(filePath)) {
-      await RNFS.unlink(filePath);
-    }
-  },
+  deleteFile: async fileName => deletePath(getPhotoPath(fileName)),
   listFileNames: async () => {
     await createPhotoDirectory();
     return RNFS.readdir(PHOTO_DIRECTORY);
   },
-  getFileUri: fileName => `file://${encodeURI(getFilePath(fileName))}`,
+  getFileUri: fileName => toFileUri(getPhotoPath(fileName)),
 };

@@ -1,28 +1,11 @@
-import { del, entries, keys, set } from 'idb-keyval';
+import { del, entries, get, keys, set } from 'idb-keyval';
 import type {
   PhotoPicker,
   PhotoStorage,
   PickedPhoto,
 } from '../../services/dependencies';
 import { assertStorageWritable } from './controls';
-
-const selectFiles = (isMultiple: boolean): Promise<File[]> =>
-  new Promise(resolve => {
-    const input = Object.assign(document.createElement('input'), {
-      type: 'file',
-      accept: 'image/*',
-      multiple: isMultiple,
-      hidden: true,
-    });
-    const resolveFiles = (): void => {
-      input.remove();
-      resolve([...(input.files ?? [])]);
-    };
-    input.addEventListener('change', resolveFiles);
-    input.addEventListener('cancel', resolveFiles);
-    document.body.append(input);
-    input.click();
-  });
+import { selectFiles } from './files/file-input';
 
 const readPhoto = async (file: File): Promise<PickedPhoto> => {
   const { width, height } = await createImageBitmap(file);
@@ -32,11 +15,21 @@ const readPhoto = async (file: File): Promise<PickedPhoto> => {
 /** A file input stands in for both the camera and the library. */
 export const browserPhotoPicker: PhotoPicker = {
   pickPhotos: async source => {
-    const files = await selectFiles(source === 'library');
+    const files = await selectFiles({
+      accept: 'image/*',
+      multiple: source === 'library',
+    });
     return files.length === 0
       ? { status: 'cancelled' }
       : { status: 'picked', photos: await Promise.all(files.map(readPhoto)) };
   },
+};
+
+export const readPhotoBytes = async (
+  fileName: string,
+): Promise<Uint8Array | undefined> => {
+  const blob = await get<Blob>(fileName);
+  return blob && new Uint8Array(await blob.arrayBuffer());
 };
 
 /** Stores each photo as a blob in IndexedDB. */

@@ -6,19 +6,20 @@ import type {
   SqlStatement,
   SqlValue,
 } from '../../services/dependencies';
+import { createFakeFiles } from './fake-files';
 import type { FakeProcess } from './fake-process';
 
-/** The database and the photo directory, which outlive a process. */
+/** The database and the files, which outlive a process. */
 export const createFakeStorage = () => {
   const databasePromise = createStrictDatabase();
   const controls = {
-    /** Fails every database write and photo copy. */
+    /** Fails every database write, file write and photo copy. */
     isDiskFull: false,
     /** Fails photo copies only. */
     failsToCopy: false,
     failsToOpen: false,
     photoDirectoryUri: 'file:///container-1/photos',
-    /** Source URI by file name. */
+    /** Content by file name, one character per byte. A picked photo contains its source URI. */
     photoFiles: new Map<string, string>(),
     openCount: 0,
     /** Awaited before each database call, so it can delay the call, or fail it by throwing. */
@@ -34,7 +35,10 @@ export const createFakeStorage = () => {
       (await databasePromise).queryUnchecked<any>(sql, parameters),
   };
 
-  const createDependencies = ({ guardCall }: FakeProcess) => {
+  const files = createFakeFiles(controls);
+
+  const createDependencies = (appProcess: FakeProcess) => {
+    const { guardCall } = appProcess;
     const mutex = new Mutex();
     const runInOrder = guardCall(
       (
@@ -70,7 +74,10 @@ export const createFakeStorage = () => {
           controls.photoFiles.set(fileName, 'partial copy');
           throw new Error('ENOSPC: no space left on device');
         }
-        controls.photoFiles.set(fileName, temporaryUri);
+        controls.photoFiles.set(
+          fileName,
+          files.takeTemporaryFile(temporaryUri) ?? temporaryUri,
+        );
         controls.onWrite();
       }),
       deleteFile: guardCall(fileName => {
@@ -90,8 +97,15 @@ export const createFakeStorage = () => {
       return connection;
     });
 
-    return { openDatabase, photoStorage, files: {} };
+    return {
+      openDatabase,
+      photoStorage,
+      files: files.createDependencies(appProcess),
+    };
   };
 
-  return { controls, createDependencies };
+  return {
+    controls: Object.assign(controls, { files: files.controls }),
+    createDependencies,
+  };
 };

@@ -1,0 +1,79 @@
+import { Buffer } from 'buffer';
+import { throwIfAborted } from './cancellation';
+import type { FileSystem, TaskOptions } from './file-dependencies';
+
+/** Each slice is one native call, and so one JavaScript task. */
+const SLICE_BYTES = 32 * 1024;
+const MAX_CONTINUATION_BYTES = 3;
+
+const isContinuationByte = (byte: number): boolean =>
+  byte >= 0x80 && byte < 0xc0;
+
+/** Passes a UTF-8 file to `onText` in slices of whole characters. Invalid bytes become U+FFFD. */
+export const readTextSlices = async (
+  fileSystem: FileSystem,
+  path: string,
+  onText: (text: string) => void | Promise<void>,
+  { signal, onProgress }: TaskOptions = {},
+): Promise<void> => {
+  const sizeBytes = await fileSystem.getSizeBytes(path);
+  if (sizeBytes === null) {
+    throw new Error(`path must name an existing file, received ${path}`);
+  }
+  let offset = 0;
+  while (offset < sizeBytes) {
+    throwIfAborted(signal);
+    const bytes = await fileSystem.readBytes(
+      path,
+      offset,
+      Math.min(SLICE_BYTES + MAX_CONTINUATION_BYTES, sizeBytes - offset),
+    );
+    let length = Math.min(SLICE_BYTES, sizeBytes - offset);
+    while (length < bytes.length && isContinuationByte(bytes[length])) {
+      length += 1;
+    }
+    await onText(
+      Buffer.from(bytes.buffer as ArrayBuffer, bytes.byteOffset, length).toString('utf8'),
+    );
+    offset += length;
+    onProgress?.(offset / sizeBytes);
+  }
+};
+
+/** `text` consists of whole characters. Await each call before the next. */
+export type WriteText = (text: string) => Promise<void>;
+
+/** Creates a UTF-8 file from the text that `produceText` writes, which is buffered into slices. */
+export const writeTextFile = async (
+  fileSystem: FileSystem,
+  path: string,
+  produceText: (writeText: WriteText) => Promise<void>,
+  signal?: AbortSignal,
+): Promise<void> => {
+  let bufferedTexts: string[] = [];
+  let bufferedLength = 0;
+
+  const flushText = async (): Promise<void> => {
+    const bytes = Buffer.from(bufferedTexts.join(''), 'utf8');
+    bufferedTexts = [];
+    bufferedLength = 0;
+    let offset = 0;
+    do {
+      throwIfAborted(signal);
+      await fileSystem.appendBytes(
+        path,
+        bytes.subarray(offset, offset + 2 * SLICE_BYTES),
+      );
+      offset += 2 * SLICE_BYTES;
+    } while (offset < bytes.length);
+  };
+
+  await produceText(async text => {
+    bufferedTexts.push(text);
+    bufferedLength += text.length;
+    if (bufferedLength >= SLICE_BYTES) {
+      await flushText();
+    }
+  });
+  await flushText();
+};
