@@ -1,11 +1,11 @@
 import RNFS from 'react-native-fs';
 import type { PhotoStorage } from '../services/dependencies';
 import { deletePath } from './files/delete-path';
-import { toFilePath, toFileUri } from './files/file-uri';
+import { toFilePath, toFileUri } from '../services/files/paths';
 
-const PHOTO_DIRECTORY = `${RNFS.DocumentDirectoryPath}/photos`;
+export const PHOTO_DIRECTORY = `${RNFS.DocumentDirectoryPath}/photos`;
 
-export const getPhotoPath = (fileName: string): string => {
+const getPhotoPath = (fileName: string): string => {
   // `unlink` is recursive, so a name that resolves to a directory would delete every photo.
   if (['', '.', '..'].includes(fileName) || fileName.includes('/')) {
     throw new Error(
@@ -22,6 +22,7 @@ const createPhotoDirectory = (): Promise<void> =>
 export const photoStorage: PhotoStorage = {
   importFile: async (temporaryUri, fileName) => {
     await createPhotoDirectory();
+    // The library strips `file://` but does not decode the rest.
     await RNFS.moveFile(toFilePath(temporaryUri), getPhotoPath(fileName));
   },
   deleteFile: async fileName => deletePath(getPhotoPath(fileName)),

@@ -1,7 +1,11 @@
 import { Buffer } from 'buffer';
 import uuid from 'react-native-uuid';
 import type { FileSystem } from '../../services/files/file-dependencies';
-import { getBaseName, getParentDirectory } from '../../services/files/paths';
+import {
+  getBaseName,
+  getParentDirectory,
+  toFilePath,
+} from '../../services/files/paths';
 
 const PHOTO_DIRECTORY = '/photos';
 
@@ -9,7 +13,6 @@ export type MemoryDisk = {
   /** The temporary files, each as the chunks that were appended to it. */
   chunksByPath: Map<string, Uint8Array[]>;
   readPhoto: (fileName: string) => Promise<Uint8Array | undefined>;
-  getFileUri: (path: string) => string;
   getFreeBytes: () => Promise<number>;
   assertWritable: () => void;
 };
@@ -18,11 +21,20 @@ export type MemoryFileSystem = FileSystem & {
   readFile: (path: string) => Promise<Uint8Array>;
 };
 
+/** Deletes the temporary file at `uri`, if there is one, and returns its content. */
+export const takeTemporaryFile = (
+  chunksByPath: MemoryDisk['chunksByPath'],
+  uri: string,
+): Buffer | undefined => {
+  const chunks = chunksByPath.get(toFilePath(uri));
+  chunksByPath.delete(toFilePath(uri));
+  return chunks && Buffer.concat(chunks);
+};
+
 /** The file system of the preview and of tests. */
 export const createMemoryFileSystem = ({
   chunksByPath,
   readPhoto,
-  getFileUri,
   getFreeBytes,
   assertWritable,
 }: MemoryDisk): MemoryFileSystem => {
@@ -53,7 +65,7 @@ export const createMemoryFileSystem = ({
   ): Promise<void> => {
     assertWritable();
     const chunks = chunksByPath.get(path) ?? [];
-    chunks.push(new Uint8Array(bytes));
+    chunks.push(bytes);
     chunksByPath.set(path, chunks);
   };
 
@@ -68,15 +80,17 @@ export const createMemoryFileSystem = ({
     temporaryDirectory,
     deleteStaleFiles: () =>
       deleteFiles(path => !path.startsWith(temporaryDirectory)),
-    getPhotoPath: fileName => `${PHOTO_DIRECTORY}/${fileName}`,
-    getFileUri,
+    photoDirectory: PHOTO_DIRECTORY,
     getFreeBytes,
     getSizeBytes: async path => (await findFile(path))?.length ?? null,
     createDirectory: async () => assertWritable(),
     readFile,
-    readBytes: async (path, offset, length) =>
-      (await readFile(path)).subarray(offset, offset + length),
-    appendBytes,
+    readBase64: async (path, offset, length) =>
+      Buffer.from(
+        (await readFile(path)).subarray(offset, offset + length),
+      ).toString('base64'),
+    appendBase64: (path, base64) =>
+      appendBytes(path, Buffer.from(base64, 'base64')),
     copyFile: async (sourcePath, targetPath) =>
       appendBytes(targetPath, await readFile(sourcePath)),
     deletePath: deletedPath =>

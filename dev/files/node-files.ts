@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 import type {
   FileDependencies,
   FileSystem,
@@ -40,24 +39,25 @@ const createNodeFileSystem = (rootDirectory: string): FileSystem => {
         await deletePath(path.join(temporaryRoot, name));
       }
     },
-    getPhotoPath: fileName => path.join(rootDirectory, 'photos', fileName),
-    getFileUri: filePath => pathToFileURL(filePath).href,
+    photoDirectory: path.join(rootDirectory, 'photos'),
     getFreeBytes: async () => {
       const { bavail, bsize } = await fs.statfs(rootDirectory);
       return bavail * bsize;
     },
     getSizeBytes,
     createDirectory,
-    readBytes: async (filePath, offset, length) => {
+    readBase64: async (filePath, offset, length) => {
       const file = await fs.open(filePath);
       try {
-        return (await file.read(new Uint8Array(length), 0, length, offset))
-          .buffer;
+        return (
+          await file.read(Buffer.alloc(length), 0, length, offset)
+        ).buffer.toString('base64');
       } finally {
         await file.close();
       }
     },
-    appendBytes: (filePath, bytes) => fs.appendFile(filePath, bytes),
+    appendBase64: (filePath, base64) =>
+      fs.appendFile(filePath, base64, 'base64'),
     copyFile: (sourcePath, targetPath) => fs.copyFile(sourcePath, targetPath),
     deletePath,
   };

@@ -1,5 +1,6 @@
 import { Reader, ZipReader, ZipWriter } from '@zip.js/zip.js';
 import type { Entry } from '@zip.js/zip.js';
+import { appendBytes, readBytes } from '../../services/files/binary-files';
 import { throwIfAborted } from '../../services/files/cancellation';
 import type {
   Archiver,
@@ -27,7 +28,7 @@ class PathReader extends Reader<string> {
     const length = Math.min(maxLength, this.size - offset);
     return length > 0
       ? new Uint8Array(
-          await this.fileSystem.readBytes(this.path, offset, length),
+          await readBytes(this.fileSystem, this.path, offset, length),
         )
       : new Uint8Array();
   }
@@ -45,8 +46,8 @@ export const createZipArchiver = (fileSystem: FileSystem): Archiver => {
 
   const openWriter = (path: string): WritableStream<Uint8Array> =>
     new WritableStream({
-      start: () => fileSystem.appendBytes(path, new Uint8Array()),
-      write: bytes => fileSystem.appendBytes(path, bytes),
+      start: () => appendBytes(fileSystem, path, new Uint8Array()),
+      write: bytes => appendBytes(fileSystem, path, bytes),
     });
 
   const readEntries = async (archivePath: string): Promise<Entry[]> =>

@@ -4,8 +4,10 @@ import type {
   PhotoStorage,
   PickedPhoto,
 } from '../../services/dependencies';
+import { takeTemporaryFile } from '../files/memory-file-system';
 import { assertStorageWritable } from './controls';
 import { selectFiles } from './files/file-input';
+import { temporaryFiles } from './files/temporary-files';
 
 const readPhoto = async (file: File): Promise<PickedPhoto> => {
   const { width, height } = await createImageBitmap(file);
@@ -43,8 +45,12 @@ export const createBrowserPhotoStorage = async (): Promise<PhotoStorage> => {
   return {
     importFile: async (temporaryUri, fileName) => {
       assertStorageWritable();
-      await set(fileName, await (await fetch(temporaryUri)).blob());
-      uriByFileName.set(fileName, temporaryUri);
+      const bytes = takeTemporaryFile(temporaryFiles, temporaryUri);
+      const blob = bytes
+        ? new Blob([bytes as BlobPart])
+        : await (await fetch(temporaryUri)).blob();
+      await set(fileName, blob);
+      uriByFileName.set(fileName, URL.createObjectURL(blob));
     },
     deleteFile: fileName => del(fileName),
     listFileNames: () => keys<string>(),

@@ -8,9 +8,8 @@ import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
 import type { FileDialogs } from '../../services/files/file-dependencies';
-import { getBaseName } from '../../services/files/paths';
+import { getBaseName, toFilePath, toFileUri } from '../../services/files/paths';
 import { deletePath } from './delete-path';
-import { toFilePath, toFileUri } from './file-uri';
 import { copyPickedFile } from './local-copies';
 
 const ignoreCancellation = (error: unknown): [] => {

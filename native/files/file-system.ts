@@ -1,11 +1,10 @@
-import { Buffer } from 'buffer';
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import uuid from 'react-native-uuid';
 import type { FileSystem } from '../../services/files/file-dependencies';
-import { getPhotoPath } from '../photo-storage';
+import { PHOTO_DIRECTORY } from '../photo-storage';
 import { deletePath } from './delete-path';
-import { toFileUri } from './file-uri';
+import { toFileUri } from '../../services/files/paths';
 import { deleteLocalCopies } from './local-copies';
 
 const TEMPORARY_PREFIX = 'swathmap-temporary-';
@@ -29,24 +28,16 @@ export const createFileSystem = (): FileSystem => {
         }
       }
     },
-    getPhotoPath,
-    getFileUri: toFileUri,
+    photoDirectory: PHOTO_DIRECTORY,
     getFreeBytes: async () => (await RNFS.getFSInfo()).freeSpace,
     getSizeBytes: async path =>
       (await RNFS.exists(path)) ? (await RNFS.stat(path)).size : null,
     createDirectory: path => RNFS.mkdir(path),
     // `read` depends on patches/react-native-fs on both platforms.
-    readBytes: async (path, offset, length) =>
-      Buffer.from(
-        await RNFS.read(toStreamPath(path), length, offset, 'base64'),
-        'base64',
-      ),
-    appendBytes: (path, bytes) =>
-      RNFS.appendFile(
-        toStreamPath(path),
-        Buffer.from(bytes).toString('base64'),
-        'base64',
-      ),
+    readBase64: (path, offset, length) =>
+      RNFS.read(toStreamPath(path), length, offset, 'base64'),
+    appendBase64: (path, base64) =>
+      RNFS.appendFile(toStreamPath(path), base64, 'base64'),
     copyFile: (sourcePath, targetPath) =>
       RNFS.copyFile(toStreamPath(sourcePath), toStreamPath(targetPath)),
     deletePath,

@@ -1,7 +1,7 @@
 import { keepLocalCopy } from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
 import { deletePath } from './delete-path';
-import { toFilePath } from './file-uri';
+import { toFilePath } from '../../services/files/paths';
 
 /** `keepLocalCopy` writes to a new cache directory with a random name. This name identifies it. */
 const LOCAL_COPY_NAME = 'swathmap-picked-file';

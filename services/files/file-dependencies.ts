@@ -10,23 +10,17 @@ export type FileSystem = {
   temporaryDirectory: string;
   /** Deletes the temporary files of earlier processes. */
   deleteStaleFiles: () => Promise<void>;
-  /** The path of a `PhotoStorage` file, for reading only. */
-  getPhotoPath: (fileName: string) => string;
-  /** A `temporaryUri` for `PhotoStorage.importFile`. */
-  getFileUri: (path: string) => string;
+  /** The directory of `PhotoStorage`, for reading only. */
+  photoDirectory: string;
   getFreeBytes: () => Promise<number>;
   /** Resolves null if the file does not exist. */
   getSizeBytes: (path: string) => Promise<number | null>;
   /** Creates missing parent directories too. */
   createDirectory: (path: string) => Promise<void>;
-  /** The range is not empty, and lies inside the file. */
-  readBytes: (
-    path: string,
-    offset: number,
-    length: number,
-  ) => Promise<Uint8Array>;
+  /** The byte range is not empty, and lies inside the file. */
+  readBase64: (path: string, offset: number, length: number) => Promise<string>;
   /** Creates the file if it does not exist. */
-  appendBytes: (path: string, bytes: Uint8Array) => Promise<void>;
+  appendBase64: (path: string, base64: string) => Promise<void>;
   /** `targetPath` does not exist. */
   copyFile: (sourcePath: string, targetPath: string) => Promise<void>;
   /** Recursive. Resolves if `path` does not exist. */

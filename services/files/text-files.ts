@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+import { appendBytes, readBytes } from './binary-files';
 import { throwIfAborted } from './cancellation';
 import type { FileSystem, TaskOptions } from './file-dependencies';
 
@@ -23,7 +24,8 @@ export const readTextSlices = async (
   let offset = 0;
   while (offset < sizeBytes) {
     throwIfAborted(signal);
-    const bytes = await fileSystem.readBytes(
+    const bytes = await readBytes(
+      fileSystem,
       path,
       offset,
       Math.min(SLICE_BYTES + MAX_CONTINUATION_BYTES, sizeBytes - offset),
@@ -32,9 +34,7 @@ export const readTextSlices = async (
     while (length < bytes.length && isContinuationByte(bytes[length])) {
       length += 1;
     }
-    await onText(
-      Buffer.from(bytes.buffer as ArrayBuffer, bytes.byteOffset, length).toString('utf8'),
-    );
+    await onText(bytes.toString('utf8', 0, length));
     offset += length;
     onProgress?.(offset / sizeBytes);
   }
@@ -57,15 +57,7 @@ export const writeTextFile = async (
     const bytes = Buffer.from(bufferedTexts.join(''), 'utf8');
     bufferedTexts = [];
     bufferedLength = 0;
-    let offset = 0;
-    do {
-      throwIfAborted(signal);
-      await fileSystem.appendBytes(
-        path,
-        bytes.subarray(offset, offset + 2 * SLICE_BYTES),
-      );
-      offset += 2 * SLICE_BYTES;
-    } while (offset < bytes.length);
+    await appendBytes(fileSystem, path, bytes, signal);
   };
 
   await produceText(async text => {

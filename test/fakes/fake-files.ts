@@ -1,5 +1,8 @@
 import { mapValues } from 'es-toolkit/object';
-import { createMemoryFileSystem } from '../../dev/files/memory-file-system';
+import {
+  createMemoryFileSystem,
+  takeTemporaryFile,
+} from '../../dev/files/memory-file-system';
 import type {
   Archiver,
   FileDependencies,
@@ -43,33 +46,26 @@ export const createFakeFiles = (storage: StorageControls) => {
     const guardMethods = <Methods extends object>(methods: Methods) =>
       mapValues(methods, method => guardCall(method as any)) as Methods;
 
-    const {
-      temporaryDirectory,
-      getPhotoPath,
-      getFileUri,
-      readFile,
-      ...asyncMethods
-    } = createMemoryFileSystem({
-      chunksByPath,
-      readPhoto: async fileName => {
-        const content = storage.photoFiles.get(fileName);
-        return content === undefined
-          ? undefined
-          : Buffer.from(content, 'latin1');
-      },
-      getFileUri: path => path,
-      getFreeBytes: async () => controls.freeBytes,
-      assertWritable: () => {
-        controls.onFileWrite();
-        if (storage.isDiskFull) {
-          throw new Error('ENOSPC: no space left on device');
-        }
-      },
-    });
+    const { temporaryDirectory, photoDirectory, readFile, ...asyncMethods } =
+      createMemoryFileSystem({
+        chunksByPath,
+        readPhoto: async fileName => {
+          const content = storage.photoFiles.get(fileName);
+          return content === undefined
+            ? undefined
+            : Buffer.from(content, 'latin1');
+        },
+        getFreeBytes: async () => controls.freeBytes,
+        assertWritable: () => {
+          controls.onFileWrite();
+          if (storage.isDiskFull) {
+            throw new Error('ENOSPC: no space left on device');
+          }
+        },
+      });
     const fileSystem: FileSystem = {
       temporaryDirectory,
-      getPhotoPath,
-      getFileUri,
+      photoDirectory,
       ...guardMethods(asyncMethods),
     };
 
@@ -119,12 +115,10 @@ export const createFakeFiles = (storage: StorageControls) => {
     };
   };
 
-  /** Deletes a temporary file and returns its content, one character per byte. */
-  const takeTemporaryFile = (path: string): string | undefined => {
-    const chunks = chunksByPath.get(path);
-    chunksByPath.delete(path);
-    return chunks && Buffer.concat(chunks).toString('latin1');
+  return {
+    controls,
+    createDependencies,
+    takeTemporaryFile: (uri: string) =>
+      takeTemporaryFile(chunksByPath, uri)?.toString('latin1'),
   };
-
-  return { controls, createDependencies, takeTemporaryFile };
 };

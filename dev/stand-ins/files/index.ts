@@ -1,3 +1,4 @@
+import { appendBytes } from '../../../services/files/binary-files';
 import type { FileDependencies } from '../../../services/files/file-dependencies';
 import { getBaseName } from '../../../services/files/paths';
 import { createMemoryFileSystem } from '../../files/memory-file-system';
@@ -5,18 +6,18 @@ import { createZipArchiver } from '../../files/zip-archiver';
 import { readPhotoBytes } from '../browser-photos';
 import { assertStorageWritable } from '../controls';
 import { selectFiles } from './file-input';
+import { temporaryFiles } from './temporary-files';
 
 const SHARED_TEXT_FILE_NAME = 'shared-text.txt';
-
-const createBlobUri = (parts: (Uint8Array | string)[], type?: string): string =>
-  URL.createObjectURL(new Blob(parts as BlobPart[], { type }));
 
 const downloadFile = (
   fileName: string,
   content: Uint8Array | string,
   mimeType?: string,
 ): void => {
-  const href = createBlobUri([content], mimeType);
+  const href = URL.createObjectURL(
+    new Blob([content as BlobPart], { type: mimeType }),
+  );
   Object.assign(document.createElement('a'), {
     href,
     download: fileName,
@@ -26,11 +27,9 @@ const downloadFile = (
 
 /** Temporary files are in memory. Saving and sharing are downloads. */
 export const createBrowserFiles = (): FileDependencies => {
-  const chunksByPath = new Map<string, Uint8Array[]>();
   const fileSystem = createMemoryFileSystem({
-    chunksByPath,
+    chunksByPath: temporaryFiles,
     readPhoto: readPhotoBytes,
-    getFileUri: path => createBlobUri(chunksByPath.get(path) ?? []),
     getFreeBytes: async () => {
       const { quota = Infinity, usage = 0 } =
         await navigator.storage.estimate();
@@ -58,7 +57,8 @@ export const createBrowserFiles = (): FileDependencies => {
         }
         const pickedFile = { name: file.name, sizeBytes: file.size };
         await onPicked?.(pickedFile);
-        await fileSystem.appendBytes(
+        await appendBytes(
+          fileSystem,
           targetPath,
           new Uint8Array(await file.arrayBuffer()),
         );

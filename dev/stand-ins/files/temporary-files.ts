@@ -1,0 +1,2 @@
+/** The chunks of each temporary file, by path. */
+export const temporaryFiles = new Map<string, Uint8Array[]>();

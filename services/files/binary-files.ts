@@ -1,0 +1,37 @@
+import { Buffer } from 'buffer';
+import { throwIfAborted } from './cancellation';
+import type { FileSystem } from './file-dependencies';
+
+const WRITE_SLICE_BYTES = 64 * 1024;
+
+/** The byte range is not empty, and lies inside the file. */
+export const readBytes = async (
+  fileSystem: FileSystem,
+  path: string,
+  offset: number,
+  length: number,
+): Promise<Buffer> =>
+  Buffer.from(await fileSystem.readBase64(path, offset, length), 'base64');
+
+/** Encodes one slice per JavaScript task. Creates the file even if `bytes` is empty. */
+export const appendBytes = async (
+  fileSystem: FileSystem,
+  path: string,
+  bytes: Uint8Array,
+  signal?: AbortSignal,
+): Promise<void> => {
+  const buffer = Buffer.from(
+    bytes.buffer as ArrayBuffer,
+    bytes.byteOffset,
+    bytes.length,
+  );
+  let offset = 0;
+  do {
+    throwIfAborted(signal);
+    await fileSystem.appendBase64(
+      path,
+      buffer.toString('base64', offset, offset + WRITE_SLICE_BYTES),
+    );
+    offset += WRITE_SLICE_BYTES;
+  } while (offset < buffer.length);
+};
