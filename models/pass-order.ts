@@ -11,15 +11,15 @@ export const closePausedPass = (pass: MeasuredPass): MeasuredPass => ({
 });
 
 /**
- * Returns `event` with `passes`, numbered in order of their start. The pass being recorded stays
+ * Returns `event` with `passes`, numbered in order of their start. The event's open pass stays
  * last, and any other open pass is closed unless it is the latest.
  */
 export const replacePasses = (
   event: EventWithPasses,
   passes: MeasuredPass[],
 ): EventWithPasses => {
-  const recordedPassId =
-    event.status === 'recording' ? event.passes.at(-1)?.id : undefined;
+  const isOwnOpenPass = ({ id, endedAt }: MeasuredPass): boolean =>
+    endedAt === null && id === event.passes.at(-1)?.id;
   const idleStatus = passes.length === 0 ? 'planned' : 'paused';
   return {
     ...event,
@@ -27,10 +27,7 @@ export const replacePasses = (
       event.status === 'planned' || event.status === 'paused'
         ? idleStatus
         : event.status,
-    passes: sortBy(passes, [
-      pass => pass.id === recordedPassId,
-      'startedAt',
-    ]).map((pass, index) => ({
+    passes: sortBy(passes, [isOwnOpenPass, 'startedAt']).map((pass, index) => ({
       ...(index === passes.length - 1 ? pass : closePausedPass(pass)),
       eventId: event.id,
       index: index + 1,

@@ -38,6 +38,7 @@ export type EventStore = {
   /** Emits the points of one pass, before they commit. */
   newPoints: Emitter<TrackPoint[]>;
   getEvent: (eventId: string) => EventWithPasses | undefined;
+  isRecording: () => boolean;
   /** Resolves null if the event does not exist. */
   loadEvent: (eventId: string) => Promise<EventWithPasses | null>;
   requireEvent: (eventId: string) => Promise<EventWithPasses>;
@@ -158,6 +159,8 @@ export const createEventStore = (context: ServiceContext): EventStore => {
     changes,
     newPoints,
     getEvent: eventId => events.get(eventId) ?? undefined,
+    isRecording: () =>
+      [...events.values()].some(event => event?.status === 'recording'),
     loadEvent,
     requireEvent,
     prepareRecording,

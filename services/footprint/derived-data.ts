@@ -162,7 +162,10 @@ export const createDerivedData = (
     refreshAllLands,
     unionChanges,
     refreshOnRead: landId => {
-      if (Math.abs(clock.getTimeMs() - lastChangeAtMs) < READ_COOLDOWN_MS) {
+      if (
+        eventStore.isRecording() &&
+        Math.abs(clock.getTimeMs() - lastChangeAtMs) < READ_COOLDOWN_MS
+      ) {
         return;
       }
       if (landId) {

@@ -6,8 +6,8 @@ import {
   createTestApp,
   EVENT_INPUT,
   expireTimeSlices,
-  getLineAreaM2,
   matchApproximately,
+  matchLineArea,
 } from './test-app';
 import type { TestApp } from './test-app';
 
@@ -17,9 +17,6 @@ beforeEach(async () => {
   app = await createTestApp();
   await app.recordLine([0, 0], [50, 0]);
 });
-
-const matchLineArea = (lengthM: number, swathM?: number) =>
-  matchApproximately(getLineAreaM2(lengthM, swathM));
 
 test('each pass is credited with its new ground, also after a swath edit', async () => {
   const readAddedAreasM2 = async () =>

@@ -1,8 +1,17 @@
 import { setImmediate as waitForNextTask } from 'node:timers/promises';
+import { difference } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import fc from 'fast-check';
+import { limitTrim } from '../../models/pass-duration';
+import { toTimestamp } from '../../models/timestamp';
 import { createFix } from '../fakes/scripted-fixes';
 import { expectConsistentStorage } from './storage-invariants';
-import { createTestApp, EVENT_INPUT, takeWarnings } from './test-app';
+import {
+  createTestApp,
+  EVENT_INPUT,
+  LAND_INPUT,
+  takeWarnings,
+} from './test-app';
 
 const EVENT_COUNT = 3;
 const HOUR_MS = 3_600_000;
@@ -97,6 +106,16 @@ const action = fc.oneof(
   ),
   createAction(3, 'setDiskFull', fc.constantFrom(false, false, true)),
   createAction(2, 'editSwath', eventIndex, fc.constantFrom(0.3, 1.5, 4)),
+  createAction(
+    5,
+    'repairPass',
+    eventIndex,
+    fc.nat(3),
+    fc.constantFrom('trim', 'trim', 'undoTrim', 'delete', 'move', 'move'),
+    eventIndex,
+  ),
+  createAction(1, 'moveEvent', eventIndex, fc.nat(1)),
+  createAction(1, 'setCoveredSince', fc.constantFrom(null, '2026-09-06')),
   createAction(1, 'replaceEvent', eventIndex),
   createAction(2, 'relaunchApp', fc.boolean()),
 );
@@ -112,6 +131,7 @@ const createSimulation = async (latencies: number[]) => {
     await createEvent(),
     await createEvent(),
   ];
+  const landIds = [app.landId, await app.lands.createLand(LAND_INPUT)];
   let [eastM, northM, fixCount, callCount] = [0, 0, 0, 0];
 
   storage.onDatabaseCall = async () => {
@@ -127,7 +147,7 @@ const createSimulation = async (latencies: number[]) => {
 
   const readStoredAccuracies = async ({ id }: EventModel) => {
     const rows = await storage.queryRows(
-      'SELECT accuracyM FROM passes JOIN track_points ON passId = passes.id WHERE eventId = ? ORDER BY "index", sequence',
+      'SELECT accuracyM FROM passes JOIN track_points ON passId = passes.id WHERE eventId = ? ORDER BY accuracyM',
       [id],
     );
     return rows.map(row => row.accuracyM);
@@ -153,6 +173,63 @@ const createSimulation = async (latencies: number[]) => {
       hasOpenPass: openPass !== undefined,
       changedAtMs: openPass?.pausedAt ? Date.parse(openPass.pausedAt) : 0,
     });
+  };
+
+  /** Resolves with whether `edit` has committed, which it must unless the disk is full. */
+  const expectEditResult = async (edit: Promise<void>) => {
+    const [{ status }] = await Promise.allSettled([edit]);
+    expect(status).toBe(storage.isDiskFull ? 'rejected' : 'fulfilled');
+    return status === 'fulfilled';
+  };
+
+  const repairPass = async (
+    index: number,
+    passIndex: number,
+    repair: string,
+    targetIndex: number,
+  ) => {
+    const [event, target] = [events[index], events[targetIndex]];
+    const { passes } = await app.getEvent(event.id);
+    const pass = passes[passIndex % passes.length];
+    if (!pass?.endedAt || (repair === 'move' && target === event)) {
+      return;
+    }
+    if (repair === 'trim' || repair === 'undoTrim') {
+      const startMs = Date.parse(pass.startedAt);
+      const trim =
+        repair === 'trim'
+          ? limitTrim(pass, {
+              startedAt: toTimestamp(startMs + 2000),
+              endedAt: toTimestamp(startMs + 7000),
+            })
+          : null;
+      if (!isEqual(trim, pass.trim)) {
+        await expectEditResult(app.passes.trimPass(pass, trim));
+      }
+      return;
+    }
+    const accuraciesM: number[] = [];
+    await app.passes.readPoints(pass, 'all', points => {
+      accuraciesM.push(...points.map(point => point.accuracyM));
+    });
+    if (
+      await expectEditResult(
+        repair === 'move'
+          ? app.passes.movePass(pass, target.id)
+          : app.passes.deletePass(pass),
+      )
+    ) {
+      event.accuraciesM = difference(event.accuraciesM, accuraciesM);
+      event.passCount -= 1;
+      if (event.passCount === 0 && event.status === 'paused') {
+        event.status = 'planned';
+      }
+      if (repair === 'move') {
+        target.accuraciesM = [...target.accuraciesM, ...accuraciesM].sort();
+        target.passCount += 1;
+        target.status = target.status === 'planned' ? 'paused' : target.status;
+      }
+    }
   };
 
   const actions: Record<string, (...args: any[]) => unknown> = {
@@ -195,12 +272,17 @@ const createSimulation = async (latencies: number[]) => {
       app.device.setAppActive(false);
       app.device.setAppActive(true);
     },
-    editSwath: async (index: number, swathM: number) => {
-      const [{ status }] = await Promise.allSettled([
+    editSwath: (index: number, swathM: number) =>
+      expectEditResult(
         app.events.updateEvent(events[index].id, { ...EVENT_INPUT, swathM }),
-      ]);
-      expect(status).toBe(storage.isDiskFull ? 'rejected' : 'fulfilled');
-    },
+      ),
+    repairPass,
+    moveEvent: (index: number, landIndex: number) =>
+      expectEditResult(
+        app.events.moveEvent(events[index].id, landIds[landIndex]),
+      ),
+    setCoveredSince: (date: string | null) =>
+      expectEditResult(app.lands.setCoveredSince(app.landId, date)),
     replaceEvent: async (index: number) => {
       storage.isDiskFull = false;
       await app.events.deleteEvent(events[index].id);

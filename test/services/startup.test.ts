@@ -57,6 +57,37 @@ describe('a database of schema version 1', () => {
     );
   });
 
+  test('keeps every metric, and numbers its finds by date', async () => {
+    const device = await createDeviceWithVersion1();
+    const readMetrics = () =>
+      Promise.all(
+        [
+          "SELECT id, coveredAreaM2, distanceM, durationS FROM events WHERE id GLOB 'event-[1-3]'",
+          "SELECT id, distanceM, addedAreaM2, pausedDurationS FROM passes WHERE eventId != 'event-4'",
+        ].map(sql => device.storage.queryRows(sql)),
+      );
+    const expected = await readMetrics();
+    await device.storage.queryRows(
+      "UPDATE finds SET foundAt = '2026-01-01T00:00:00.000Z' WHERE id = 'find-2'",
+    );
+    const app = await createTestApp(device);
+    expect(await app.readStoredMetrics('event-3')).toMatchObject({
+      durationS: 68,
+      activeDurationS: 8,
+    });
+    expect(await readMetrics()).toEqual(expected);
+    const findIds = [
+      'find-2',
+      'find-1',
+      await app.finds.saveFind(app.createDraft()),
+    ];
+    expect(await Promise.all(findIds.map(app.finds.getFind))).toMatchObject([
+      { findNumber: 1 },
+      { findNumber: 2 },
+      { findNumber: 3 },
+    ]);
+  });
+
   test('opens whole, recovers its recording and takes another pass', async () => {
     const device = await createDeviceWithVersion1();
     ['photo-1.jpg', 'photo-2.jpg', 'photo-3.jpg'].forEach(name =>

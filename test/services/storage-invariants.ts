@@ -1,6 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
 import { bbox } from '@turf/turf';
-import { readReplayResult } from '../../dev/replay/replay-result';
 import { completeComputation } from '../../geometry/computation';
 import {
   bufferLines,
@@ -11,6 +10,8 @@ import { getTileKey } from '../../geometry/tile-grid';
 import type { FootprintTile, TileReader } from '../../geometry/types';
 import type { Coordinate } from '../../models';
 import { getActiveDurationS, getDurationS } from '../../models/pass-duration';
+import { getPassesSince } from '../../models/pass-order';
+import { splitIntoLines } from '../../models/track-point';
 import { getDistanceM } from '../../models/track-distance';
 import { readPasses } from '../../services/storage/pass-queries';
 import { createTileReader } from '../../services/storage/tile-queries';
@@ -48,20 +49,28 @@ const expectCurrentOutline = async (
   );
 };
 
-/** Returns the event's segments. */
-const expectConsistentEvent = async ({ device }: TestApp, event: any) => {
+/** Returns the segments of the event's passes since `coveredSince`. */
+const expectConsistentEvent = async (
+  { device }: TestApp,
+  event: any,
+  coveredSince: string | null,
+) => {
   const database = await device.storage.getDatabase();
   const nowMs = device.clock.getTimeMs();
-  const { geometry } = await readReplayResult(database, {
-    eventId: event.id,
-    endTimeMs: nowMs,
-  });
-  const lines = geometry.track.coordinates.map(line =>
-    line.map(([lng, lat]) => ({ lat, lng })),
-  );
   const reader = createTileReader(database, { type: 'event', id: event.id });
   const tiles = await reader.readTiles(await reader.listTiles());
   const passes = await readPasses(database, event.id);
+  const linesByPassId = new Map<string, Coordinate[][]>();
+  for (const { id, trim } of passes) {
+    const points = await device.storage.queryRows(
+      'SELECT * FROM track_points WHERE passId = ? ORDER BY sequence',
+      [id],
+    );
+    const isKept = ({ timestamp }) =>
+      !trim || (timestamp >= trim.startedAt && timestamp <= trim.endedAt);
+    linesByPassId.set(id, splitIntoLines(points.filter(isKept)));
+  }
+  const lines = [...linesByPassId.values()].flat();
   expect(event).toMatchObject({
     coveredAreaM2: matchApproximately(
       addCoverage(new Map(), lines, event.swathM),
@@ -82,11 +91,16 @@ const expectConsistentEvent = async ({ device }: TestApp, event: any) => {
       getDurationS([pass], nowMs),
     );
   });
-  return lines;
+  return getPassesSince({ ...event, passes }, coveredSince ?? '').flatMap(
+    ({ id }) => linesByPassId.get(id),
+  );
 };
 
 /** With no event recording: derived data equals a rebuild from the points, and nothing is orphaned. */
 export const expectConsistentStorage = async (app: TestApp) => {
+  await app.waitForIdle();
+  // After Pause, derived data is refreshed when a list is read.
+  await app.lands.listLands();
   await app.waitForIdle();
   const { queryRows, photoFiles } = app.device.storage;
   expect(await queryRows('PRAGMA foreign_key_check')).toEqual([]);
@@ -96,6 +110,11 @@ export const expectConsistentStorage = async (app: TestApp) => {
   for (const table of ['dirty_events', 'dirty_lands', 'dirty_land_tiles']) {
     expect(await queryRows(`SELECT * FROM ${table}`)).toEqual([]);
   }
+  expect(
+    await queryRows(
+      'SELECT finds.id FROM finds JOIN events ON events.id = eventId WHERE finds.landId != events.landId',
+    ),
+  ).toEqual([]);
   for (const land of await queryRows('SELECT * FROM lands')) {
     const events = await queryRows('SELECT * FROM events WHERE landId = ?', [
       land.id,
@@ -105,7 +124,7 @@ export const expectConsistentStorage = async (app: TestApp) => {
     for (const event of events) {
       areaM2 = addCoverage(
         landTiles,
-        await expectConsistentEvent(app, event),
+        await expectConsistentEvent(app, event, land.coveredSince),
         event.swathM,
       );
     }

@@ -127,6 +127,9 @@ export const getLineAreaM2 = (lengthM: number, swathM = EVENT_INPUT.swathM) =>
 export const matchApproximately = (expected: number) =>
   expect.closeTo(expected, -Math.log10(2 * Math.max(expected * 0.01, 1e-6)));
 
+export const matchLineArea = (lengthM: number, swathM?: number) =>
+  matchApproximately(getLineAreaM2(lengthM, swathM));
+
 /** Makes every computation yield at each step, until the returned spy is restored. */
 export const expireTimeSlices = () => {
   let timeMs = 0;
