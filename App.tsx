@@ -12,6 +12,7 @@ import { AppNavigator } from './components';
 import { AppContext } from './components/app/app-context';
 import type { PlatformComponents } from './components/app/app-context';
 import { DialogProvider } from './components/generic/DialogProvider';
+import { DoubleTapBoundary } from './components/generic/DoubleTapBoundary';
 import { QueryProvider } from './components/app/QueryProvider';
 import { FailureScreen } from './components/startup/FailureScreen';
 import { getInitialNavigationState } from './components/startup/initial-navigation-state';
@@ -68,9 +69,11 @@ export const App = (props: Props): ReactElement => (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <I18nextProvider i18n={i18n}>
         <StatusBar barStyle="light-content" />
-        <ErrorBoundary FallbackComponent={FailureScreen}>
-          <AppContent {...props} />
-        </ErrorBoundary>
+        <DoubleTapBoundary>
+          <ErrorBoundary FallbackComponent={FailureScreen}>
+            <AppContent {...props} />
+          </ErrorBoundary>
+        </DoubleTapBoundary>
       </I18nextProvider>
     </SafeAreaProvider>
   </GestureHandlerRootView>

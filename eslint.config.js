@@ -26,4 +26,19 @@ module.exports = [
     files: ['App.tsx', 'components/**/*.tsx'],
     rules: { 'react-native/no-color-literals': 'error' },
   },
+  {
+    files: ['components/**/*.tsx'],
+    ignores: ['components/generic/Touchable.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'TouchableOpacity'],
+          message:
+            'Use components/generic/Touchable, which ignores the second press of a double tap.',
+        },
+      ],
+    },
+  },
 ];

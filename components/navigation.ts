@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
 import type { Coordinate, MarkerStyle } from '../models';
+import type { PassKey } from '../services/events/types';
 
 export type RouteParams = {
   Lands: undefined;
@@ -13,7 +14,9 @@ export type RouteParams = {
   LandMap: { landId: string };
   BoundaryEditor: { landId: string };
   GpxImport: { landId: string };
-  EventForm: { landId: string; eventId?: string };
+  /** Save moves `movedPass` into the new event. */
+  EventForm: { landId: string; eventId?: string; movedPass?: PassKey };
+  TrimPass: { eventId: string; passId: string };
   /** `findId` opens that find's preview, and `savedFindId` announces that find's number. */
   EventMap: { eventId: string; findId?: string; savedFindId?: string };
   EventSummary: { eventId: string };

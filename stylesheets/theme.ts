@@ -28,6 +28,7 @@ const LIGHT_THEME = {
   footprintFill: 'rgba(242, 106, 0, 0.5)',
   otherEventsFill: 'rgba(123, 79, 214, 0.3)',
   mapPath: '#8f2d00',
+  trimmedPath: '#78838b',
   uncoveredFill: 'rgba(255, 230, 0, 0.55)',
   uncoveredStroke: '#5c5200',
   boundaryStroke: '#26343d',
@@ -60,6 +61,7 @@ const DARK_THEME: Theme = {
   footprintFill: 'rgba(255, 128, 26, 0.65)',
   otherEventsFill: 'rgba(156, 120, 255, 0.35)',
   mapPath: '#ffe9d9',
+  trimmedPath: '#97a2aa',
   boundaryStroke: '#ffffff',
   mapLabel: 'rgba(9, 9, 9, 0.72)',
 };
