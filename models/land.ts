@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { boundarySchema } from './boundary';
 import {
   nameSchema,
   noteSchema,
@@ -19,7 +20,7 @@ export const landSchema = z.object({
   centerLat: coordinateSchema.shape.lat.nullable(),
   centerLng: coordinateSchema.shape.lng.nullable(),
   /** The corners in either winding. The first is not repeated at the end. */
-  boundary: z.array(coordinateSchema).nullable(),
+  boundary: boundarySchema.nullable(),
   /** The land's footprint omits passes before this date. */
   coveredSince: calendarDateSchema.nullable(),
   createdAt: timestampSchema,

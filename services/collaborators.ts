@@ -1,5 +1,6 @@
 import type { Dependencies } from './dependencies';
 import type { EventImporter } from './events/event-importer';
+import type { EventStore } from './events/event-store';
 import type { EventService, PassService } from './events/types';
 import type { PhotoFiles } from './finds/photo-files';
 import type { DerivedData } from './footprint/derived-data';
@@ -10,6 +11,7 @@ import type { SettingsService } from './settings-service';
 export type Collaborators = {
   dependencies: Dependencies;
   settings: SettingsService;
+  eventStore: EventStore;
   events: EventService;
   passes: PassService;
   importer: EventImporter;

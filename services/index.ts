@@ -90,6 +90,7 @@ const startServices = async (
   const collaborators: Collaborators = {
     dependencies,
     settings,
+    eventStore,
     events,
     passes,
     importer,

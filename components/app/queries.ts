@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { Services } from '../../services/types';
@@ -11,11 +11,14 @@ const RECORDING_REFETCH_INTERVAL_MS = 30_000;
 /** Prefix of the queries that a write invalidates. */
 export const CURRENT_QUERY_KEY = ['current'];
 
-/** Stays current while the screen is visible, and reads again when it becomes visible. */
+/**
+ * Stays current while the screen is visible, and reads again when it becomes visible.
+ * `keepsPreviousData` returns the previous key's data until that of the new key has been read.
+ */
 export const useServiceQuery = <Data>(
   key: (string | null)[],
-  readData: (services: Services) => Promise<Data>,
-  { isPolledWhileRecording = false } = {},
+  readData: (services: Services, signal: AbortSignal) => Promise<Data>,
+  { isPolledWhileRecording = false, keepsPreviousData = false } = {},
 ): UseQueryResult<Data> => {
   const services = useServices();
   const isPolling = useStore(
@@ -24,7 +27,8 @@ export const useServiceQuery = <Data>(
   );
   return useQuery({
     queryKey: [...CURRENT_QUERY_KEY, ...key],
-    queryFn: () => readData(services),
+    queryFn: ({ signal }) => readData(services, signal),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     enabled: useIsVisible(),
     refetchInterval: isPolling && RECORDING_REFETCH_INTERVAL_MS,
   });
