@@ -1,23 +1,53 @@
 import type { LocationFix } from '.';
+import { createPlausibilityFilter } from './plausibility-filter';
+import { getDistanceM } from './track-distance';
 import { hasUsableAccuracy } from './track-filter';
 
-const MAX_FIX_AGE_MS = 15_000;
+const SIGNAL_TIMEOUT_MS = 15_000;
+const MAX_CURRENT_FIX_AGE_MS = 5000;
 
-type TimedFix = LocationFix & { receivedAtMs: number };
+export type ReceivedFix = LocationFix & {
+  receivedAtMs: number;
+  /** Time from measurement to delivery, without any constant offset of the device clock. */
+  delayMs: number;
+  isOutlier: boolean;
+};
+
+export type GpsQuality = 'good' | 'weak' | 'waiting';
 
 export const getGpsQuality = (
-  latestFix: TimedFix | null,
+  latestFix: ReceivedFix | null,
   nowMs: number,
-): 'good' | 'weak' | 'waiting' => {
-  if (latestFix === null || nowMs - latestFix.receivedAtMs >= MAX_FIX_AGE_MS) {
+): GpsQuality => {
+  if (
+    latestFix === null ||
+    Math.abs(nowMs - latestFix.receivedAtMs) >= SIGNAL_TIMEOUT_MS
+  ) {
     return 'waiting';
   }
   return hasUsableAccuracy(latestFix) ? 'good' : 'weak';
 };
 
-/** Returns `latestFix` if it is recent and accurate enough to position a find. */
-export const getCurrentFix = <Fix extends TimedFix>(
-  latestFix: Fix | null,
+/** Returns `latestFix` if it may position a find: measured under 5 s ago, accurate, no outlier. */
+export const getCurrentFix = (
+  latestFix: ReceivedFix | null,
   nowMs: number,
-): Fix | null =>
-  getGpsQuality(latestFix, nowMs) === 'good' ? latestFix : null;
+): ReceivedFix | null =>
+  latestFix !== null &&
+  hasUsableAccuracy(latestFix) &&
+  !latestFix.isOutlier &&
+  Math.abs(nowMs - latestFix.receivedAtMs) + latestFix.delayMs <
+    MAX_CURRENT_FIX_AGE_MS
+    ? latestFix
+    : null;
+
+/** The detector takes each fix in turn. An outlier is a jump that its accuracy does not explain. */
+export const createOutlierDetector = (): ((fix: LocationFix) => boolean) => {
+  const filter = createPlausibilityFilter<LocationFix>();
+  return fix => {
+    if (!hasUsableAccuracy(fix) || filter.addFix(fix).length > 0) {
+      return false;
+    }
+    return getDistanceM(filter.getReferenceFix() ?? fix, fix) > fix.accuracyM;
+  };
+};

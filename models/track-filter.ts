@@ -1,28 +1,38 @@
 import type { Coordinate, LocationFix } from '.';
+import { createDriveFilter } from './drive-filter';
+import type { MotionState } from './drive-filter';
+import { createPlausibilityFilter } from './plausibility-filter';
+import type { FilteredFix } from './plausibility-filter';
 import { getDistanceM } from './track-distance';
 
 const MAX_ACCURACY_M = 25;
-const MAX_SPEED_MPS = 3;
-const MAX_GAP_MS = 60_000;
 const MIN_POINT_SPACING_M = 1;
-/** Consecutive rejections after which the reference fix is no longer trusted. */
-const MAX_REJECTION_COUNT = 3;
-/** Consecutive, mutually plausible fixes that replace an untrusted reference fix. */
-const RESTART_FIX_COUNT = 3;
 
-/** A fix to store as a track point. */
-export type FilteredFix<Fix> = {
-  fix: Fix;
-  isSegmentStart: boolean;
+/** The fixes that have not become points, by reason. */
+export type OmissionCounts = {
+  /** Coordinates or a timestamp that are out of range or not finite. */
+  invalid: number;
+  inaccurate: number;
+  repeatedTimestamp: number;
+  /** Unreachable on foot from the previous fix, or earlier than it. */
+  tooFast: number;
+  /** At walking speed, but part of a drive. */
+  driving: number;
+  /** Less than 1 m from the previous point. */
+  tooClose: number;
 };
 
-/** Takes fixes in delivery order. Its result can include fixes that it rejected earlier. */
-export type TrackFilter<Fix> = (fix: Fix) => FilteredFix<Fix>[];
-
-type SegmentState = {
-  /** The last accepted fix, stored or not. */
-  referenceFix: LocationFix;
-  lastStoredFix: LocationFix;
+/** Selects the fixes to store as track points. */
+type TrackFilter<Fix> = {
+  /** Takes fixes in delivery order. The result can include fixes that were omitted earlier. */
+  addFix: (fix: Fix) => FilteredFix<Fix>[];
+  /** Call when location updates stop, so that no line bridges the time without them. */
+  endSegment: () => void;
+  getMotionState: () => MotionState;
+  /** The last fix on foot before the latest drive. */
+  getDriveStart: () => Fix | null;
+  /** The counts and the returned points add up to the number of added fixes. */
+  getOmissionCounts: () => OmissionCounts;
 };
 
 export const hasValidCoordinates = ({ lat, lng }: Coordinate): boolean =>
@@ -34,90 +44,58 @@ export const hasValidCoordinates = ({ lat, lng }: Coordinate): boolean =>
 export const hasUsableAccuracy = ({ accuracyM }: LocationFix): boolean =>
   Number.isFinite(accuracyM) && accuracyM >= 0 && accuracyM <= MAX_ACCURACY_M;
 
-const isGap = (from: LocationFix, to: LocationFix): boolean =>
-  to.timestampMs - from.timestampMs > MAX_GAP_MS;
-
-const isPlausibleStep = (from: LocationFix, to: LocationFix): boolean => {
-  const elapsedS = (to.timestampMs - from.timestampMs) / 1000;
-  return (
-    elapsedS > 0 &&
-    !isGap(from, to) &&
-    getDistanceM(from, to) <= MAX_SPEED_MPS * elapsedS
-  );
-};
-
-const extendSegment = <Fix extends LocationFix>(
-  segment: SegmentState,
-  fix: Fix,
-): FilteredFix<Fix>[] => {
-  segment.referenceFix = fix;
-  if (getDistanceM(segment.lastStoredFix, fix) < MIN_POINT_SPACING_M) {
-    return [];
-  }
-  segment.lastStoredFix = fix;
-  return [{ fix, isSegmentStart: false }];
-};
-
 /** Creates the filter for the fixes that follow one Record command. */
 export const createTrackFilter = <
   Fix extends LocationFix,
 >(): TrackFilter<Fix> => {
-  let segment: SegmentState | null = null;
-  let rejectionCount = 0;
-  /** The latest rejected fixes that are plausible among themselves. */
-  let candidates: Fix[] = [];
-
-  const resetRejections = (): void => {
-    rejectionCount = 0;
-    candidates = [];
+  const plausibilityFilter = createPlausibilityFilter<Fix>();
+  const driveFilter = createDriveFilter<Fix>();
+  const counts: OmissionCounts = {
+    invalid: 0,
+    inaccurate: 0,
+    repeatedTimestamp: 0,
+    tooFast: 0,
+    driving: 0,
+    tooClose: 0,
   };
+  let lastStoredFix: Fix | null = null;
 
-  const startSegment = ([fix, ...laterFixes]: Fix[]): FilteredFix<Fix>[] => {
-    const newSegment = {
-      referenceFix: fix,
-      lastStoredFix: fix,
-    };
-    segment = newSegment;
-    resetRejections();
-    return [
-      { fix, isSegmentStart: true },
-      ...laterFixes.flatMap(laterFix => extendSegment(newSegment, laterFix)),
-    ];
-  };
+  const applySpacing = (fixes: FilteredFix<Fix>[]): FilteredFix<Fix>[] =>
+    fixes.filter(({ fix, isSegmentStart }) => {
+      const isStored =
+        isSegmentStart ||
+        lastStoredFix === null ||
+        getDistanceM(lastStoredFix, fix) >= MIN_POINT_SPACING_M;
+      lastStoredFix = isStored ? fix : lastStoredFix;
+      return isStored;
+    });
 
-  return fix => {
-    if (
-      !hasValidCoordinates(fix) ||
-      !hasUsableAccuracy(fix) ||
-      !Number.isFinite(fix.timestampMs)
-    ) {
-      return [];
-    }
-    if (segment === null || isGap(segment.referenceFix, fix)) {
-      return startSegment([fix]);
-    }
-    const lastCandidate = candidates.at(-1);
-    if (
-      fix.timestampMs === segment.referenceFix.timestampMs ||
-      fix.timestampMs === lastCandidate?.timestampMs
-    ) {
-      return [];
-    }
-    if (
-      rejectionCount < MAX_REJECTION_COUNT &&
-      isPlausibleStep(segment.referenceFix, fix)
-    ) {
-      resetRejections();
-      return extendSegment(segment, fix);
-    }
-    rejectionCount += 1;
-    candidates =
-      lastCandidate && isPlausibleStep(lastCandidate, fix)
-        ? [...candidates, fix]
-        : [fix];
-    return candidates.length === RESTART_FIX_COUNT
-      ? startSegment(candidates)
-      : [];
+  return {
+    addFix: fix => {
+      const isValid =
+        hasValidCoordinates(fix) && Number.isFinite(fix.timestampMs);
+      if (!isValid || !hasUsableAccuracy(fix)) {
+        counts[isValid ? 'inaccurate' : 'invalid'] += 1;
+        plausibilityFilter.noteDiscardedFix();
+        return [];
+      }
+      if (plausibilityFilter.hasRepeatedTimestamp(fix)) {
+        counts.repeatedTimestamp += 1;
+        return [];
+      }
+      const acceptedFixes = plausibilityFilter.addFix(fix);
+      const walkedFixes = driveFilter.addFix(fix, acceptedFixes);
+      const storedFixes = applySpacing(walkedFixes);
+      // A difference is negative when a stage releases fixes that it had omitted.
+      counts.tooFast += 1 - acceptedFixes.length;
+      counts.driving += acceptedFixes.length - walkedFixes.length;
+      counts.tooClose += walkedFixes.length - storedFixes.length;
+      return storedFixes;
+    },
+    endSegment: plausibilityFilter.endSegment,
+    getMotionState: driveFilter.getMotionState,
+    getDriveStart: driveFilter.getDriveStart,
+    getOmissionCounts: () => ({ ...counts }),
   };
 };
 

@@ -9,6 +9,8 @@ import { createForegroundWatcher } from './location/foreground-watcher';
 import { permissionClient } from './permission-client';
 import { createPhotoPicker } from './photo-picker';
 import { photoStorage } from './photo-storage';
+import { vibrator } from './vibrator';
+import { wakeLock } from './wake-lock';
 
 /** Call once per process: the native modules behind the adapters are singletons. */
 export const createNativeDependencies = (): Dependencies => ({
@@ -24,5 +26,8 @@ export const createNativeDependencies = (): Dependencies => ({
   files: createNativeFiles(),
   connectivitySource: createConnectivitySource(),
   appStateSource,
-  clock: { getTimeMs: () => Date.now() },
+  // `performance.now` is CLOCK_MONOTONIC on Android and `mach_absolute_time` on iOS.
+  clock: { getTimeMs: () => Date.now(), getUptimeMs: () => performance.now() },
+  wakeLock,
+  vibrator,
 });

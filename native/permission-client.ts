@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import {
   check,
   checkLocationAccuracy,
@@ -35,6 +35,8 @@ const PERMISSION_STATUSES: Record<LibraryStatus, PermissionStatus> = {
   unavailable: 'denied',
 };
 
+const openAppSettings = (): Promise<void> => openSettings('application');
+
 const checkIosLocation = async (): Promise<LocationPermissions> => {
   const foreground = PERMISSION_STATUSES[await check(LOCATION_WHEN_IN_USE)];
   // `checkLocationAccuracy` rejects unless location is granted.
@@ -52,6 +54,9 @@ const iosClient: PlatformClient = {
     request(LOCATION_WHEN_IN_USE).then(checkIosLocation),
   requestBackgroundLocation: () =>
     request(LOCATION_ALWAYS).then(checkIosLocation),
+  // The status bar shows background location use without a permission.
+  requestNotifications: async () => {},
+  openLocationSettings: openAppSettings,
   // The system photo picker needs no permission. Without one, the camera opens as a black screen.
   requestPhotoSource: async source =>
     source === 'library' || (await request(CAMERA)) === RESULTS.GRANTED,
@@ -78,8 +83,8 @@ const checkAndroidLocation = async (): Promise<LocationPermissions> => {
   };
 };
 
-/** An Android check cannot tell a refusal from a permission that was never requested. */
-const checkAndroidAnswer = async (
+/** An Android check cannot tell a denial from a permission that was never requested. */
+const checkAndroidResponse = async (
   requested: keyof LocationPermissions,
 ): Promise<LocationPermissions> => {
   const permissions = await checkAndroidLocation();
@@ -93,20 +98,23 @@ const androidClient: PlatformClient = {
   requestForegroundLocation: async () => {
     // From Android 12, a request for the fine permission alone is ignored.
     await requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]);
-    return checkAndroidAnswer('foreground');
+    return checkAndroidResponse('foreground');
   },
   requestBackgroundLocation: async () => {
-    if ((await request(ACCESS_BACKGROUND_LOCATION)) === RESULTS.GRANTED) {
-      // A refusal hides the tracking notification but does not prevent tracking.
-      await requestNotifications();
-    }
-    return checkAndroidAnswer('background');
+    await request(ACCESS_BACKGROUND_LOCATION);
+    return checkAndroidResponse('background');
   },
+  // A denial hides the tracking notification but does not prevent tracking.
+  requestNotifications: async () => {
+    await requestNotifications();
+  },
+  openLocationSettings: () =>
+    Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS'),
   // Both sources are other apps, which need no permission while the manifest omits CAMERA.
   requestPhotoSource: async () => true,
 };
 
 export const permissionClient: PermissionClient = {
   ...(Platform.OS === 'ios' ? iosClient : androidClient),
-  openSettings: () => openSettings('application'),
+  openSettings: openAppSettings,
 };

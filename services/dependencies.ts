@@ -42,7 +42,7 @@ export type HeadingSource = {
   watchHeading: (onHeading: (headingDeg: number) => void) => Unsubscribe;
 };
 
-/** Android reports `requestable` from a check even after a permanent refusal. */
+/** Android reports `requestable` from a check even after a permanent denial. */
 export type PermissionStatus = 'granted' | 'requestable' | 'denied';
 
 export type LocationPermissions = {
@@ -52,12 +52,16 @@ export type LocationPermissions = {
 
 export type PermissionClient = {
   checkLocation: () => Promise<LocationPermissions>;
-  /** Each request resolves with the permissions after the user's answer. */
+  /** Each request resolves with the permissions after the user's response. */
   requestForegroundLocation: () => Promise<LocationPermissions>;
   requestBackgroundLocation: () => Promise<LocationPermissions>;
   /** Resolves true when `source` may be opened. */
   requestPhotoSource: (source: PhotoSource) => Promise<boolean>;
+  /** For the tracking notification, on a platform that needs a permission to show it. */
+  requestNotifications: () => Promise<void>;
   openSettings: () => Promise<void>;
+  /** Opens the device's location switch, or the app's settings where no app may link to it. */
+  openLocationSettings: () => Promise<void>;
 };
 
 export type PickedPhoto = {
@@ -102,6 +106,18 @@ export type AppStateSource = {
 
 export type Clock = { getTimeMs: () => number };
 
+export type DeviceClock = Clock & {
+  /** A monotonic time that may stop while the device sleeps. Absent if there is no such clock. */
+  getUptimeMs?: () => number;
+};
+
+export type WakeLock = {
+  /** While held, the screen stays on with the app in the foreground. Idempotent. */
+  setHeld: (isHeld: boolean) => void;
+};
+
+export type Vibrator = { vibrate: (length: 'short' | 'long') => void };
+
 /** What an entry point supplies. */
 export type Dependencies = {
   openDatabase: () => Promise<Database>;
@@ -113,5 +129,7 @@ export type Dependencies = {
   files: FileDependencies;
   connectivitySource: ConnectivitySource;
   appStateSource: AppStateSource;
-  clock: Clock;
+  clock: DeviceClock;
+  wakeLock: WakeLock;
+  vibrator: Vibrator;
 };

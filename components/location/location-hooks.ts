@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { Coordinate } from '../../models';
-import { getGpsQuality } from '../../models/gps-quality';
+import { getCurrentFix, getGpsQuality } from '../../models/gps-quality';
+import type { GpsQuality } from '../../models/gps-quality';
 import type {
   LocationAccess,
   ReceivedFix,
@@ -30,7 +31,7 @@ export const usePositionWatch = (isEnabled = true): void => {
 
 export const useGpsStatus = (): {
   fix: ReceivedFix | null;
-  quality: ReturnType<typeof getGpsQuality>;
+  quality: GpsQuality;
 } => {
   const fix = useVisibleStore(
     useServices().location.store,
@@ -40,10 +41,13 @@ export const useGpsStatus = (): {
   return { fix, quality };
 };
 
-/** Each time that `isWaiting` becomes true, calls `onPosition` once with a recent position. */
+/**
+ * Each time that `isWaiting` becomes true, calls `onPosition` once, with the first fix that may
+ * position a find. `isWeakFixAccepted` makes any recent fix suffice.
+ */
 export const useNextPosition = (
   isWaiting: boolean,
-  onPosition: (position: Coordinate) => void,
+  onPosition: (position: Coordinate, accuracyM: number) => void,
   { isWeakFixAccepted = false } = {},
 ): void => {
   const { location, clock } = useServices();
@@ -55,13 +59,13 @@ export const useNextPosition = (
     }
     const checkFix = (): void => {
       const fix = location.store.getState().latestFix;
-      const quality = getGpsQuality(fix, clock.getTimeMs());
-      if (
-        fix &&
-        (quality === 'good' || (quality === 'weak' && isWeakFixAccepted))
-      ) {
+      const nowMs = clock.getTimeMs();
+      const isAccepted = isWeakFixAccepted
+        ? getGpsQuality(fix, nowMs) !== 'waiting'
+        : getCurrentFix(fix, nowMs) !== null;
+      if (fix && isAccepted) {
         unsubscribe();
-        emitPosition({ lat: fix.lat, lng: fix.lng });
+        emitPosition({ lat: fix.lat, lng: fix.lng }, fix.accuracyM);
       }
     };
     const unsubscribe = location.store.subscribe(checkFix);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../app/app-context';
 import { useShowDialog } from '../generic/DialogProvider';
 import { useSingleFlight } from '../generic/use-single-flight';
+import { useAccessRequests } from '../location/use-access-requests';
 
 /** The Record button's flow: permissions, a conflict with another event, and a failed start. */
 export const useStartRecording = (
@@ -12,21 +13,15 @@ export const useStartRecording = (
   const { recording, location } = useServices();
   const showDialog = useShowDialog();
 
+  const accessRequests = useAccessRequests();
+
   const requestPermissions = async (): Promise<boolean> => {
-    await location.requestForegroundAccess();
-    const { access, backgroundAccess } = location.store.getState();
-    if (access === 'granted' && backgroundAccess === 'undetermined') {
-      const isConfirmed = await showDialog({
-        title: t('recording.backgroundTitle'),
-        message: t('recording.backgroundMessage'),
-        confirmLabel: t('recording.backgroundConfirm'),
-        dismissLabel: t('recording.backgroundCancel'),
-      });
-      if (isConfirmed) {
-        await location.requestBackgroundAccess();
-      }
+    await accessRequests.requestForegroundAccess();
+    const isGranted = location.store.getState().access === 'granted';
+    if (isGranted) {
+      await accessRequests.requestBackgroundAccess();
     }
-    return access === 'granted';
+    return isGranted;
   };
 
   const pauseOtherEvent = async (): Promise<boolean> => {

@@ -44,6 +44,12 @@ export const recorderStore = createStore(() => ({
   hasLaunchTasks: true,
 }));
 
+/** What the app has asked of the simulated phone. The control panel shows it. */
+export const outputStore = createStore(() => ({
+  isWakeLockHeld: false,
+  vibrations: [] as string[],
+}));
+
 export const assertStorageWritable = (): void => {
   if (controlStore.getState().areWritesFailing) {
     throw new Error('database or disk is full');

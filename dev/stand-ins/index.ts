@@ -12,6 +12,8 @@ import {
   connectivitySource,
   headingSource,
   permissionClient,
+  vibrator,
+  wakeLock,
 } from './simulated-device';
 import { createSimulatedLocationSource } from './simulated-location';
 
@@ -33,5 +35,7 @@ export const createBrowserDependencies = async (): Promise<Dependencies> => {
     connectivitySource,
     appStateSource,
     clock,
+    wakeLock,
+    vibrator,
   };
 };

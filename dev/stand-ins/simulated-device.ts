@@ -4,10 +4,14 @@ import type {
   HeadingSource,
   LocationPermissions,
   PermissionClient,
+  Vibrator,
+  WakeLock,
 } from '../../services/dependencies';
-import { controlStore } from './controls';
+import { controlStore, outputStore } from './controls';
+import type { Controls } from './controls';
 
 const HEADING_INTERVAL_MS = 100;
+const LISTED_VIBRATION_COUNT = 3;
 
 const checkLocation = async (): Promise<LocationPermissions> => {
   const { foreground, background } = controlStore.getState();
@@ -27,6 +31,11 @@ const requestLocation = (
   return checkLocation();
 };
 
+const focusControl = (name: keyof Controls): void => {
+  document.querySelector('#panel details')?.setAttribute('open', '');
+  document.querySelector<HTMLElement>(`#panel [name=${name}]`)?.focus();
+};
+
 export const permissionClient: PermissionClient = {
   checkLocation,
   requestForegroundLocation: () => requestLocation('foreground'),
@@ -35,10 +44,20 @@ export const permissionClient: PermissionClient = {
     controlStore.getState()[
       source === 'camera' ? 'isCameraAllowed' : 'isLibraryAllowed'
     ],
-  openSettings: async () => {
-    document.querySelector('#panel details')?.setAttribute('open', '');
-    document.querySelector<HTMLElement>('#panel [name=foreground]')?.focus();
-  },
+  requestNotifications: async () => {},
+  openSettings: async () => focusControl('foreground'),
+  openLocationSettings: async () => focusControl('isLocationOn'),
+};
+
+export const wakeLock: WakeLock = {
+  setHeld: isWakeLockHeld => outputStore.setState({ isWakeLockHeld }),
+};
+
+export const vibrator: Vibrator = {
+  vibrate: length =>
+    outputStore.setState(({ vibrations }) => ({
+      vibrations: [...vibrations, length].slice(-LISTED_VIBRATION_COUNT),
+    })),
 };
 
 export const appStateSource: AppStateSource = {

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import { createEmitter } from '../concurrency/emitter';
@@ -8,6 +9,7 @@ import type {
   PermissionStatus,
   Unsubscribe,
 } from '../dependencies';
+import { loadStoredValue } from '../recording/stored-value';
 import type { ServiceContext } from '../service-context';
 import { buildDelete, buildInsert } from '../storage/sql';
 import type { LocationAccess, LocationState } from './types';
@@ -21,6 +23,9 @@ export type AccessMonitor = {
   refreshAccess: () => Promise<void>;
   requestForegroundAccess: () => Promise<void>;
   requestBackgroundAccess: () => Promise<void>;
+  declineBackgroundAccess: () => void;
+  /** Prompts once per installation, and only with background access. */
+  requestNotifications: () => Promise<void>;
   setServicesDisabled: (isDisabled: boolean) => void;
   /** Calls `listener` after each `refreshAccess`, even if nothing has changed. */
   subscribeToChecks: (listener: () => void) => Unsubscribe;
@@ -30,9 +35,15 @@ const isDenial = (status: LocationPermissions[Permission]): boolean =>
   status === 'requestable' || status === 'denied';
 
 export const createAccessMonitor = async (
-  { database, writeQueue, tasks }: ServiceContext,
+  context: ServiceContext,
   permissionClient: PermissionClient,
 ): Promise<AccessMonitor> => {
+  const { database, writeQueue, tasks } = context;
+  const areNotificationsRequested = await loadStoredValue(
+    context,
+    'areNotificationsRequested',
+    z.boolean(),
+  );
   const rows = await database.queryRows<{ permission: Permission }>(
     'SELECT permission FROM permission_denials',
   );
@@ -137,6 +148,17 @@ export const createAccessMonitor = async (
       }
     });
 
+  const requestNotifications = (): Promise<void> =>
+    promptMutex.runExclusive(async () => {
+      if (
+        permissions.background === 'granted' &&
+        !areNotificationsRequested.getValue()
+      ) {
+        areNotificationsRequested.setValue(true);
+        await permissionClient.requestNotifications();
+      }
+    });
+
   return {
     store,
     refreshAccess: () =>
@@ -147,14 +169,21 @@ export const createAccessMonitor = async (
         state => state.access === 'undetermined',
         () => permissionClient.requestForegroundLocation(),
       ),
-    requestBackgroundAccess: () =>
-      requestPermission(
+    requestBackgroundAccess: async () => {
+      await requestPermission(
         'background',
         state =>
           state.backgroundAccess === 'undetermined' &&
           permissions.foreground === 'granted',
         () => permissionClient.requestBackgroundLocation(),
-      ),
+      );
+      await requestNotifications();
+    },
+    declineBackgroundAccess: () => {
+      setDenied('background', true);
+      publishAccess();
+    },
+    requestNotifications,
     setServicesDisabled: isDisabled => {
       areServicesDisabled = isDisabled;
       publishAccess();

@@ -37,7 +37,12 @@ export const createLocationService = async (
       watchHeading: headingFeed.watchHeading,
       requestForegroundAccess: accessMonitor.requestForegroundAccess,
       requestBackgroundAccess: accessMonitor.requestBackgroundAccess,
+      declineBackgroundAccess: accessMonitor.declineBackgroundAccess,
       openDeviceSettings: () => permissionClient.openSettings(),
+      openLocationSettings: () =>
+        accessMonitor.store.getState().access === 'services-disabled'
+          ? permissionClient.openLocationSettings()
+          : permissionClient.openSettings(),
     },
   };
 };

@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import { createOutlierDetector } from '../../models/gps-quality';
 import { hasValidCoordinates } from '../../models/track-filter';
 import type {
   LocationListener,
@@ -32,6 +33,7 @@ export const createPositionFeed = (
 ): PositionFeed => {
   const { store } = accessMonitor;
   const positionWatches = new Set<object>();
+  const detectOutlier = createOutlierDetector();
   let tracking: Tracking | null = null;
   let stopForegroundWatch: Unsubscribe | null = null;
 
@@ -44,7 +46,13 @@ export const createPositionFeed = (
       }
       accessMonitor.setServicesDisabled(false);
       if (hasValidCoordinates(fix)) {
-        const latestFix = { ...fix, receivedAtMs: clock.getTimeMs() };
+        const receivedAtMs = clock.getTimeMs();
+        const latestFix = {
+          ...fix,
+          receivedAtMs,
+          delayMs: Math.max(0, receivedAtMs - fix.timestampMs),
+          isOutlier: detectOutlier(fix),
+        };
         if (tracking?.mode === mode) {
           tracking.onFix(latestFix);
         }

@@ -1,12 +1,12 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { LocationFix } from '../../models';
+import type { ReceivedFix } from '../../models/gps-quality';
 import type { Unsubscribe } from '../dependencies';
 
-/** `undetermined` means that a request would show the system prompt and the user has not refused. */
+/** `undetermined` means that a request would show the system prompt and the user has not denied it. */
 export type LocationAccess =
   'undetermined' | 'granted' | 'approximate' | 'denied' | 'services-disabled';
 
-export type ReceivedFix = LocationFix & { receivedAtMs: number };
+export type { ReceivedFix };
 
 export type LocationState = {
   access: LocationAccess;
@@ -23,6 +23,12 @@ export type LocationService = {
   watchHeading: (onHeading: (headingDeg: number) => void) => Unsubscribe;
   /** Each request prompts only while its access is `undetermined`. */
   requestForegroundAccess: () => Promise<void>;
+  /** With background access, also requests the tracking notification's permission, once. */
   requestBackgroundAccess: () => Promise<void>;
+  /** Counts as a denial, without a prompt. */
+  declineBackgroundAccess: () => void;
+  /** Opens the app's page in the device's settings. */
   openDeviceSettings: () => Promise<void>;
+  /** Like `openDeviceSettings`, but opens the device's location switch while that is off. */
+  openLocationSettings: () => Promise<void>;
 };

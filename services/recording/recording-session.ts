@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 import { toTimestamp } from '../../models/timestamp';
 import { createTrackFilter, getStoredTimeMs } from '../../models/track-filter';
-import type { FilteredFix } from '../../models/track-filter';
+import type { FilteredFix } from '../../models/plausibility-filter';
 import { coalesceCalls } from '../concurrency/coalesce-calls';
 import { yieldWithQuery } from '../concurrency/yield';
 import type { EventStore, NewPoint } from '../events/event-store';
@@ -69,7 +69,7 @@ export const createRecordingSession = (
       eventStore.appendPoints(
         eventId,
         fixes
-          .flatMap(fix => filterFix(fix))
+          .flatMap(fix => filterFix.addFix(fix))
           .map(fix => createPoint(fix, resumedAtMs)),
       );
       if (pages.length > 1) {

@@ -43,7 +43,17 @@ export const createFakeDevice = () => {
   const appStateListeners = new Set<(isActive: boolean) => void>();
   const connectivityListeners = new Set<(isOnline: boolean) => void>();
   const headingListeners = new Set<(headingDeg: number) => void>();
-  const state = { timeMs: START_TIME_MS, isAppActive: true, isOnline: true };
+  const state = {
+    timeMs: START_TIME_MS,
+    deviceClockOffsetMs: 0,
+    sleepDurationMs: 0,
+    isAppActive: true,
+    isOnline: true,
+  };
+  const outputs = {
+    isWakeLockHeld: false,
+    vibrations: [] as ('short' | 'long')[],
+  };
   let appProcess = createFakeProcess();
 
   const clock = {
@@ -53,6 +63,15 @@ export const createFakeDevice = () => {
     },
     advanceTime: (durationMs: number) => {
       state.timeMs += durationMs;
+    },
+    /** Advances the time, but not the uptime. */
+    sleepDevice: (durationMs: number) => {
+      state.timeMs += durationMs;
+      state.sleepDurationMs += durationMs;
+    },
+    /** Changes the time that the app reads. `getTimeMs` and scripted fixes keep the true time. */
+    shiftDeviceClock: (changeMs: number) => {
+      state.deviceClockOffsetMs += changeMs;
     },
   };
 
@@ -70,6 +89,7 @@ export const createFakeDevice = () => {
     appProcess.killProcess();
     appProcess = createFakeProcess();
     state.isAppActive = true;
+    outputs.isWakeLockHeld = false;
     const { addListener, guardCall } = appProcess;
     return {
       ...storage.createDependencies(appProcess),
@@ -94,7 +114,16 @@ export const createFakeDevice = () => {
         isActive: () => state.isAppActive,
         watchAppState: listener => addListener(appStateListeners, listener),
       },
-      clock: { getTimeMs: clock.getTimeMs },
+      clock: {
+        getTimeMs: () => state.timeMs + state.deviceClockOffsetMs,
+        getUptimeMs: () => state.timeMs - START_TIME_MS - state.sleepDurationMs,
+      },
+      wakeLock: {
+        setHeld: isHeld => {
+          outputs.isWakeLockHeld = isHeld;
+        },
+      },
+      vibrator: { vibrate: length => outputs.vibrations.push(length) },
     };
   };
 
@@ -106,6 +135,7 @@ export const createFakeDevice = () => {
     location: location.controls,
     permissions: permissions.controls,
     picker,
+    outputs,
     playFixes,
     /** Delivers one fix, timed now. */
     emitPosition: (offset: Offset, overrides?: Partial<LocationFix>) =>

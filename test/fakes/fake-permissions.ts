@@ -17,7 +17,9 @@ export const createFakePermissions = () => {
     answers: createGrants(),
     photoSources: { camera: true, library: true },
     requestCounts: { foreground: 0, background: 0 },
+    notificationRequestCount: 0,
     openSettingsCount: 0,
+    openLocationSettingsCount: 0,
   };
 
   const requestLocation = (permission: keyof LocationPermissions) => {
@@ -39,6 +41,12 @@ export const createFakePermissions = () => {
     requestForegroundLocation: guardCall(() => requestLocation('foreground')),
     requestBackgroundLocation: guardCall(() => requestLocation('background')),
     requestPhotoSource: guardCall(source => controls.photoSources[source]),
+    requestNotifications: guardCall(() => {
+      controls.notificationRequestCount += 1;
+    }),
+    openLocationSettings: guardCall(() => {
+      controls.openLocationSettingsCount += 1;
+    }),
     openSettings: guardCall(() => {
       controls.openSettingsCount += 1;
     }),

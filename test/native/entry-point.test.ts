@@ -13,6 +13,9 @@ installNativeModules('ios', {
   RNFSManager: createFileSystemModule().RNFSManager,
   RNFusedLocation: {},
   CompassHeading: {},
+  RNShare: { getConstants: () => ({}) },
+  RNDocumentPicker: {},
+  ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   RNCNetInfo: {
     configure: jest.fn(),
     getCurrentState: async () => ({ isConnected: true }),

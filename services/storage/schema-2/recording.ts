@@ -1,1 +1,6 @@
-export const RECORDING_STATEMENTS: string[] = [];
+export const RECORDING_STATEMENTS = [
+  `CREATE TABLE recorder_values (
+    name TEXT NOT NULL PRIMARY KEY,
+    valueJson TEXT NOT NULL
+  )`,
+];

@@ -15,16 +15,14 @@ export const recordingTexts = {
     conflictMessage:
       'Only one event can record at a time. Pause it and record here instead?',
     conflictConfirm: 'Pause it and record here',
-    backgroundTitle: 'Record with the screen locked',
-    backgroundMessage:
-      'Allow location all the time so that Swathmap can keep recording your route in your pocket or behind other apps.',
-    backgroundConfirm: 'Continue',
-    backgroundCancel: 'Not now',
     failedTitle: 'Recording didn’t start',
     failedMessage:
       'Swathmap couldn’t start the GPS. Check that location is on and allowed, then press Record again.',
-    writeError:
-      'Can’t save right now. Free up some storage and keep Swathmap open: your walk will be saved as soon as there is room.',
+    writeError: {
+      'storage-full':
+        'Can’t save: your phone’s storage is full. Free some space before you close Swathmap.',
+      other: 'Can’t save right now. Keep Swathmap open while it tries again.',
+    },
     openEvent: 'Open event',
     interruptionTitle: '“{{name}}” was paused',
     interruption: {
@@ -37,6 +35,18 @@ export const recordingTexts = {
       'services-disabled':
         'Location was switched off. Your walk is saved up to {{time}}.',
     },
+  },
+  disclosure: {
+    foregroundTitle: 'Use your location',
+    backgroundTitle: 'Record with the screen locked',
+    message:
+      'While you record, Swathmap uses location data to map the ground you cover, even when the app is closed or not in use. It stays on this phone.',
+    foregroundHint: 'It also shows where you are and pins your finds.',
+    backgroundHint: 'For this, choose “Allow all the time” next.',
+    iosMessage:
+      'With your location always allowed, Swathmap keeps mapping the ground you cover in your pocket or behind other apps, until you pause or stop.',
+    continue: 'Continue',
+    decline: 'Not now',
   },
   tracking: {
     notificationTitle: 'Swathmap is recording',
@@ -56,6 +66,6 @@ export const recordingTexts = {
     'services-disabled':
       'Location is switched off on this phone. Switch it on to use your position.',
     foregroundOnly:
-      'Recording only while Swathmap is on screen. Allow location all the time to record with it locked.',
+      'Recording only while Swathmap is on screen. Allow location all the time.',
   },
 } as const;
