@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import uuid from 'react-native-uuid';
 import { FIND_TYPES } from '../models';
-import type { Coordinate } from '../models';
+import type { Coordinate, FindType } from '../models';
 import { toCalendarDate } from '../models/calendar-date';
 import { DEFAULT_MARKERS } from '../models/markers';
 import { toTimestamp } from '../models/timestamp';
@@ -10,7 +10,7 @@ import { getDistanceM } from '../models/track-distance';
 import type { Database, SqlStatement } from '../services/dependencies';
 import { buildFindInsert } from '../services/storage/find-queries';
 import { buildInsert, buildInserts } from '../services/storage/sql';
-import { generateLandTracks } from './scenarios';
+import { generateLandTracks, generateVisitTracks } from './scenarios';
 import { createRandom } from './scenarios/random';
 
 const WEEK_MS = 7 * 24 * 3600 * 1000;
@@ -21,12 +21,23 @@ const EVENT_NAMES = [
   'Along the hedge',
   'Morning pass',
 ];
+const FIND_NOTES: Record<FindType, string[]> = {
+  coin: ['Edward I penny, 15 cm down', 'Worn halfpenny', 'Victorian sixpence'],
+  tool: ['Lead spindle whorl', 'Brass thimble'],
+  jewelry: ['Copper ring', 'Brooch, pin missing'],
+  relic: ['Spectacle buckle', 'Crotal bell, still rings'],
+  trash: ['Ring pull', 'Shotgun cap'],
+  custom: ['Flattened on one side'],
+};
 
-type SampleSize = {
+export type SampleSize = {
   name: string;
   eventCount: number;
   pointCount: number;
   findCount: number;
+  swathM?: number;
+  /** Each event covers the same hectare, instead of a plot of its own. */
+  isRevisited?: boolean;
 };
 
 export const SAMPLE_SIZES = {
@@ -44,6 +55,19 @@ export const SAMPLE_SIZES = {
     pointCount: 200_000,
     findCount: 2000,
   },
+  visits: {
+    name: 'Church Field',
+    eventCount: 50,
+    pointCount: 180_000,
+    findCount: 250,
+    isRevisited: true,
+  },
+  finds: {
+    name: 'Old Fairground',
+    eventCount: 10,
+    pointCount: 20_000,
+    findCount: 20_000,
+  },
 } satisfies Record<string, SampleSize>;
 
 export type SampleSizeName = keyof typeof SAMPLE_SIZES;
@@ -53,6 +77,7 @@ type SampleEvent = {
   name: string;
   startMs: number;
   track: Coordinate[];
+  swathM: number;
   findCount: number;
   seed: number;
 };
@@ -66,6 +91,7 @@ const buildEventStatements = ({
   name,
   startMs,
   track,
+  swathM,
   findCount,
   seed,
 }: SampleEvent): SqlStatement[] => {
@@ -119,7 +145,7 @@ const buildEventStatements = ({
       landId,
       type,
       customLabel: type === 'custom' ? 'Musket ball' : null,
-      notes: null,
+      notes: FIND_NOTES[type][pointIndex % 3] ?? null,
       positionSource: 'gps',
       accuracyM: 4,
       foundAt,
@@ -133,7 +159,7 @@ const buildEventStatements = ({
       landId,
       name,
       date: toCalendarDate(startMs),
-      swathM: 1.5,
+      swathM,
       status: 'finished',
       distanceM: sumBy(passLines, getLengthM),
       durationS: track.length,
@@ -150,36 +176,41 @@ type SampleOptions = {
   size: SampleSize;
   origin: Coordinate;
   seed: number;
-  onProgress: (fraction: number) => void;
+  onProgress?: (fraction: number) => void;
 };
 
-/** Inserts a land of weekly events. The app derives their footprints at its next launch. */
+/** Inserts a land of weekly events, and resolves with its id. The app derives their footprints at its next launch. */
 export const insertSampleLand = async (
   database: Database,
   { size, origin, seed, onProgress }: SampleOptions,
-): Promise<void> => {
-  const { name, eventCount, pointCount, findCount } = size;
+): Promise<string> => {
+  const { name, eventCount, pointCount, findCount, swathM = 1.5 } = size;
   const landId = uuid.v4();
   const firstStartMs = Date.now() - eventCount * WEEK_MS;
   const createdAt = toTimestamp(firstStartMs);
   await database.executeBatch([
     buildInsert('lands', { id: landId, name, createdAt, updatedAt: createdAt }),
   ]);
-  for (const [index, track] of generateLandTracks(eventCount, {
-    origin,
-    pointCount,
-    seed,
-  }).entries()) {
+  const options = { origin, pointCount, seed, positionError: 'phone' } as const;
+  const tracks = size.isRevisited
+    ? generateVisitTracks(eventCount, {
+        ...options,
+        pointCount: pointCount / eventCount,
+      })
+    : generateLandTracks(eventCount, options);
+  for (const [index, track] of tracks.entries()) {
     await database.executeBatch(
       buildEventStatements({
         landId,
         name: EVENT_NAMES[index % EVENT_NAMES.length],
         startMs: firstStartMs + index * WEEK_MS,
         track,
+        swathM,
         findCount: findCount / eventCount,
         seed: seed + index,
       }),
     );
-    onProgress((index + 1) / eventCount);
+    onProgress?.((index + 1) / eventCount);
   }
+  return landId;
 };
