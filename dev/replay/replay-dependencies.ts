@@ -1,3 +1,6 @@
+import { asyncNoop, noop } from 'es-toolkit/function';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import type { LocationFix } from '../../models';
 import type {
   Clock,
@@ -6,18 +9,23 @@ import type {
   LocationListener,
   LocationPermissions,
 } from '../../services/dependencies';
+import type { FileDependencies } from '../../services/files/file-dependencies';
+import { createNodeFiles } from '../files/node-files';
 
 const grantLocation = async (): Promise<LocationPermissions> => ({
   foreground: 'granted',
   background: 'granted',
 });
 
-const watchNothing = () => (): void => {};
+const watchNothing = (): (() => void) => noop;
 
 /** The dependencies of one process on a phone with every location permission and no camera. */
 export const createReplayDependencies = (
   database: Database,
   clock: Clock,
+  files: FileDependencies = createNodeFiles({
+    rootDirectory: path.join(tmpdir(), `swathmap-${process.pid}`),
+  }),
 ): { dependencies: Dependencies; emitFix: (fix: LocationFix) => void } => {
   let trackingListener: LocationListener | null = null;
   return {
@@ -40,7 +48,9 @@ export const createReplayDependencies = (
         requestForegroundLocation: grantLocation,
         requestBackgroundLocation: grantLocation,
         requestPhotoSource: async () => false,
-        openSettings: async () => {},
+        requestNotifications: asyncNoop,
+        openSettings: asyncNoop,
+        openLocationSettings: asyncNoop,
       },
       photoPicker: { pickPhotos: async () => ({ status: 'unavailable' }) },
       photoStorage: {
@@ -49,11 +59,13 @@ export const createReplayDependencies = (
             `A replay has no photo directory for ${temporaryUri}`,
           );
         },
-        deleteFile: async () => {},
+        deleteFile: asyncNoop,
         listFileNames: async () => [],
         getFileUri: fileName => fileName,
       },
-      files: {},
+      files,
+      wakeLock: { setHeld: noop },
+      vibrator: { vibrate: noop },
       headingSource: { watchHeading: watchNothing },
       connectivitySource: { watchConnectivity: watchNothing },
       appStateSource: { isActive: () => true, watchAppState: watchNothing },
