@@ -40,7 +40,7 @@ const clipToRect = (rings: Ring[], rect: GridRect): Ring[] => {
 };
 
 /** Sutherland–Hodgman clipping, which retains the winding number of every point on `side`. */
-const clipToHalfPlane = (
+export const clipToHalfPlane = (
   ring: Ring,
   { axis, position }: Seam,
   side: -1 | 1,
