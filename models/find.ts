@@ -6,8 +6,11 @@ import {
   storedNoteSchema,
 } from './validation';
 import { coordinateSchema, idSchema, timestampSchema } from './values';
+import type { Coordinate } from './values';
 
 export const MAX_PHOTO_COUNT = 10;
+/** At this map scale, a press that is 10 dp off has the error of the least accurate usable fix. */
+export const MAX_PLACEMENT_METERS_PER_DP = 2.5;
 export const FIND_TYPES = [
   'coin',
   'tool',
@@ -75,18 +78,41 @@ export const findDraftSchema = markerStyleSchema.extend({
   findId: idSchema.nullable().default(null),
   eventId: idSchema,
   position: coordinateSchema.nullable().default(null),
+  positionSource: findSchema.shape.positionSource.default(null),
+  accuracyM: findSchema.shape.accuracyM.default(null),
+  /** When the form of a new find was opened. */
+  startedAt: timestampSchema.nullable().default(null),
+  /** Null for a new find until the user sets it; see `getDefaultFoundAt`. */
+  foundAt: timestampSchema.nullable().default(null),
   type: findSchema.shape.type,
   customLabel: z.string().default(''),
   notes: z.string().default(''),
-  /** True once the user has chosen a marker; a change of `type` then keeps it. */
-  isMarkerCustomized: z.boolean().default(false),
   photos: z.array(draftPhotoSchema).default([]),
 });
 export type FindDraft = z.infer<typeof findDraftSchema>;
 
-const commonInputSchema = markerStyleSchema.extend({
-  findId: idSchema.nullable(),
-  eventId: idSchema,
+export type DraftPosition = Pick<
+  FindDraft,
+  'position' | 'positionSource' | 'accuracyM'
+>;
+
+export const getGpsPosition = ({
+  lat,
+  lng,
+  accuracyM,
+}: Coordinate & { accuracyM: number }): DraftPosition => ({
+  position: { lat, lng },
+  positionSource: 'gps',
+  accuracyM,
+});
+
+export const getManualPosition = (position: Coordinate): DraftPosition => ({
+  position,
+  positionSource: 'manual',
+  accuracyM: null,
+});
+
+const commonInputSchema = findDraftSchema.omit({ startedAt: true }).extend({
   position: coordinateSchema,
   notes: noteSchema,
   photos: z.array(draftPhotoSchema).max(MAX_PHOTO_COUNT),
@@ -104,16 +130,26 @@ export const findInputSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-export type FindMarker = Pick<
-  Find,
-  'id' | 'lat' | 'lng' | 'type' | 'customLabel' | 'markerColor' | 'markerIcon'
->;
+export type FindMarker = MarkerStyle &
+  Pick<Find, 'id' | 'eventId' | 'lat' | 'lng' | 'type' | 'customLabel'>;
 
-export type FindDetail = Find & { photos: Photo[] };
+export type FindTitleFields = Pick<Find, 'type' | 'customLabel' | 'findNumber'>;
+
+type ParentNames = { eventName: string; landName: string };
+
+export type FindDetail = Find & ParentNames & { photos: Photo[] };
+
+export type FindListItem = MarkerStyle &
+  FindTitleFields &
+  ParentNames &
+  Pick<Find, 'id' | 'notes' | 'foundAt'> & {
+    /** `localUri` of the first photo. */
+    photoLocalUri: string | null;
+  };
 
 export type FindSummary = {
   /** Descending by `count`; types without a find are omitted. */
-  typeCounts: { type: FindType; count: number }[];
+  typeCounts: { type: FindType; count: number; findIds: string[] }[];
   /** Every photo of the event, oldest find first. */
-  photos: Photo[];
+  photos: (Photo & FindTitleFields)[];
 };

@@ -21,3 +21,21 @@ export const DEFAULT_MARKERS: Record<FindType, MarkerStyle> = {
   trash: { markerColor: MARKER_COLORS.grey, markerIcon: 'trash' },
   custom: { markerColor: MARKER_COLORS.purple, markerIcon: 'star' },
 };
+
+/** The marker after a change to `nextType`. Color and icon each follow it unless the user chose them. */
+export const getMarkerForType = (
+  current: MarkerStyle & { type: FindType },
+  nextType: FindType,
+  chosenValues: Partial<MarkerStyle>,
+): MarkerStyle => {
+  const getValue = <Key extends keyof MarkerStyle>(
+    key: Key,
+  ): MarkerStyle[Key] =>
+    key in chosenValues || current[key] !== DEFAULT_MARKERS[current.type][key]
+      ? current[key]
+      : DEFAULT_MARKERS[nextType][key];
+  return {
+    markerColor: getValue('markerColor'),
+    markerIcon: getValue('markerIcon'),
+  };
+};

@@ -4,22 +4,46 @@ import DateTimePicker, {
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
-import { DateButton } from '../components/forms/DateButton';
 import type { DatePickerProps } from '../components/forms/date-picker-props';
+import { PickerButton } from '../components/finds/PickerButton';
+import { CalendarIcon, ClockIcon } from '../components/generic/icons';
 import { parseCalendarDate, toCalendarDate } from '../models/calendar-date';
+import { parseLocalTime, toTimeOfDay } from '../models/time-of-day';
+import type { TimeOfDay } from '../models/time-of-day';
+import { formatDate } from '../translation/locale-formats';
 
-/** Opens Android's date dialog, or toggles iOS's calendar below the button. */
+/** A day without a daylight-saving change, on which every time of day exists. */
+const TIME_PICKER_DATE = '2026-01-14';
+
+const MODES = {
+  date: {
+    icon: CalendarIcon,
+    iosDisplay: 'inline',
+    parseValue: parseCalendarDate,
+    formatValue: toCalendarDate,
+  },
+  time: {
+    icon: ClockIcon,
+    iosDisplay: 'spinner',
+    parseValue: (time: TimeOfDay): Date =>
+      parseLocalTime(TIME_PICKER_DATE, time),
+    formatValue: toTimeOfDay,
+  },
+} as const;
+
+/** Opens Android's dialog, or toggles iOS's picker below the button. */
 export const NativeDatePicker = ({
+  mode = 'date',
   value,
   accessibilityLabel,
   onChange,
 }: DatePickerProps): ReactElement => {
-  const [isCalendarVisible, setIsCalendarVisible] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const { icon, iosDisplay, parseValue, formatValue } = MODES[mode];
   const pickerProps = {
-    mode: 'date',
-    value: parseCalendarDate(value),
-    onValueChange: (_event: unknown, date: Date) =>
-      onChange(toCalendarDate(date)),
+    mode,
+    value: parseValue(value),
+    onValueChange: (_event: unknown, date: Date) => onChange(formatValue(date)),
   } as const;
 
   const handlePress = (): void => {
@@ -27,19 +51,20 @@ export const NativeDatePicker = ({
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open(pickerProps);
     } else {
-      setIsCalendarVisible(!isCalendarVisible);
+      setIsPickerVisible(!isPickerVisible);
     }
   };
 
   return (
     <View>
-      <DateButton
-        value={value}
+      <PickerButton
+        text={formatDate(pickerProps.value, mode)}
+        icon={icon}
         accessibilityLabel={accessibilityLabel}
         onPress={handlePress}
       />
-      {isCalendarVisible && (
-        <DateTimePicker {...pickerProps} display="inline" />
+      {isPickerVisible && (
+        <DateTimePicker {...pickerProps} display={iosDisplay} />
       )}
     </View>
   );

@@ -1,65 +1,101 @@
-import { noop } from 'es-toolkit/function';
-import { useState } from 'react';
+import { findKey } from 'es-toolkit/object';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FIND_TYPES } from '../../models';
-import type { FindDraft } from '../../models';
-import { DEFAULT_MARKERS } from '../../models/markers';
-import { findInputSchema } from '../../models/find';
-import { formatCoordinate } from '../../translation/measurements';
+import type { Coordinate, MarkerStyle } from '../../models';
+import { getManualPosition } from '../../models/find';
+import { DEFAULT_MARKERS, getMarkerForType } from '../../models/markers';
+import { countCodePoints, MAX_NOTE_LENGTH } from '../../models/validation';
+import { useServices } from '../app/app-context';
+import { useClockSelector } from '../app/live-state';
+import { useOneTimeQuery } from '../app/queries';
+import { QueryFallbackScreen } from '../app/QueryFallback';
 import { ChoiceField } from '../forms/ChoiceField';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
-import { useEntityForm } from '../forms/use-entity-form';
-import { useServices } from '../app/app-context';
-import { Caption } from '../generic/AppText';
+import { useConfirmedDelete } from '../forms/use-confirmed-delete';
 import { Button } from '../generic/Button';
 import { TrashIcon } from '../generic/icons';
-import { MarkerDisc } from './MarkerDisc';
-import { useOneTimeQuery } from '../app/queries';
-import { QueryFallbackScreen } from '../app/QueryFallback';
-import { useConfirmedDelete } from '../forms/use-confirmed-delete';
 import { useAppNavigation } from '../navigation';
 import type { ScreenProps } from '../navigation';
+import { EventAndTimeFields } from './EventAndTimeFields';
 import { readInitialDraft } from './initial-draft';
+import type { InitialDraft } from './initial-draft';
+import { MarkerDisc } from './MarkerDisc';
 import { MarkerFields } from './MarkerFields';
+import { NotesField } from './NotesField';
 import { PhotosField } from './PhotosField';
-import { PositionRequest } from './PositionRequest';
-import { useDraftStorage } from './use-draft-storage';
+import { PositionField } from './PositionField';
+import { RestoredDraftBanner } from './RestoredDraftBanner';
+import { useFindForm } from './use-find-form';
+import { usePositionRequest } from './use-position-request';
+
+type Props = {
+  initial: InitialDraft;
+  isRestored: boolean;
+  placedPosition: Coordinate | undefined;
+};
 
 const FindForm = ({
-  initialDraft,
+  initial,
   isRestored,
-}: {
-  initialDraft: FindDraft;
-  isRestored: boolean;
-}): ReactElement => {
+  placedPosition,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { finds } = useServices();
   const navigation = useAppNavigation();
   const confirmDelete = useConfirmedDelete();
   const [isAddingPhotos, setIsAddingPhotos] = useState(false);
-  const { form, leaveForm, updateValues, ...saveControls } = useEntityForm({
-    schema: findInputSchema,
-    initialValues: initialDraft,
-    isInitiallyUnsaved: isRestored,
-    saveValues: (_output, values) => finds.saveFind(values),
-    // A draft that cannot be discarded is offered again at the next launch.
-    onClose: () => finds.discardDraft().catch(noop),
-  });
-  const draft = form.watch();
-  const { findId, position } = draft;
-  const isLabelMissing =
-    draft.type === 'custom' && draft.customLabel.trim() === '';
+  const [chosenMarker, setChosenMarker] = useState<Partial<MarkerStyle>>({});
+  const {
+    form,
+    draft,
+    event,
+    foundAt,
+    leaveForm,
+    updateValues,
+    ...saveControls
+  } = useFindForm(initial, isRestored);
+  const { findId, eventId, position, startedAt, markerColor, markerIcon } =
+    draft;
+  const hadNoPosition = initial.draft.position === null;
 
-  useDraftStorage(() =>
-    isRestored || form.formState.isDirty ? form.getValues() : null,
+  const positionRequest = usePositionRequest(
+    hadNoPosition && !isRestored && startedAt ? Date.parse(startedAt) : null,
+    updateValues,
+  );
+  const applyPlacement = useEffectEvent((coordinate: Coordinate) =>
+    updateValues(getManualPosition(coordinate)),
+  );
+  useEffect(() => {
+    if (placedPosition) {
+      applyPlacement(placedPosition);
+    }
+  }, [placedPosition]);
+
+  const notesLength = countCodePoints(draft.notes.trim());
+  // Only an edited time is checked, because the device clock may have been set back.
+  const isInFuture = useClockSelector(
+    nowMs =>
+      draft.foundAt !== initial.draft.foundAt && Date.parse(foundAt) > nowMs,
+  );
+  const saveBlocker = findKey(
+    {
+      position: position === null,
+      label: draft.type === 'custom' && draft.customLabel.trim() === '',
+      notes: notesLength > MAX_NOTE_LENGTH,
+      date: isInFuture,
+      photos: isAddingPhotos,
+    },
+    Boolean,
   );
 
   const deleteFind = async (id: string): Promise<void> => {
+    const { customLabel, type, photos } = initial.draft;
     const isDeleted = await confirmDelete({
-      name: initialDraft.customLabel || t(`finds.types.${initialDraft.type}`),
-      message: t('finds.deleteMessage', { count: initialDraft.photos.length }),
+      name: customLabel || t(`finds.types.${type}`),
+      message: t('finds.deleteMessage', { count: photos.length }),
       deleteEntity: () => finds.deleteFind(id),
     });
     if (isDeleted) {
@@ -67,18 +103,30 @@ const FindForm = ({
     }
   };
 
+  const positionField = (
+    <PositionField
+      value={draft}
+      request={positionRequest}
+      onPlaceOnMap={() =>
+        navigation.navigate('FindPosition', {
+          eventId,
+          findId,
+          position,
+          marker: { markerColor, markerIcon },
+        })
+      }
+    />
+  );
+
   return (
     <FormScreen
       title={t(findId === null ? 'finds.newTitle' : 'finds.edit')}
-      isSaveDisabled={position === null || isLabelMissing || isAddingPhotos}
+      subtitle={t('finds.inEvent', { name: event.name })}
+      saveDisabledReason={saveBlocker && t(`finds.saveDisabled.${saveBlocker}`)}
       {...saveControls}
     >
-      {position === null && (
-        <PositionRequest
-          isRestored={isRestored}
-          onPosition={nextPosition => form.setValue('position', nextPosition)}
-        />
-      )}
+      {isRestored && <RestoredDraftBanner />}
+      {hadNoPosition && positionField}
       <ChoiceField
         label={t('finds.type')}
         columnCount={3}
@@ -89,10 +137,7 @@ const FindForm = ({
         }))}
         value={draft.type}
         onChange={type =>
-          updateValues({
-            type,
-            ...(!draft.isMarkerCustomized && DEFAULT_MARKERS[type]),
-          })
+          updateValues({ type, ...getMarkerForType(draft, type, chosenMarker) })
         }
       />
       {draft.type === 'custom' && (
@@ -100,31 +145,29 @@ const FindForm = ({
           control={form.control}
           name="customLabel"
           label={t('finds.label')}
-          hint={isLabelMissing ? t('finds.labelHint') : undefined}
         />
       )}
-      <TextField
-        control={form.control}
-        name="notes"
-        label={t('finds.notes')}
-        multiline
-      />
+      <NotesField form={form} length={notesLength} />
       <PhotosField
         draft={draft}
-        onChange={photos => updateValues({ photos })}
+        onChange={updatePhotos =>
+          updateValues({ photos: updatePhotos(form.getValues('photos')) })
+        }
         onBusyChange={setIsAddingPhotos}
       />
       <MarkerFields
         value={draft}
-        onChange={changes =>
-          updateValues({ ...changes, isMarkerCustomized: true })
-        }
+        onChange={changes => {
+          setChosenMarker({ ...chosenMarker, ...changes });
+          updateValues(changes);
+        }}
       />
-      {position && (
-        <Caption>
-          {t('finds.position', { position: formatCoordinate(position) })}
-        </Caption>
-      )}
+      {!hadNoPosition && positionField}
+      <EventAndTimeFields
+        event={event}
+        foundAt={foundAt}
+        onChange={updateValues}
+      />
       {findId !== null && (
         <Button
           label={t('finds.delete')}
@@ -145,8 +188,9 @@ export const FindFormScreen = ({
   );
   return query.data ? (
     <FindForm
-      initialDraft={query.data}
+      initial={query.data}
       isRestored={route.params.isRestored ?? false}
+      placedPosition={route.params.placedPosition}
     />
   ) : (
     <QueryFallbackScreen query={query} />

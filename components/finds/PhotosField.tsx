@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +30,11 @@ const PhotoNotice = ({ source, failure }: Notice): ReactElement => {
   const { location } = useServices();
   return (
     <Banner
-      severity={failure === 'copy-failed' ? 'error' : 'warning'}
+      severity={
+        failure === 'copy-failed' || failure === 'storage-full'
+          ? 'error'
+          : 'warning'
+      }
       message={
         failure === 'denied' || failure === 'unavailable'
           ? t(`photos.${failure}.${source}`)
@@ -49,7 +54,8 @@ const PhotoNotice = ({ source, failure }: Notice): ReactElement => {
 
 type Props = {
   draft: FindDraft;
-  onChange: (photos: DraftPhoto[]) => void;
+  /** Receives a function, because the photos can change while a picker is open. */
+  onChange: (updatePhotos: (photos: DraftPhoto[]) => DraftPhoto[]) => void;
   /** True from opening a source until its photos have been copied. */
   onBusyChange: (isBusy: boolean) => void;
 };
@@ -66,15 +72,11 @@ export const PhotosField = ({
   const addPhotos = useSingleFlight(async (source: PhotoSource) => {
     setNotice(null);
     onBusyChange(true);
-    try {
-      const { photos, failure } = await finds.addPhotos(draft, source);
-      onChange(photos);
-      setNotice(failure && { source, failure });
-    } catch {
-      setNotice({ source, failure: 'copy-failed' });
-    } finally {
-      onBusyChange(false);
-    }
+    const { photos, failure } = await finds.addPhotos(draft, source);
+    const newPhotos = differenceBy(photos, draft.photos, photo => photo.id);
+    onChange(currentPhotos => [...currentPhotos, ...newPhotos]);
+    setNotice(failure && { source, failure });
+    onBusyChange(false);
   });
 
   return (
@@ -88,7 +90,7 @@ export const PhotosField = ({
         photos={draft.photos}
         onRemove={photoId => {
           setNotice(null);
-          onChange(draft.photos.filter(photo => photo.id !== photoId));
+          onChange(photos => photos.filter(photo => photo.id !== photoId));
         }}
       />
       {notice && <PhotoNotice {...notice} />}

@@ -1,58 +1,78 @@
-import type { FindDraft } from '../../models';
-import { getCurrentFix } from '../../models/gps-quality';
-import { DEFAULT_MARKERS } from '../../models/markers';
+import type { Coordinate, FindDraft } from '../../models';
+import {
+  findDraftSchema,
+  getGpsPosition,
+  getManualPosition,
+} from '../../models/find';
 import type { FindDetail } from '../../models/find';
+import { DEFAULT_MARKERS } from '../../models/markers';
+import type { EventDetail } from '../../models/read-models';
+import { toTimestamp } from '../../models/timestamp';
+import type { RecordingService } from '../../services/recording/types';
 import type { Services } from '../../services/types';
 import type { RouteParams } from '../navigation';
+import { getCurrentFix } from '../../models/gps-quality';
 
-const createEditDraft = ({
-  id,
-  eventId,
-  lat,
-  lng,
-  type,
-  markerColor,
-  markerIcon,
-  ...find
-}: FindDetail): FindDraft => ({
-  findId: id,
-  eventId,
-  position: { lat, lng },
-  type,
-  customLabel: find.customLabel ?? '',
-  notes: find.notes ?? '',
-  markerColor,
-  markerIcon,
-  isMarkerCustomized:
-    markerColor !== DEFAULT_MARKERS[type].markerColor ||
-    markerIcon !== DEFAULT_MARKERS[type].markerIcon,
-  photos: find.photos,
-});
+export type InitialDraft = { draft: FindDraft; event: EventDetail };
 
-/** The Find form's first values; null if the find or the stored draft no longer exists. */
-export const readInitialDraft = async (
-  { finds, location, clock }: Services,
+export const getRecordingEventId = (
+  recording: RecordingService,
+  landId: string,
+): string | null => {
+  const { activeRecording } = recording.store.getState();
+  return activeRecording?.landId === landId ? activeRecording.eventId : null;
+};
+
+const createEditDraft = (find: FindDetail): FindDraft =>
+  findDraftSchema.parse({
+    ...find,
+    findId: find.id,
+    position: find,
+    customLabel: find.customLabel ?? '',
+    notes: find.notes ?? '',
+  });
+
+const createNewDraft = async (
+  { events, recording, location, clock }: Services,
+  eventId: string,
+  position: Coordinate | undefined,
+): Promise<FindDraft | null> => {
+  // Read before the query, which can wait behind other database work.
+  const startedAtMs = clock.getTimeMs();
+  const fix = getCurrentFix(location.store.getState().latestFix, startedAtMs);
+  const event = await events.getEvent(eventId);
+  return (
+    event &&
+    findDraftSchema.parse({
+      eventId: getRecordingEventId(recording, event.landId) ?? eventId,
+      startedAt: toTimestamp(startedAtMs),
+      type: 'coin',
+      ...DEFAULT_MARKERS.coin,
+      ...(position ? getManualPosition(position) : fix && getGpsPosition(fix)),
+    })
+  );
+};
+
+const readDraft = async (
+  services: Services,
   { eventId, findId, position, isRestored }: RouteParams['FindForm'],
 ): Promise<FindDraft | null> => {
   if (isRestored) {
-    return finds.getStoredDraft();
+    return services.finds.getStoredDraft();
   }
-  if (findId !== undefined) {
-    const find = await finds.getFind(findId);
-    return find && createEditDraft(find);
+  if (findId === undefined) {
+    return createNewDraft(services, eventId, position);
   }
-  const point =
-    position ??
-    getCurrentFix(location.store.getState().latestFix, clock.getTimeMs());
-  return {
-    findId: null,
-    eventId,
-    position: point && { lat: point.lat, lng: point.lng },
-    type: 'coin',
-    customLabel: '',
-    notes: '',
-    ...DEFAULT_MARKERS.coin,
-    isMarkerCustomized: false,
-    photos: [],
-  };
+  const find = await services.finds.getFind(findId);
+  return find && createEditDraft(find);
+};
+
+/** The Find form's first values; null if the find, its event or the stored draft no longer exists. */
+export const readInitialDraft = async (
+  services: Services,
+  params: RouteParams['FindForm'],
+): Promise<InitialDraft | null> => {
+  const draft = await readDraft(services, params);
+  const event = draft && (await services.events.getEvent(draft.eventId));
+  return draft && event && { draft, event };
 };

@@ -1,34 +1,40 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Image, View } from 'react-native';
-import type { DraftPhoto } from '../../models';
+import { FlatList, View } from 'react-native';
 import {
   commonStyles,
   createThemedStyles,
   SIZES,
   useTheme,
 } from '../../stylesheets/theme';
-import { useServices } from '../app/app-context';
-import { XIcon } from '../generic/icons';
+import { ImageOffIcon, XIcon } from '../generic/icons';
 import { Touchable } from '../generic/Touchable';
+import { PhotoImage } from './PhotoImage';
 import { PhotoViewer } from './PhotoViewer';
+import type { PhotoViewerProps } from './PhotoViewer';
 
-type Props = { photos: DraftPhoto[]; onRemove?: (photoId: string) => void };
+type Props = Pick<PhotoViewerProps, 'photos' | 'getPhotoLink'> & {
+  onRemove?: (photoId: string) => void;
+};
 
 /** A row of thumbnails that open the viewer. Renders nothing without photos. */
 export const PhotoStrip = ({
   photos,
+  getPhotoLink,
   onRemove,
 }: Props): ReactElement | null => {
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
-  const { finds } = useServices();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   if (photos.length === 0) {
     return null;
   }
+  const thumbnailStyle = [
+    styles.thumbnail,
+    onRemove && styles.removableThumbnail,
+  ];
   return (
     <View>
       <FlatList
@@ -47,13 +53,15 @@ export const PhotoStrip = ({
               })}
               onPress={() => setViewerIndex(index)}
             >
-              <Image
-                source={{ uri: finds.getPhotoUri(item.localUri) }}
+              <PhotoImage
+                localUri={item.localUri}
                 resizeMethod="resize"
-                style={[
-                  styles.thumbnail,
-                  onRemove && styles.removableThumbnail,
-                ]}
+                style={thumbnailStyle}
+                fallback={
+                  <View style={[commonStyles.centered, thumbnailStyle]}>
+                    <ImageOffIcon size={28} color={theme.secondaryText} />
+                  </View>
+                }
               />
             </Touchable>
             {onRemove && (
@@ -73,6 +81,7 @@ export const PhotoStrip = ({
       {viewerIndex !== null && (
         <PhotoViewer
           photos={photos}
+          getPhotoLink={getPhotoLink}
           initialIndex={viewerIndex}
           onClose={() => setViewerIndex(null)}
         />

@@ -1,35 +1,65 @@
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Modal, StatusBar, View } from 'react-native';
+import { Modal, StatusBar, View } from 'react-native';
 import type { LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SwiperFlatList } from 'react-native-swiper-flatlist';
 import type { DraftPhoto } from '../../models';
-import { commonStyles, createThemedStyles } from '../../stylesheets/theme';
-import { useServices } from '../app/app-context';
+import {
+  commonStyles,
+  createThemedStyles,
+  SIZES,
+  useTheme,
+} from '../../stylesheets/theme';
 import { AppText } from '../generic/AppText';
+import { Button } from '../generic/Button';
+import { DoubleTapBoundary } from '../generic/DoubleTapBoundary';
 import { IconButton } from '../generic/IconButton';
-import { ChevronLeftIcon, ChevronRightIcon, XIcon } from '../generic/icons';
+import {
+  ChevronLeftIcon,
+  ChevronRightIcon,
+  ImageOffIcon,
+  MapPinIcon,
+  XIcon,
+} from '../generic/icons';
+import { PhotoImage } from './PhotoImage';
 
-type Props = {
+const MissingPhoto = ({ width, height }: LayoutRectangle): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <View
+      style={[commonStyles.centered, useStyles().missing, { width, height }]}
+    >
+      <ImageOffIcon size={48} strokeWidth={1.6} color={useTheme().onPrimary} />
+      <AppText color="onPrimary" style={commonStyles.centeredText}>
+        {t('photos.missing')}
+      </AppText>
+    </View>
+  );
+};
+
+export type PhotoViewerProps = {
   photos: DraftPhoto[];
   initialIndex: number;
+  /** A button below the photo at `index`. Pressing it closes the viewer. */
+  getPhotoLink?: (index: number) => { label: string; onPress: () => void };
   onClose: () => void;
 };
 
 export const PhotoViewer = ({
   photos,
   initialIndex,
+  getPhotoLink,
   onClose,
-}: Props): ReactElement => {
+}: PhotoViewerProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { finds } = useServices();
   const insets = useSafeAreaInsets();
   const swiperRef = useRef<SwiperFlatList>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
+  const link = getPhotoLink?.(currentIndex);
   const getPhotoLabel = (index: number): string =>
     t('photos.photo', { number: index + 1, count: photos.length });
   const showPhoto = (index: number): void =>
@@ -43,7 +73,7 @@ export const PhotoViewer = ({
       onRequestClose={onClose}
     >
       <StatusBar barStyle="light-content" />
-      <View
+      <DoubleTapBoundary
         style={[
           styles.viewer,
           { paddingTop: insets.top, paddingBottom: insets.bottom },
@@ -80,9 +110,10 @@ export const PhotoViewer = ({
                 item: DraftPhoto;
                 index: number;
               }) => (
-                <Image
+                <PhotoImage
                   aria-label={getPhotoLabel(index)}
-                  source={{ uri: finds.getPhotoUri(item.localUri) }}
+                  localUri={item.localUri}
+                  fallback={<MissingPhoto {...frame} />}
                   resizeMode="contain"
                   style={{ width: frame.width, height: frame.height }}
                 />
@@ -90,11 +121,23 @@ export const PhotoViewer = ({
             />
           )}
         </View>
+        {link && (
+          <Button
+            label={link.label}
+            icon={MapPinIcon}
+            onPress={() => {
+              onClose();
+              link.onPress();
+            }}
+            style={styles.link}
+          />
+        )}
         <View style={styles.pager}>
           <IconButton
             label={t('photos.previous')}
             icon={ChevronLeftIcon}
             color="onPrimary"
+            isRepeatable
             disabled={currentIndex === 0}
             onPress={() => showPhoto(currentIndex - 1)}
           />
@@ -103,18 +146,21 @@ export const PhotoViewer = ({
             label={t('photos.next')}
             icon={ChevronRightIcon}
             color="onPrimary"
+            isRepeatable
             disabled={currentIndex === photos.length - 1}
             onPress={() => showPhoto(currentIndex + 1)}
           />
         </View>
-      </View>
+      </DoubleTapBoundary>
     </Modal>
   );
 };
 
 const useStyles = createThemedStyles(theme => ({
-  viewer: { flex: 1, backgroundColor: theme.viewerBackground },
+  viewer: { backgroundColor: theme.viewerBackground },
   close: { alignSelf: 'flex-end', margin: 4 },
+  missing: { gap: 12, padding: 32 },
+  link: { marginHorizontal: SIZES.screenPadding, marginTop: 8 },
   pager: {
     flexDirection: 'row',
     alignItems: 'center',

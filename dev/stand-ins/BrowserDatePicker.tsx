@@ -3,6 +3,7 @@ import type { DatePickerProps } from '../../components/forms/date-picker-props';
 import { SIZES, useTheme } from '../../stylesheets/theme';
 
 export const BrowserDatePicker = ({
+  mode = 'date',
   value,
   accessibilityLabel,
   onChange,
@@ -20,7 +21,7 @@ export const BrowserDatePicker = ({
   };
   return (
     <input
-      type="date"
+      type={mode}
       aria-label={accessibilityLabel}
       value={value}
       onChange={event => onChange(event.target.value)}

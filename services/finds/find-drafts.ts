@@ -1,153 +1,124 @@
-import type { DraftPhoto, FindDraft, PhotoSource } from '../../models';
-import { MAX_PHOTO_COUNT } from '../../models/find';
-import type {
-  Dependencies,
-  PhotoPickResult,
-  PickedPhoto,
-  SqlStatement,
-} from '../dependencies';
+import type { DraftPhoto, FindDraft } from '../../models';
+import { coalesceCalls } from '../concurrency/coalesce-calls';
+import type { SqlStatement } from '../dependencies';
 import type { ServiceContext } from '../service-context';
 import {
   buildDraftDelete,
   buildDraftUpsert,
   readDraft,
 } from '../storage/find-queries';
-import type { AddPhotosResult, FindService } from './types';
+import type { PendingWrite } from '../storage/write-queue';
 import type { PhotoFiles } from './photo-files';
+import type { FindService } from './types';
 
-type FindDrafts = Pick<FindService, 'addPhotos' | 'storeDraft'> & {
+/** The state of one Find form, from its first write to Save or Discard. */
+export type OpenDraft = {
+  /** The latest values, whose write may be pending. */
+  values: FindDraft | null;
+  /** Files of every version of `values`, including photos that the user has removed. */
+  fileNames: Set<string>;
+  isPickerOpen: boolean;
+};
+
+export type FindDrafts = Pick<FindService, 'storeDraft' | 'discardDraft'> & {
+  /** A different object after each Save or Discard. */
+  getOpenDraft: () => OpenDraft;
+  /** Stores `values` at once. The caller holds `PhotoFiles.mutex`. */
+  writeDraft: (values: FindDraft) => Promise<void>;
   /**
    * Commits `statements` with the deletion of the stored draft, then deletes the files of the draft
    * and of `replacedPhotos` that are no longer referenced. The caller holds `PhotoFiles.mutex`.
    */
-  closeDraft: (
+  commitDraft: (
     statements: SqlStatement[],
     replacedPhotos: DraftPhoto[],
   ) => Promise<void>;
 };
 
+const createOpenDraft = (): OpenDraft => ({
+  values: null,
+  fileNames: new Set(),
+  isPickerOpen: false,
+});
+
 export const createFindDrafts = (
-  { database }: ServiceContext,
-  { permissionClient, photoPicker }: Dependencies,
-  photoFiles: PhotoFiles,
+  { database, tasks, writeQueue }: ServiceContext,
+  { mutex, deleteIfUnreferenced }: PhotoFiles,
 ): FindDrafts => {
-  /** Files of every version of the open draft, including photos that the user has removed. */
-  const draftFileNames = new Set<string>();
-  let closedDraftCount = 0;
-  let isPickerOpen = false;
+  let openDraft = createOpenDraft();
+  let pendingDeletion: PendingWrite | null = null;
 
   const trackFiles = (photos: DraftPhoto[] = []): void =>
-    photos.forEach(photo => draftFileNames.add(photo.localUri));
+    photos.forEach(photo => openDraft.fileNames.add(photo.localUri));
 
-  const writeDraft = async (draft: FindDraft): Promise<void> => {
-    trackFiles((await readDraft(database))?.photos);
-    await database.executeBatch([buildDraftUpsert(draft)]);
+  /** Precedes each write of the draft's row. Resolves true if the row exists. */
+  const prepareWrite = async (): Promise<boolean> => {
+    writeQueue.dropWrites(write => write === pendingDeletion);
+    const storedDraft = await readDraft(database);
+    trackFiles(storedDraft?.photos);
+    return storedDraft !== null;
   };
 
-  const storeDraft = (draft: FindDraft): Promise<void> =>
-    photoFiles.mutex.runExclusive(() => writeDraft(draft));
-
-  const pickPhotos = async (
-    source: PhotoSource,
-    maxCount: number,
-  ): Promise<PhotoPickResult> => {
-    try {
-      return (await permissionClient.requestPhotoSource(source))
-        ? await photoPicker.pickPhotos(source, maxCount)
-        : { status: 'denied' };
-    } catch {
-      return { status: 'unavailable' };
+  const writeDraft = async (values: FindDraft | null): Promise<void> => {
+    const isStored = await prepareWrite();
+    if (values || isStored) {
+      await database.executeBatch([
+        values ? buildDraftUpsert(values) : buildDraftDelete(),
+      ]);
     }
+    trackFiles(values?.photos);
   };
 
-  const importPhotos = async (
-    draft: FindDraft,
-    pickedPhotos: PickedPhoto[],
-    source: PhotoSource,
-  ): Promise<DraftPhoto[]> => {
-    const newPhotos: DraftPhoto[] = [];
-    for (const pickedPhoto of pickedPhotos) {
-      const photo = await photoFiles.importPhoto(pickedPhoto, source);
-      if (photo) {
-        newPhotos.push(photo);
-      }
-    }
-    try {
-      await writeDraft({ ...draft, photos: [...draft.photos, ...newPhotos] });
-      return newPhotos;
-    } catch (error) {
-      await photoFiles.deleteIfUnreferenced(
-        newPhotos.map(photo => photo.localUri),
-      );
-      throw error;
-    }
+  /** Returns the files that the draft has used. */
+  const closeDraft = (): string[] => {
+    const { fileNames } = openDraft;
+    openDraft = createOpenDraft();
+    return [...fileNames];
   };
 
-  const pickAndImportPhotos = async (
-    draft: FindDraft,
-    source: PhotoSource,
-  ): Promise<AddPhotosResult> => {
-    const { photos } = draft;
-    const maxCount = MAX_PHOTO_COUNT - photos.length;
-    if (maxCount <= 0) {
-      return { photos, failure: 'limit-reached' };
-    }
-    const closedCountAtStart = closedDraftCount;
-    await storeDraft(draft);
-    const result = await pickPhotos(source, maxCount);
-    if (result.status !== 'picked') {
-      return {
-        photos,
-        failure: result.status === 'cancelled' ? null : result.status,
-      };
-    }
-    return photoFiles.mutex.runExclusive(async () => {
-      if (closedDraftCount !== closedCountAtStart) {
-        return { photos, failure: null };
-      }
-      const acceptedPhotos = result.photos.slice(0, maxCount);
-      const newPhotos = await importPhotos(draft, acceptedPhotos, source);
-      const limitFailure =
-        result.photos.length > maxCount ? 'limit-reached' : null;
-      return {
-        photos: [...photos, ...newPhotos],
-        failure:
-          newPhotos.length < acceptedPhotos.length
-            ? 'copy-failed'
-            : limitFailure,
-      };
-    });
-  };
+  const writeLatestValues = coalesceCalls(
+    () => writeDraft(openDraft.values),
+    mutex,
+  );
 
   return {
-    storeDraft,
-    addPhotos: async (draft, source) => {
-      if (isPickerOpen) {
-        return { photos: draft.photos, failure: null };
-      }
-      isPickerOpen = true;
-      try {
-        return await pickAndImportPhotos(draft, source);
-      } catch {
-        // The draft could not be stored, so a photo could not be kept either.
-        return { photos: draft.photos, failure: 'copy-failed' };
-      } finally {
-        isPickerOpen = false;
-      }
+    getOpenDraft: () => openDraft,
+    writeDraft,
+    storeDraft: values => {
+      openDraft.values = values;
+      return writeLatestValues();
     },
-    closeDraft: async (statements, replacedPhotos) => {
-      const storedDraft = await readDraft(database);
-      // Cancelling a form that stored no draft needs no write, so it works on a full disk.
-      if (storedDraft || statements.length > 0) {
-        await database.executeBatch([...statements, buildDraftDelete()]);
-      }
-      closedDraftCount += 1;
-      // Android never answers for a picker whose task was removed.
-      isPickerOpen = false;
-      trackFiles(storedDraft?.photos);
+    commitDraft: async (statements, replacedPhotos) => {
+      await prepareWrite();
+      await database.executeBatch([...statements, buildDraftDelete()]);
       trackFiles(replacedPhotos);
-      await photoFiles.deleteIfUnreferenced([...draftFileNames]);
-      draftFileNames.clear();
+      await deleteIfUnreferenced(closeDraft());
+    },
+    discardDraft: async () => {
+      let fileDeletion: Promise<void> | undefined;
+      await mutex.runExclusive(async () => {
+        const isStored = await prepareWrite();
+        const fileNames = closeDraft();
+        const deleteFiles = (): void => {
+          fileDeletion = tasks.trackTask(
+            'delete the files of a discarded draft',
+            mutex.runExclusive(() => deleteIfUnreferenced(fileNames)),
+          );
+        };
+        if (isStored) {
+          // Queued, so that a deletion that fails on a full disk is retried.
+          pendingDeletion = {
+            eventId: null,
+            statements: [buildDraftDelete()],
+            onCommit: deleteFiles,
+          };
+          writeQueue.enqueueWrite(pendingDeletion);
+        } else {
+          deleteFiles();
+        }
+      });
+      await writeQueue.flushWrites();
+      await fileDeletion;
     },
   };
 };

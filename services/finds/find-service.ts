@@ -1,15 +1,16 @@
 import uuid from 'react-native-uuid';
-import type { FindDraft } from '../../models';
+import type { Coordinate, FindDraft } from '../../models';
 import { toTimestamp } from '../../models/timestamp';
 import { findInputSchema } from '../../models/find';
 import { parseInput } from '../../models/validation';
-import type { Dependencies } from '../dependencies';
+import type { Dependencies, SqlStatement } from '../dependencies';
 import type { ServiceContext } from '../service-context';
 import { readEvent } from '../storage/event-queries';
 import {
   buildFindInsert,
   readDraft,
   readFind,
+  readFindListItems,
   readFindMarkers,
   readFindSummary,
 } from '../storage/find-queries';
@@ -22,7 +23,19 @@ import {
 } from '../storage/sql';
 import type { FindService } from './types';
 import { createFindDrafts } from './find-drafts';
+import { createFindSearchFactory } from './find-search';
+import { createPhotoAdder } from './photo-adder';
 import type { PhotoFiles } from './photo-files';
+
+/** Clears a center that was taken from a find at `lat` and `lng`, so that it follows a correction. */
+const buildCenterReset = (
+  landId: string,
+  { lat, lng }: Coordinate,
+): SqlStatement => ({
+  sql: `UPDATE lands SET centerLat = NULL, centerLng = NULL
+        WHERE id = ? AND centerLat = ? AND centerLng = ?`,
+  parameters: [landId, lat, lng],
+});
 
 export const createFindService = (
   context: ServiceContext,
@@ -31,11 +44,7 @@ export const createFindService = (
 ): FindService => {
   const { database, clock, dataChanges } = context;
   const { mutex } = photoFiles;
-  const { addPhotos, storeDraft, closeDraft } = createFindDrafts(
-    context,
-    dependencies,
-    photoFiles,
-  );
+  const drafts = createFindDrafts(context, photoFiles);
 
   const saveFind = async (draft: FindDraft): Promise<string> => {
     const { findId, eventId, position, photos, ...fields } = parseInput(
@@ -53,20 +62,23 @@ export const createFindService = (
         : requireEntity(await readFind(database, findId), 'findId', findId);
     const id = findId ?? uuid.v4();
     const updatedAt = toTimestamp(clock.getTimeMs());
-    const columns = { ...fields, ...position, updatedAt };
-    await closeDraft(
+    const foundAt = fields.foundAt ?? savedFind?.foundAt ?? updatedAt;
+    const columns = {
+      ...fields,
+      ...position,
+      eventId,
+      landId,
+      foundAt,
+      updatedAt,
+    };
+    await drafts.commitDraft(
       [
         ...(savedFind
-          ? [buildUpdate('finds', id, columns)]
-          : buildFindInsert({
-              ...columns,
-              id,
-              eventId,
-              landId,
-              foundAt: updatedAt,
-              positionSource: null,
-              accuracyM: null,
-            })),
+          ? [
+              buildUpdate('finds', id, columns),
+              buildCenterReset(landId, savedFind),
+            ]
+          : buildFindInsert({ ...columns, id })),
         buildDelete('photos', id, 'findId'),
         ...photos.map(photo =>
           buildInsert('photos', {
@@ -87,23 +99,26 @@ export const createFindService = (
     return id;
   };
 
+  const deleteFind = async (findId: string): Promise<void> => {
+    const photos = (await readFind(database, findId))?.photos ?? [];
+    await database.executeBatch([buildDelete('finds', findId)]);
+    dataChanges.emit();
+    await photoFiles.deleteIfUnreferenced(photos.map(photo => photo.localUri));
+  };
+
   return {
     listEventMarkers: eventId => readFindMarkers(database, 'eventId', eventId),
     listLandMarkers: landId => readFindMarkers(database, 'landId', landId),
+    listFinds: findIds => readFindListItems(database, findIds),
+    createSearch: createFindSearchFactory(context),
     getFind: findId => readFind(database, findId),
     getFindSummary: eventId => readFindSummary(database, eventId),
     saveFind: draft => mutex.runExclusive(() => saveFind(draft)),
-    deleteFind: async findId => {
-      await mutex.runExclusive(() =>
-        database.executeBatch([buildDelete('finds', findId)]),
-      );
-      dataChanges.emit();
-      await photoFiles.deleteOrphanedFiles();
-    },
-    addPhotos,
-    storeDraft,
+    deleteFind: findId => mutex.runExclusive(() => deleteFind(findId)),
+    addPhotos: createPhotoAdder(dependencies, photoFiles, drafts),
+    storeDraft: drafts.storeDraft,
     getStoredDraft: () => readDraft(database),
-    discardDraft: () => mutex.runExclusive(() => closeDraft([], [])),
+    discardDraft: drafts.discardDraft,
     getPhotoUri: localUri => dependencies.photoStorage.getFileUri(localUri),
   };
 };

@@ -12,11 +12,8 @@ import { SMALL_ROW_PAGE_SIZE } from '../storage/sql';
 export type PhotoFiles = {
   /** Held from a copy to the commit of its row, and during every deletion. */
   mutex: Mutex;
-  /** Resolves null, leaving no file, if the copy fails. */
-  importPhoto: (
-    photo: PickedPhoto,
-    source: PhotoSource,
-  ) => Promise<DraftPhoto | null>;
+  /** Rejects, leaving no file, if the copy fails. */
+  importPhoto: (photo: PickedPhoto, source: PhotoSource) => Promise<DraftPhoto>;
   /** Never rejects: the next launch deletes a file that remains. The caller holds `mutex`. */
   deleteIfUnreferenced: (fileNames: string[]) => Promise<void>;
   /** Applies `deleteIfUnreferenced` to the whole photo directory. */
@@ -57,9 +54,9 @@ export const createPhotoFiles = (
       const localUri = id + extension.toLowerCase();
       try {
         await photoStorage.importFile(temporaryUri, localUri);
-      } catch {
+      } catch (error) {
         await deleteFile(localUri);
-        return null;
+        throw error;
       }
       const addedAt = toTimestamp(clock.getTimeMs());
       return { id, localUri, width, height, source, addedAt };

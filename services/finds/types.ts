@@ -1,16 +1,50 @@
 import type { DraftPhoto, FindDraft, PhotoSource } from '../../models';
-import type { FindDetail, FindMarker, FindSummary } from '../../models/find';
+import type {
+  FindDetail,
+  FindListItem,
+  FindMarker,
+  FindSummary,
+} from '../../models/find';
 
 export type AddPhotosResult = {
   /** The draft's photos, followed by the added ones. */
   photos: DraftPhoto[];
   /** Why a requested photo was not added; null after success or cancellation. */
-  failure: 'denied' | 'unavailable' | 'limit-reached' | 'copy-failed' | null;
+  failure:
+    | 'denied'
+    | 'unavailable'
+    | 'limit-reached'
+    | 'storage-full'
+    | 'copy-failed'
+    | null;
 };
+
+export type FindSearchOptions = {
+  /** Omitted for every land. */
+  landId?: string;
+  /** The text that a query is matched against. */
+  getSearchText: (item: FindListItem) => string;
+};
+
+export type FindSearchResult = { items: FindListItem[]; hasMore: boolean };
+
+/**
+ * Resolves with the newest `limit` matches. If `query` is a number, the finds with that number come
+ * first. Rejects once `signal` is aborted.
+ */
+export type FindSearch = (
+  query: string,
+  limit: number,
+  signal?: { aborted: boolean },
+) => Promise<FindSearchResult>;
 
 export type FindService = {
   listEventMarkers: (eventId: string) => Promise<FindMarker[]>;
   listLandMarkers: (landId: string) => Promise<FindMarker[]>;
+  /** In the order of `findIds`. */
+  listFinds: (findIds: string[]) => Promise<FindListItem[]>;
+  /** The returned function keeps the rows that it has read until the data changes. */
+  createSearch: (options: FindSearchOptions) => FindSearch;
   getFind: (findId: string) => Promise<FindDetail | null>;
   getFindSummary: (eventId: string) => Promise<FindSummary>;
   /** Creates or updates the find, deletes the stored draft, and resolves with the find's id. */
@@ -21,9 +55,10 @@ export type FindService = {
     draft: FindDraft,
     source: PhotoSource,
   ) => Promise<AddPhotosResult>;
-  storeDraft: (draft: FindDraft) => Promise<void>;
+  /** Null deletes the stored draft of a form that stays open. */
+  storeDraft: (draft: FindDraft | null) => Promise<void>;
   getStoredDraft: () => Promise<FindDraft | null>;
-  /** Deletes the stored draft and the files copied for it. Saved photos stay. */
+  /** Deletes the stored draft and the files copied for it. Saved photos stay. A failed write is retried. */
   discardDraft: () => Promise<void>;
   getPhotoUri: (localUri: string) => string;
 };

@@ -1,18 +1,32 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk, compact, groupBy } from 'es-toolkit/array';
 import type { Find, FindDraft, Photo } from '../../models';
-import type { FindDetail, FindMarker, FindSummary } from '../../models/find';
+import type {
+  FindDetail,
+  FindListItem,
+  FindMarker,
+  FindSummary,
+} from '../../models/find';
 import { findDraftSchema } from '../../models/find';
 import type { Database, SqlStatement } from '../dependencies';
 import {
   buildDelete,
   buildInsert,
   formatPlaceholders,
+  INTEGER_PARAMETER,
   queryFirstRow,
   queryInPages,
+  SMALL_ROW_PAGE_SIZE,
 } from './sql';
 
 const DRAFT_ROW_ID = 1;
 const FINDS_PER_PHOTO_QUERY = 50;
+const PARENT_NAME_COLUMNS = `
+  (SELECT name FROM events WHERE id = finds.eventId) AS eventName,
+  (SELECT name FROM lands WHERE id = finds.landId) AS landName`;
+const SELECT_LIST_ITEMS = `
+  SELECT id, findNumber, type, customLabel, notes, foundAt, markerColor, markerIcon,
+  (SELECT localUri FROM photos WHERE findId = finds.id ORDER BY rowid LIMIT 1) AS photoLocalUri,
+  ${PARENT_NAME_COLUMNS} FROM finds`;
 
 export const readFindMarkers = (
   database: Database,
@@ -21,48 +35,116 @@ export const readFindMarkers = (
 ): Promise<FindMarker[]> =>
   queryInPages(database, {
     table: 'finds',
-    columns: 'id, lat, lng, type, customLabel, markerColor, markerIcon',
+    columns:
+      'id, eventId, lat, lng, type, customLabel, markerColor, markerIcon',
     filter: { column, value },
   });
-
-const readPhotos = (database: Database, findIds: string[]): Promise<Photo[]> =>
-  database.queryRows(
-    `SELECT photos.* FROM finds CROSS JOIN photos ON findId = finds.id
-     WHERE finds.id IN (${formatPlaceholders(findIds.length)})
-     ORDER BY finds.rowid, photos.rowid`,
-    findIds,
-  );
 
 export const readFind = async (
   database: Database,
   findId: string,
 ): Promise<FindDetail | null> => {
-  const find = await queryFirstRow<Find>(
+  const find = await queryFirstRow<Omit<FindDetail, 'photos'>>(
     database,
-    'SELECT * FROM finds WHERE id = ?',
+    `SELECT *, ${PARENT_NAME_COLUMNS} FROM finds WHERE id = ?`,
     [findId],
   );
-  return find && { ...find, photos: await readPhotos(database, [findId]) };
+  return (
+    find && {
+      ...find,
+      photos: await database.queryRows<Photo>(
+        'SELECT * FROM photos WHERE findId = ? ORDER BY rowid',
+        [findId],
+      ),
+    }
+  );
+};
+
+type FindListFilter = {
+  /** Omitted for every land. */
+  landId?: string;
+  findNumber?: number;
+  /** The last item of the previous page. */
+  after?: FindListItem;
+};
+
+/** Newest first. */
+export const readFindListPage = (
+  database: Database,
+  { landId, findNumber, after }: FindListFilter,
+  pageSize: number,
+): Promise<FindListItem[]> => {
+  const conditions: Required<SqlStatement>[] = compact([
+    findNumber !== undefined && {
+      sql: `findNumber = ${INTEGER_PARAMETER}`,
+      parameters: [findNumber],
+    },
+    // The unary plus keeps SQLite from preferring the land's index to the number's.
+    landId !== undefined && {
+      sql: findNumber === undefined ? 'landId = ?' : '+landId = ?',
+      parameters: [landId],
+    },
+    after && {
+      sql: `foundAt <= ? AND (foundAt < ? OR findNumber < ${INTEGER_PARAMETER}
+            OR (findNumber = ${INTEGER_PARAMETER} AND id < ?))`,
+      parameters: [
+        after.foundAt,
+        after.foundAt,
+        after.findNumber,
+        after.findNumber,
+        after.id,
+      ],
+    },
+  ]);
+  return database.queryRows(
+    `${SELECT_LIST_ITEMS} WHERE ${conditions.map(({ sql }) => sql).join(' AND ') || '1'}
+     ORDER BY foundAt DESC, findNumber DESC, id DESC LIMIT ${pageSize}`,
+    conditions.flatMap(({ parameters }) => parameters),
+  );
+};
+
+/** In the order of `findIds`, without the finds that no longer exist. */
+export const readFindListItems = async (
+  database: Database,
+  findIds: string[],
+): Promise<FindListItem[]> => {
+  const itemsById = new Map<string, FindListItem>();
+  for (const page of chunk(findIds, SMALL_ROW_PAGE_SIZE)) {
+    const items = await database.queryRows<FindListItem>(
+      `${SELECT_LIST_ITEMS} WHERE id IN (${formatPlaceholders(page.length)})`,
+      page,
+    );
+    items.forEach(item => itemsById.set(item.id, item));
+  }
+  return findIds.flatMap(id => itemsById.get(id) ?? []);
 };
 
 export const readFindSummary = async (
   database: Database,
   eventId: string,
 ): Promise<FindSummary> => {
-  const typeCounts: FindSummary['typeCounts'] = await database.queryRows(
-    `SELECT type, COUNT(*) AS count FROM finds WHERE eventId = ?
-     GROUP BY type ORDER BY count DESC, MIN(rowid)`,
-    [eventId],
-  );
-  const finds = await queryInPages<{ id: string }>(database, {
+  const finds = await queryInPages<Pick<Find, 'id' | 'type'>>(database, {
     table: 'finds',
-    columns: 'id',
+    columns: 'id, type',
     filter: { column: 'eventId', value: eventId },
   });
-  const findIds = finds.map(find => find.id);
-  const photos: Photo[] = [];
-  for (const page of chunk(findIds, FINDS_PER_PHOTO_QUERY)) {
-    photos.push(...(await readPhotos(database, page)));
+  const typeCounts = Object.values(groupBy(finds, find => find.type))
+    .map(group => ({
+      type: group[0].type,
+      count: group.length,
+      findIds: group.map(find => find.id),
+    }))
+    .sort((first, second) => second.count - first.count);
+  const photos: FindSummary['photos'] = [];
+  for (const page of chunk(finds, FINDS_PER_PHOTO_QUERY)) {
+    const pagePhotos: FindSummary['photos'] = await database.queryRows(
+      `SELECT photos.*, type, customLabel, findNumber
+       FROM finds CROSS JOIN photos ON findId = finds.id
+       WHERE finds.id IN (${formatPlaceholders(page.length)})
+       ORDER BY finds.rowid, photos.rowid`,
+      page.map(find => find.id),
+    );
+    photos.push(...pagePhotos);
   }
   return { typeCounts, photos };
 };

@@ -11,4 +11,8 @@ export const FIND_STATEMENTS = [
     lastFindNumber INTEGER NOT NULL
   )`,
   `INSERT INTO find_counter SELECT 1, COUNT(*) FROM finds`,
+  `DROP INDEX finds_by_land_and_time`,
+  `CREATE INDEX finds_by_land_and_time ON finds (landId, foundAt, findNumber, id)`,
+  `CREATE INDEX finds_by_time ON finds (foundAt, findNumber, id)`,
+  `CREATE INDEX finds_by_number ON finds (findNumber, foundAt, id)`,
 ];

@@ -19,13 +19,63 @@ export const findsTexts = {
       custom: 'Custom',
     },
     label: 'Label',
-    labelHint: 'Name your custom find to save it.',
     notes: 'Notes (optional)',
-    position: 'Pinned at {{position}}',
-    waitingForPosition:
-      'Waiting for a GPS position. You can also go back and long-press the map to place this find.',
-    positionExpired:
-      'There was no GPS position when you started this find. Pin it where you are now?',
+    notesLength: '{{length, number}} of {{maxLength, number}} characters',
+    position: 'Position',
+    pinnedAt: 'Pinned at {{position}}',
+    gpsPosition: '{{coordinate}} · ±{{accuracy}}',
+    manualPosition: '{{coordinate}} · placed by hand',
+    waitingForPosition: 'Stand at the find. Waiting for a GPS position…',
+    noPosition:
+      'No GPS position. Stand at the find and try again, or place it on the map.',
+    positionUnchanged: 'No GPS position, so the pin hasn’t moved.',
+    placeOnMap: 'Place on the map',
+    placeHint: 'Drag the map to put the pin on the spot.',
+    placeZoomHint: 'Zoom in closer to place the pin.',
+    placeConfirm: 'Place pin here',
+    zoomInTitle: 'Zoom in to place a find',
+    zoomInMessage:
+      'From this far out the pin would miss the spot. Get closer, then long-press again.',
+    event: 'Event',
+    inEvent: 'In “{{name}}”',
+    chooseEvent: 'Change event',
+    time: 'Time',
+    restoredTitle: 'Unsaved find restored',
+    restoredMessage: 'Swathmap closed before you saved this.',
+    recordingStopped:
+      'Swathmap closed, so recording stopped. To carry on with “{{name}}”, save this and press Record.',
+    saveDisabled: {
+      position: 'Set the find’s position to save it.',
+      label: 'Name your custom find to save it.',
+      notes: 'Shorten the notes to save this find.',
+      date: 'Choose a date and time that aren’t in the future.',
+      photos: 'Adding your photos…',
+    },
+    savedAs: 'Saved as',
+    hideNumber: 'Hide the number',
+    distance: '{{distance}} away',
+    arrived: 'You’re there',
+    weakSignal: 'weak GPS',
+    directionWaiting: 'No GPS position',
+    directionBlocked: 'Location is off',
+    compassPoints: {
+      n: 'North',
+      ne: 'North-east',
+      e: 'East',
+      se: 'South-east',
+      s: 'South',
+      sw: 'South-west',
+      w: 'West',
+      nw: 'North-west',
+    },
+    all: 'All finds',
+    search: 'Search finds',
+    showMore: 'Show more',
+    emptyTitle: 'No finds yet',
+    emptyMessage: 'Open an event and tap Add find where you dig something up.',
+    noMatchTitle: 'No matching finds',
+    noMatchMessage:
+      'Nothing matches “{{text}}”. Try a word from the notes, a date or the number on the bag.',
     markerColor: 'Marker colour',
     markerIcon: 'Marker icon',
     colors: {
@@ -47,6 +97,7 @@ export const findsTexts = {
       star: 'Star',
     },
   },
+  tabs: { events: 'Events, {{label}}', finds: 'Finds, {{label}}' },
   photos: {
     title: 'Photos ({{count}} of {{maxCount}})',
     camera: 'Camera',
@@ -58,8 +109,12 @@ export const findsTexts = {
     viewer: 'Photos',
     'limit-reached':
       'A find can have up to {{maxCount}} photos. Remove one to add another.',
-    'copy-failed':
-      'Couldn’t add the photo. Check that your phone has free storage, then try again.',
+    'copy-failed': 'Couldn’t add the photo. Try again.',
+    'storage-full':
+      'Couldn’t add the photo. Your phone’s storage is full: free some space, then try again.',
+    missing:
+      'This photo’s file is missing from your phone, or can’t be read. The rest of the find is safe.',
+    openFind: 'Open {{title}}',
     denied: {
       camera:
         'Camera access is off. Allow it in settings, or pick from your photo library.',
