@@ -10,7 +10,8 @@ import type { PassKey } from '../services/events/types';
 export type RouteParams = {
   Lands: undefined;
   LandDetail: { landId: string };
-  LandForm: { landId?: string };
+  /** Save moves `movedEventId` to the new land. */
+  LandForm: { landId?: string; movedEventId?: string };
   LandMap: { landId: string };
   BoundaryEditor: { landId: string };
   GpxImport: { landId: string };

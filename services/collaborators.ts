@@ -1,4 +1,5 @@
 import type { Dependencies } from './dependencies';
+import type { EventEditor } from './events/event-editor';
 import type { EventImporter } from './events/event-importer';
 import type { EventStore } from './events/event-store';
 import type { EventService, PassService } from './events/types';
@@ -12,6 +13,7 @@ export type Collaborators = {
   dependencies: Dependencies;
   settings: SettingsService;
   eventStore: EventStore;
+  landChanges: EventEditor['landChanges'];
   events: EventService;
   passes: PassService;
   importer: EventImporter;

@@ -53,21 +53,25 @@ const startServices = async (
     merger,
     refreshBoundary: boundaryUpdater.refreshBoundary,
   });
+  const recordingCollaborators = {
+    accessMonitor,
+    positionFeed,
+    eventStore,
+    merger,
+    derivedData,
+    settings,
+    dependencies,
+  };
   const { recording, recoverKilledRecording } = createRecordingService(
     context,
-    {
-      accessMonitor,
-      positionFeed,
-      eventStore,
-      merger,
-      derivedData,
-    },
+    recordingCollaborators,
   );
 
+  // First, because revoking a permission kills the process and the notice names that cause.
+  await accessMonitor.refreshAccess();
   await recoverKilledRecording();
 
   // No later step rejects, so a failed startup leaves no subscription or background task.
-  await accessMonitor.refreshAccess();
   photoFiles.deleteOrphanedFiles();
   importer.recoverKilledImport();
   derivedData.refreshAllLands();
@@ -91,6 +95,7 @@ const startServices = async (
     dependencies,
     settings,
     eventStore,
+    landChanges: editor.landChanges,
     events,
     passes,
     importer,

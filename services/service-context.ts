@@ -5,7 +5,9 @@ import type { BackgroundTasks } from './concurrency/background-tasks';
 import { createEmitter } from './concurrency/emitter';
 import type { Emitter } from './concurrency/emitter';
 import { createYield } from './concurrency/yield';
-import type { Clock, Database, Dependencies } from './dependencies';
+import type { Database, Dependencies } from './dependencies';
+import { createPassClock } from './recording/pass-clock';
+import type { PassClock } from './recording/pass-clock';
 import { createWriteQueue } from './storage/write-queue';
 import type { WriteQueue } from './storage/write-queue';
 
@@ -14,7 +16,7 @@ export type DeviceState = { isOnline: boolean; isAppActive: boolean };
 /** State that the services of one process share. */
 export type ServiceContext = {
   database: Database;
-  clock: Clock;
+  clock: PassClock;
   deviceStore: StoreApi<DeviceState>;
   tasks: BackgroundTasks;
   writeQueue: WriteQueue;
@@ -35,7 +37,7 @@ export const createServiceContext = (
   }));
   return {
     database,
-    clock,
+    clock: createPassClock(clock, deviceStore),
     deviceStore,
     tasks,
     writeQueue: createWriteQueue(database, tasks),

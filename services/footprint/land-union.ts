@@ -24,8 +24,9 @@ import {
 } from '../storage/tile-queries';
 import type { TileOwner } from '../storage/tile-queries';
 
+const TILES_PER_TRANSACTION = 3 * TILE_PAGE_SIZE;
 /** More tiles than this are reduced to their unions before the next read. */
-const MAX_HELD_TILE_COUNT = 8 * TILE_PAGE_SIZE;
+const MAX_HELD_TILE_COUNT = 6 * TILES_PER_TRANSACTION;
 
 type TileRequest = { owner: TileOwner; indexes: TileIndex[] };
 
@@ -96,7 +97,7 @@ export const updateLandUnion = async (
   try {
     for (const cells of chunk(
       Object.values(groupBy(flags, getTileKey)),
-      TILE_PAGE_SIZE,
+      TILES_PER_TRANSACTION,
     )) {
       const tiles = await computeUnions(cells);
       const coveredKeys = new Set(tiles.map(getTileKey));

@@ -38,7 +38,7 @@ export class CorruptTileError extends Error {
   }
 }
 
-/** A subquery with the columns `requestedX` and `requestedY`. */
+/** A subquery with the columns `requestedX` and `requestedY`, for 1 to 200 `indexes`. */
 const selectIndexes = (indexes: TileIndex[]): Required<SqlStatement> => ({
   sql: indexes
     .map(
@@ -118,7 +118,6 @@ export const buildTileUpserts = (
   );
 };
 
-/** `indexes` has 1 to `TILE_PAGE_SIZE` elements. */
 export const buildLandTileDelete = (
   landId: string,
   indexes: TileIndex[],
