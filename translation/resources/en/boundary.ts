@@ -1,1 +1,75 @@
-export const boundaryTexts = {} as const;
+export const boundaryTexts = {
+  boundary: {
+    title: 'Boundary',
+    fieldLabel: 'Boundary (optional)',
+    invitation: 'Draw the land’s edge to see what’s left to search.',
+    savesLandFirst: 'This saves the land first.',
+    draw: 'Draw boundary',
+    edit: 'Edit boundary',
+    remove: 'Remove boundary',
+    removeTitle: 'Remove this boundary?',
+    removeMessage: 'Your events, covered ground and finds stay as they are.',
+    removeConfirm: 'Remove',
+    removeFailure: 'Couldn’t remove the boundary',
+    cornerCount_zero: 'No corners yet',
+    cornerCount_one: '{{count, number}} corner',
+    cornerCount_other: '{{count, number}} corners',
+    corner: 'Corner {{number}}',
+    midpoint: 'Insert a corner after corner {{number}}',
+    addPosition: 'Add my position',
+    removeCorner: 'Remove corner',
+    undo: 'Undo',
+    hints: {
+      start: 'Tap each corner in turn, or walk to it and add your position.',
+      edit: 'Tap the map to add a corner. Drag one to move it, or tap it to remove it.',
+      selected: 'Drag this corner to move it, or remove it.',
+      repeated: 'There’s already a corner here. Walk to the next one.',
+    },
+    violations: {
+      minCorners:
+        'A boundary needs at least {{minCount}} corners. Tap the map to add more.',
+      maxCorners:
+        'A boundary can have up to {{maxCount}} corners. Remove some to save it.',
+      selfIntersection:
+        'The boundary crosses itself at the red sides. Move or remove a corner.',
+      minArea: 'These corners enclose no ground. Move them further apart.',
+      maxArea:
+        'A boundary can enclose up to {{maxArea}}. Make it smaller, or split the land.',
+    },
+  },
+  coverage: {
+    parts: {
+      covered: 'Covered',
+      gap: 'Narrow gaps, maybe GPS error',
+      uncovered: 'Not searched',
+    },
+    shortGap: 'Narrow gaps',
+    explanation:
+      'Not searched is ground at least {{width}} wide that none of your walks crossed. Narrower gaps may only be GPS error: you may well have swept them.',
+    percent: '{{percent, number}}%',
+    covered: 'covered',
+    uncovered: 'not searched',
+    share: '{{percent, number}}% covered',
+    computing: 'Working out what’s left to search…',
+    readError: 'What’s left to search couldn’t be loaded.',
+    landTitle: 'The whole land',
+    since: 'since {{date}}',
+    sinceTitle: 'Ground covered since',
+    sinceCaption: 'Ground covered since {{date}}',
+    coveredSince: 'Covered since {{date}}',
+    sinceMessage:
+      'After ploughing or a big tide, count only the ground you’ve covered from that day on. Nothing is deleted.',
+    anyDate: 'Any date',
+    dateLabel: 'Date',
+    useDate: 'Use this date',
+    futureDate: 'Choose today or an earlier date.',
+    sinceFailure: 'Couldn’t change the date',
+  },
+  landMap: {
+    open: 'Expand map',
+    expandSheet: 'Show layers',
+    collapseSheet: 'Hide layers',
+    finds: 'Finds',
+    trash: 'Trash',
+  },
+} as const;

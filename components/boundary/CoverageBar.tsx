@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  COVERAGE_PARTS,
+  getCoveragePercentages,
+} from '../../models/boundary-coverage';
+import type {
+  BoundaryCoverage,
+  CoveragePart,
+} from '../../models/boundary-coverage';
+import { createThemedStyles, MAP_COLORS } from '../../stylesheets/theme';
+
+/** A part that would be shown as 0 m² has no segment. */
+const MIN_SHOWN_AREA_M2 = 0.5;
+
+export const CoverageSwatch = ({
+  part,
+}: {
+  part: CoveragePart;
+}): ReactElement => {
+  const styles = useStyles();
+  return <View style={[styles.swatch, styles[part]]} />;
+};
+
+/** An empty track while there is no `coverage`. */
+export const CoverageBar = ({
+  coverage,
+}: {
+  coverage?: BoundaryCoverage | null;
+}): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!coverage) {
+    return <View style={[styles.bar, styles.track]} />;
+  }
+  const percentages = getCoveragePercentages(coverage);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={COVERAGE_PARTS.map(
+        part =>
+          `${t(`coverage.parts.${part}`)}: ${t('coverage.percent', { percent: percentages[part] })}`,
+      ).join('. ')}
+      style={styles.bar}
+    >
+      {COVERAGE_PARTS.filter(
+        part => coverage[`${part}AreaM2`] >= MIN_SHOWN_AREA_M2,
+      ).map(part => (
+        <View
+          key={part}
+          style={[
+            styles.segment,
+            styles[part],
+            { flexGrow: coverage[`${part}AreaM2`] },
+          ]}
+        />
+      ))}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(theme => ({
+  bar: {
+    height: 10,
+    flexDirection: 'row',
+    gap: 2,
+    overflow: 'hidden',
+    borderRadius: 5,
+  },
+  track: { backgroundColor: theme.panel },
+  segment: { minWidth: 3 },
+  swatch: { width: 14, height: 14, borderRadius: 4 },
+  covered: { backgroundColor: MAP_COLORS.footprint },
+  gap: { backgroundColor: theme.fieldBorder, opacity: 0.5 },
+  uncovered: { backgroundColor: MAP_COLORS.uncovered },
+}));
