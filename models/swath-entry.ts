@@ -1,3 +1,4 @@
+import { clamp, round } from 'es-toolkit/math';
 import { z } from 'zod';
 import type { UnitSystem } from '.';
 import { LENGTH_SCALES } from './units';
@@ -16,33 +17,44 @@ export type SwathEntry = {
   exactM: number | null;
 };
 
+/** Arabic, Persian, N’Ko, Devanagari, Bengali, Thai, Tibetan, Burmese and Ol Chiki. */
+const ZERO_DIGIT_CODES = [
+  0x660, 0x6f0, 0x7c0, 0x966, 0x9e6, 0xe50, 0xf20, 0x1040, 0x1c50,
+];
+/** A point, a comma, the Arabic decimal separator or the Arabic comma. */
+const SEPARATOR_PATTERN = /[.,\u066b\u060c]/;
+const DIRECTION_MARK_PATTERN = /[\u061c\u200e\u200f]/g;
+
+const toAsciiDigits = (text: string): string =>
+  text.replace(/./g, character => {
+    const digit = ZERO_DIGIT_CODES.map(
+      code => character.charCodeAt(0) - code,
+    ).find(offset => offset >= 0 && offset <= 9);
+    return String(digit ?? character);
+  });
+
+const toDisplayedWidth = (swathM: number, units: UnitSystem): number =>
+  round(swathM / LENGTH_SCALES[units].smallUnitSize, 2);
+
 export const createSwathEntry = (
   swathM: number,
   units: UnitSystem,
   decimalSeparator: string,
-): SwathEntry => {
-  const value = Number(
-    (swathM / LENGTH_SCALES[units].smallUnitSize).toFixed(2),
-  );
-  return {
-    text: String(value).replace('.', decimalSeparator),
-    units,
-    exactM: swathM,
-  };
-};
+): SwathEntry => ({
+  text: String(toDisplayedWidth(swathM, units)).replace('.', decimalSeparator),
+  units,
+  exactM: swathM,
+});
 
-/** The limits in display units, rounded inwards to one decimal so that both are accepted. */
+/** The limits as the field displays them. */
 export const getSwathLimits = (
   units: UnitSystem,
-): { min: number; max: number } => {
-  const unitM = LENGTH_SCALES[units].smallUnitSize;
-  return {
-    min: Math.ceil((MIN_SWATH_M / unitM) * 10) / 10,
-    max: Math.floor((MAX_SWATH_M / unitM) * 10) / 10,
-  };
-};
+): { min: number; max: number } => ({
+  min: toDisplayedWidth(MIN_SWATH_M, units),
+  max: toDisplayedWidth(MAX_SWATH_M, units),
+});
 
-/** Parses a `SwathEntry` to metres. Accepts a decimal point or comma, and the field's own unit. */
+/** Parses a `SwathEntry` to meters. Accepts local digits, a decimal point or comma, and the field's own unit. */
 export const swathEntrySchema = z
   .custom<SwathEntry>()
   .transform(({ text, units, exactM }, context) => {
@@ -50,11 +62,11 @@ export const swathEntrySchema = z
       return exactM;
     }
     const { smallUnit, smallUnitSize } = LENGTH_SCALES[units];
-    const digitGroups = text
-      .normalize('NFKC')
+    const digitGroups = toAsciiDigits(text.normalize('NFKC'))
+      .replace(DIRECTION_MARK_PATTERN, '')
       .trim()
       .replace(new RegExp(`${smallUnit}$`, 'i'), '')
-      .split(/[.,]/)
+      .split(SEPARATOR_PATTERN)
       .map(group => group.trim());
     const decimal = digitGroups.join('.');
     if (digitGroups.length > 2) {
@@ -70,6 +82,11 @@ export const swathEntrySchema = z
         `must be a decimal number, received "${text}"`,
       );
     }
-    return Number(decimal) * smallUnitSize;
+    const width = Number(decimal);
+    const { min, max } = getSwathLimits(units);
+    // A displayed limit can be rounded outward: 32.81 ft is 10.0005 m.
+    return width >= min && width <= max
+      ? clamp(width * smallUnitSize, MIN_SWATH_M, MAX_SWATH_M)
+      : width * smallUnitSize;
   })
   .pipe(swathSchema);

@@ -21,10 +21,21 @@ export const addViolation = (
 
 export const countCodePoints = (text: string): number => [...text].length;
 
+/** Whitespace, joiners, direction marks, fillers and variation selectors. */
+const INVISIBLE_TEXT_PATTERN =
+  /^(?:[\s\u00ad\u061c\u115f\u1160\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0]|\u034f|[\ufe00-\ufe0f])*$/;
+const OUTER_SPACE_PATTERN = /^[\s\u200b\u2060]+|[\s\u200b\u2060]+$/g;
+
+/** Removes outer spaces, zero-width ones too. Text with no visible character becomes empty. */
+export const trimText = (text: string): string =>
+  INVISIBLE_TEXT_PATTERN.test(text)
+    ? ''
+    : text.replace(OUTER_SPACE_PATTERN, '');
+
 const createTextSchema = (maxLength: number): z.ZodString =>
   z
     .string()
-    .trim()
+    .overwrite(trimText)
     .superRefine((text, context) => {
       const length = countCodePoints(text);
       if (length > maxLength) {

@@ -4,6 +4,7 @@ import { getLocales, getNumberFormatSettings } from 'react-native-localize';
 const DATE_FORMAT_OPTIONS = {
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
   month: { month: 'long' },
   time: { hour: 'numeric', minute: '2-digit' },
   timeWithSeconds: { hour: 'numeric', minute: '2-digit', second: '2-digit' },

@@ -1,8 +1,11 @@
+import { compact } from 'es-toolkit/array';
 import { i18n } from '.';
 import type { Coordinate, UnitSystem } from '../models';
 import { AREA_SCALES, LENGTH_SCALES, toQuantity } from '../models/units';
 import type { Quantity } from '../models/units';
 import { formatNumber } from './locale-formats';
+
+const MAX_EXACT_DURATION_S = 600;
 
 const padTwoDigits = (value: number): string => String(value).padStart(2, '0');
 
@@ -36,16 +39,28 @@ export const getSwathUnitLabel = (units: UnitSystem): string =>
 export const formatSwath = (swathM: number, units: UnitSystem): string =>
   `${formatNumber(swathM / LENGTH_SCALES[units].smallUnitSize)} ${getSwathUnitLabel(units)}`;
 
-/** "40 s", "42 min" or "1 h 02 min". */
-export const formatDuration = (durationS: number): string => {
-  const { hours, minutes, seconds } = splitDuration(durationS);
-  if (hours > 0) {
-    return i18n.t('duration.hours', { hours, minutes: padTwoDigits(minutes) });
-  }
-  return minutes > 0
-    ? i18n.t('duration.minutes', { minutes })
-    : i18n.t('duration.seconds', { seconds });
+const formatWholeMinutes = (durationS: number): string => {
+  const { hours, minutes } = splitDuration(durationS);
+  return hours > 0
+    ? i18n.t('duration.hours', { hours, minutes: padTwoDigits(minutes) })
+    : i18n.t('duration.minutes', { minutes });
 };
+
+/** "40 s", "42 min 17 s" or "1 h 02 min 5 s", for durations that the user may add up. */
+export const formatExactDuration = (durationS: number): string => {
+  const { seconds } = splitDuration(durationS);
+  const hasMinutes = durationS >= 60;
+  return compact([
+    hasMinutes && formatWholeMinutes(durationS),
+    (seconds > 0 || !hasMinutes) && i18n.t('duration.seconds', { seconds }),
+  ]).join(' ');
+};
+
+/** "40 s", "5 min 27 s", "42 min" or "1 h 02 min". */
+export const formatDuration = (durationS: number): string =>
+  durationS < MAX_EXACT_DURATION_S
+    ? formatExactDuration(durationS)
+    : formatWholeMinutes(durationS);
 
 /** "0:42:17". */
 export const formatTimer = (durationS: number): string => {

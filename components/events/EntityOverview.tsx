@@ -47,7 +47,7 @@ export const EntityOverview = ({
       />
       <View style={styles.lines}>
         <View style={styles.titleLine}>
-          <AppText variant="strong" numberOfLines={2} style={commonStyles.fill}>
+          <AppText variant="strong" style={styles.name}>
             {entity.name}
           </AppText>
           {!isNarrow && findPill}
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   thumbnail: { width: 76, height: 66 },
   narrowThumbnail: { width: 66 },
   lines: { flex: 1, gap: 2 },
+  name: { flex: 1, minWidth: 0 },
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   line: {
     flexDirection: 'row',

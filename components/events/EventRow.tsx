@@ -9,6 +9,7 @@ import { IconButton } from '../generic/IconButton';
 import {
   ClipboardListIcon,
   EllipsisVerticalIcon,
+  FolderInputIcon,
   PencilIcon,
   TrashIcon,
 } from '../generic/icons';
@@ -19,6 +20,7 @@ import { StatusLabel } from './StatusLabel';
 import { Touchable } from '../generic/Touchable';
 import { useConfirmedDelete } from '../forms/use-confirmed-delete';
 import { useAppNavigation } from '../navigation';
+import { useMoveEvent } from './use-move-event';
 
 export const EventRow = memo(({ event }: { event: EventOverview }) => {
   const { t } = useTranslation();
@@ -27,6 +29,7 @@ export const EventRow = memo(({ event }: { event: EventOverview }) => {
   const navigation = useAppNavigation();
   const showDialog = useShowDialog();
   const confirmDelete = useConfirmedDelete();
+  const moveEvent = useMoveEvent(event);
   const { id: eventId, landId, name } = event;
   const passes = t('counts.passes', { count: event.passCount });
 
@@ -57,6 +60,7 @@ export const EventRow = memo(({ event }: { event: EventOverview }) => {
           icon: PencilIcon,
           onPress: () => navigation.navigate('EventForm', { landId, eventId }),
         },
+        { label: t('events.move'), icon: FolderInputIcon, onPress: moveEvent },
         {
           label: t('common.delete'),
           icon: TrashIcon,

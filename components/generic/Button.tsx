@@ -14,6 +14,8 @@ import type { TouchableProps } from './Touchable';
 const CONTENT_COLORS = {
   primary: 'onPrimary',
   outline: 'accent',
+  tonal: 'accent',
+  text: 'accent',
   danger: 'onPrimary',
   dangerOutline: 'error',
 } satisfies Record<string, ThemeColor>;
@@ -74,6 +76,8 @@ const useStyles = createThemedStyles(theme => ({
   },
   primary: { backgroundColor: theme.primary, borderColor: theme.primary },
   outline: { borderColor: theme.accent },
+  tonal: { backgroundColor: theme.panel, borderColor: theme.panel },
+  text: { borderWidth: 0 },
   danger: { backgroundColor: theme.danger, borderColor: theme.danger },
   dangerOutline: { borderColor: theme.error },
 }));

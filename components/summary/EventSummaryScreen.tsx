@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { roundPassMetrics } from '../../models/pass-rounding';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { EventDetail } from '../../models/read-models';
 import type { FindSummary } from '../../models/find';
-import {
-  commonStyles,
-  createThemedStyles,
-  SIZES,
-} from '../../stylesheets/theme';
-import { PassMetrics } from '../passes/PassMetrics';
-import { useServices, useUnits } from '../app/app-context';
+import { commonStyles, SIZES } from '../../stylesheets/theme';
+import { PassList } from '../passes/PassList';
+import { useServices } from '../app/app-context';
 import { Caption, Heading } from '../generic/AppText';
 import { Button } from '../generic/Button';
-import { MapIcon, PencilIcon, RotateCcwIcon } from '../generic/icons';
+import {
+  FolderInputIcon,
+  MapIcon,
+  PencilIcon,
+  RotateCcwIcon,
+} from '../generic/icons';
 import { useServiceQuery } from '../app/queries';
 import { QueryFallbackScreen } from '../app/QueryFallback';
 import { RebuildProgress } from '../events/RebuildProgress';
+import { useMoveEvent } from '../events/use-move-event';
 import { Screen } from '../app/Screen';
 import { useSingleFlight } from '../generic/use-single-flight';
 import { useAppNavigation, useOpenEventMap } from '../navigation';
@@ -34,9 +35,8 @@ const EventSummary = ({
   findSummary: FindSummary;
 }): ReactElement => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { recording } = useServices();
-  const units = useUnits();
+  const moveEvent = useMoveEvent(event);
   const navigation = useAppNavigation();
   const openEventMap = useOpenEventMap();
   const target = { landId: event.landId, eventId: event.id };
@@ -82,16 +82,15 @@ const EventSummary = ({
           <FindTypeBars typeCounts={findSummary.typeCounts} />
           <PhotoStrip photos={findSummary.photos} />
         </View>
-        <View>
-          <Heading>{t('passes.title')}</Heading>
-          {event.passes.length === 0 && (
-            <Caption style={styles.emptyPasses}>{t('passes.empty')}</Caption>
-          )}
-          {roundPassMetrics(event.passes, units).map(pass => (
-            <View key={pass.id} style={styles.pass}>
-              <PassMetrics pass={pass} />
-            </View>
-          ))}
+        <PassList event={event} />
+        <View style={commonStyles.wrappingRow}>
+          <Button
+            label={t('events.move')}
+            icon={FolderInputIcon}
+            variant="tonal"
+            onPress={moveEvent}
+            style={commonStyles.grow}
+          />
         </View>
       </ScrollView>
     </Screen>
@@ -120,10 +119,8 @@ export const EventSummaryScreen = ({
   );
 };
 
-const useStyles = createThemedStyles(theme => ({
+const styles = StyleSheet.create({
   content: { gap: 16, padding: SIZES.screenPadding },
   section: { gap: 8 },
-  emptyPasses: { marginTop: 8 },
-  pass: { borderBottomWidth: 1, borderBottomColor: theme.divider },
   action: { flexGrow: 1, minHeight: SIZES.recordingControl },
-}));
+});

@@ -47,6 +47,27 @@ describe('the list', () => {
     expect(listEventNames()).toHaveLength(2);
   });
 
+  test('searches the dates, and clears the search when an event is added', async () => {
+    await launchWithTwoEvents();
+    await pressButton(/^North Field/);
+    for (const [searchText, expectedNames] of [
+      ['2026', ['Morning pass', 'Café Øst']],
+      ['september', ['Morning pass']],
+      ['aug 2026', ['Café Øst']],
+    ]) {
+      await enterText('Search events', searchText);
+      expect(listEventNames()).toEqual(expectedNames);
+    }
+
+    await pressButton('New event');
+    await enterText('Date', '2027-01-16');
+    await pressButton('Use “Saturday outing”');
+    await pressButton('Save');
+    await findButton('Record');
+    await pressButton('Back');
+    expect(await findButton(/^Saturday outing/)).toBeOnTheScreen();
+  });
+
   test('totals the union of the events, also after one is deleted', async () => {
     await launchWithTwoEvents();
     await pressButton(/^North Field/);
@@ -153,6 +174,7 @@ describe('another pass', () => {
     await pressButton('Finish');
     expect(await screen.findByLabelText('Duration 45 min')).toBeOnTheScreen();
     expect(screen.getByLabelText('Time searching 40 s')).toBeOnTheScreen();
+    expect(screen.getByText('Plus 45 min paused')).toBeOnTheScreen();
   });
 
   test('lists the new ground of each pass while recording', async () => {
@@ -162,8 +184,8 @@ describe('another pass', () => {
     await pressButton('Show passes and layers');
     await app.walkLine([0, 45], [0, 95]);
 
-    expect(screen.getByText('+77 m² new')).toBeOnTheScreen();
-    expect(screen.getByText('+30 m² new')).toBeOnTheScreen();
+    expect(screen.getByText('+77 m² to this event')).toBeOnTheScreen();
+    expect(screen.getByText('+30 m² to this event')).toBeOnTheScreen();
     expect(readMetric('Covered')).toBe(107);
   });
 

@@ -3,6 +3,7 @@ import {
   formatArea,
   formatDistance,
   formatDuration,
+  formatExactDuration,
   formatQuantity,
   formatTimer,
 } from '../../translation/measurements';
@@ -29,6 +30,8 @@ test.each([
 test.each([
   [0, '0 s', '0:00:00'],
   [59.9, '59 s', '0:00:59'],
+  [120, '2 min', '0:02:00'],
+  [327, '5 min 27 s', '0:05:27'],
   [2537, '42 min', '0:42:17'],
   [3720, '1 h 02 min', '1:02:00'],
   [90_000, '25 h 00 min', '25:00:00'],
@@ -37,6 +40,16 @@ test.each([
     duration,
     timer,
   ]);
+});
+
+test.each([
+  [0, '0 s'],
+  [109, '1 min 49 s'],
+  [2537, '42 min 17 s'],
+  [3720, '1 h 02 min'],
+  [3725, '1 h 02 min 5 s'],
+])('%d s is exactly %s', (durationS, expected) => {
+  expect(formatExactDuration(durationS)).toBe(expected);
 });
 
 test.each([

@@ -8,6 +8,8 @@ export const commonTexts = {
     dismiss: 'Dismiss',
     edit: 'Edit',
     loading: 'Loading',
+    move: 'Move',
+    movedTo: 'Moved to “{{name}}”',
     openSettings: 'Open settings',
     percentDone: '{{percent, number}}% done',
     retry: 'Retry',

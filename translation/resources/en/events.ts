@@ -18,6 +18,19 @@ export const eventsTexts = {
     summary: 'Summary',
     deleteMessage:
       'This also removes its covered ground, {{passes}}, {{finds}} and {{photos}}. It can’t be undone.',
+    move: 'Move to another land',
+    moveChooserTitle: 'Move “{{name}}”',
+    moveTitle: 'Move this event to “{{name}}”?',
+    moveMessage: 'Its covered ground, {{passes}} and {{finds}} move with it.',
+    moveFailed: 'Couldn’t move the event',
+    openLand: 'Open that land',
+    useName: 'Use “{{name}}”',
+    suggestedName: {
+      morning: '{{weekday}} morning',
+      afternoon: '{{weekday}} afternoon',
+      evening: '{{weekday}} evening',
+      day: '{{weekday}} outing',
+    },
     rebuilding: 'Redrawing covered ground · {{percent}}%',
     mergeFailed:
       'The covered ground couldn’t be updated, so the area is too low. Your route is saved, and Swathmap will try again.',
@@ -49,7 +62,43 @@ export const eventsTexts = {
     name: 'Pass {{index}}',
     empty: 'No passes yet. Press Record on the map to start one.',
     selectHint: 'Select a pass to see its route.',
-    addedArea: '+{{area}} new',
+    addedAreaScope: 'to this event',
+    paused: 'Plus {{duration}} paused',
+    trimmed: 'Trimmed by {{duration}}',
+    menu: 'More for pass {{index}}',
+    recordingMessage:
+      'This pass is recording. Press Stop on the map, then you can trim, move or delete it.',
+    pausedMessage:
+      'This pass is paused. Trimming or moving it ends it, and Record then starts a new pass.',
+    trim: 'Trim',
+    move: 'Move to another event',
+    moveChooserTitle: 'Move pass {{index}}',
+    moveTitle: 'Move this pass to “{{name}}”?',
+    moveMessage_zero:
+      'Its route and covered ground move. No finds were logged during it.',
+    moveMessage_one:
+      'Its route and covered ground move, with the find logged during it.',
+    moveMessage_other:
+      'Its route and covered ground move, with the {{count, number}} finds logged during it.',
+    moveSwath: 'It takes that event’s swath width, {{width}}.',
+    moveToNewEvent: 'Pass {{index}} and its finds move here when you save.',
+    moveFailed: 'Couldn’t move the pass',
+    openEvent: 'Open that event',
+    deleteTitle: 'Delete pass {{index}}?',
+    deleteMessage:
+      'This removes its route of {{duration}} and {{distance}}, and the ground that only it covered. Finds stay. It can’t be undone.',
+  },
+  trim: {
+    title: 'Trim pass {{index}}',
+    hint: 'The grey part won’t count. You can bring it back later.',
+    start: {
+      label: 'Start',
+      decrement: 'Start earlier',
+      increment: 'Start later',
+    },
+    end: { label: 'End', decrement: 'End earlier', increment: 'End later' },
+    kept: 'Keeps {{duration}} and {{distance}}',
+    undo: 'Undo trim',
   },
   summary: {
     passUnit_one: 'pass',
