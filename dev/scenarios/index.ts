@@ -40,7 +40,7 @@ const HECTARE_SIDE_M = 100;
 const ERROR_WARM_UP_COUNT = 500;
 
 /** Position error per axis: noise through two low-pass filters, plus independent jitter. */
-const ERROR_MODELS = {
+export const ERROR_MODELS = {
   low: { deviationM: 0.8, timeConstantsS: [100, 0], jitterM: 0.08 },
   /** Fitted to the deviation and autocorrelation of a stationary phone's log. */
   phone: { deviationM: 2, timeConstantsS: [20, 3], jitterM: 0.03 },
@@ -119,7 +119,7 @@ const ROUTE_FACTORIES: Record<
   beach: () => getBeachOffset,
 };
 
-const createPositionError = (
+export const createPositionError = (
   { deviationM, timeConstantsS, jitterM }: typeof ERROR_MODELS.low,
   random: Random,
 ): (() => number) => {
