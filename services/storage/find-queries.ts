@@ -23,8 +23,8 @@ const FINDS_PER_PHOTO_QUERY = 50;
 const PARENT_NAME_COLUMNS = `
   (SELECT name FROM events WHERE id = finds.eventId) AS eventName,
   (SELECT name FROM lands WHERE id = finds.landId) AS landName`;
-const SELECT_LIST_ITEMS = `
-  SELECT id, findNumber, type, customLabel, notes, foundAt, markerColor, markerIcon,
+const SELECT_LIST_ITEMS = `SELECT
+  id, findNumber, type, customLabel, notes, foundAt, markerColor, markerIcon,
   (SELECT localUri FROM photos WHERE findId = finds.id ORDER BY rowid LIMIT 1) AS photoLocalUri,
   ${PARENT_NAME_COLUMNS} FROM finds`;
 
