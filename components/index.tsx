@@ -10,6 +10,8 @@ import { FindFormScreen } from './finds/FindFormScreen';
 import { LandDetailScreen } from './lands/LandDetailScreen';
 import { LandFormScreen } from './lands/LandFormScreen';
 import { LandsScreen } from './lands/LandsScreen';
+import { FindsScreen } from './finds/FindsScreen';
+import { TrimPassScreen } from './passes/trim/TrimPassScreen';
 import type { RouteParams } from './navigation';
 import { SettingsScreen } from './settings/SettingsScreen';
 import type { InitialNavigationState } from './startup/initial-navigation-state';
@@ -45,6 +47,13 @@ export const AppNavigator = ({
         <Stack.Screen name="EventMap" component={EventMapScreen} />
         <Stack.Screen name="EventSummary" component={EventSummaryScreen} />
         <Stack.Screen name="FindForm" component={FindFormScreen} />
+        <Stack.Screen name="Finds" component={FindsScreen} />
+        <Stack.Screen
+          name="TrimPass"
+          component={TrimPassScreen}
+          // The slider starts inside the edge-swipe zone of iOS.
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

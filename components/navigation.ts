@@ -43,7 +43,10 @@ export type ScreenProps<Name extends keyof RouteParams> =
   NativeStackScreenProps<RouteParams, Name>;
 
 type EventMapTarget = { landId: string; eventId: string; findId?: string };
-type RouteEntry = { name: string; params?: Partial<EventMapTarget> };
+type RouteEntry = {
+  name: string;
+  params?: { landId?: string; eventId?: string; findId?: string | null };
+};
 
 export const useAppNavigation = (): NativeStackNavigationProp<RouteParams> =>
   useNavigation<NativeStackNavigationProp<RouteParams>>();

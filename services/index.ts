@@ -1,3 +1,4 @@
+import { withTimeout } from 'es-toolkit/promise';
 import { createBackupService } from './backup/backup-service';
 import { createBoundaryService } from './boundary/boundary-service';
 import { createBoundaryUpdater } from './boundary/boundary-updater';
@@ -24,6 +25,8 @@ import { runStartupStep } from './startup-error';
 import { migrateDatabase } from './storage/migrate-database';
 import { MIGRATIONS } from './storage/migrations';
 import type { Services } from './types';
+
+const LAUNCH_STOP_TIMEOUT_MS = 3000;
 
 const startServices = async (
   dependencies: Dependencies,
@@ -62,7 +65,7 @@ const startServices = async (
     settings,
     dependencies,
   };
-  const { recording, recoverKilledRecording } = createRecordingService(
+  const { recording, recoverKilledRecording } = await createRecordingService(
     context,
     recordingCollaborators,
   );
@@ -129,7 +132,10 @@ export const createServices = async (
   // First, so that a startup failure does not leave the tracking of a killed process running.
   await logFailure(
     'stop background tracking',
-    dependencies.locationSource.stopBackgroundTracking(),
+    withTimeout(
+      () => dependencies.locationSource.stopBackgroundTracking(),
+      LAUNCH_STOP_TIMEOUT_MS,
+    ),
   );
   const database = await runStartupStep('open-failed', () =>
     dependencies.openDatabase(),
