@@ -14,6 +14,8 @@ import { useIsNarrow } from '../generic/use-is-narrow';
 type Props = {
   entity: LandOverview | EventOverview;
   subtitle: string;
+  /** Replaces the covered area. */
+  areaText?: string;
   /** The line below `subtitle`. */
   children: ReactNode;
 };
@@ -22,6 +24,7 @@ type Props = {
 export const EntityOverview = ({
   entity,
   subtitle,
+  areaText,
   children,
 }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -37,7 +40,7 @@ export const EntityOverview = ({
     <CountPill label={t('counts.finds', { count: entity.findCount })} />
   );
   const area = entity.coveredAreaM2 > 0 && (
-    <Caption>{formatArea(entity.coveredAreaM2, units)}</Caption>
+    <Caption>{areaText ?? formatArea(entity.coveredAreaM2, units)}</Caption>
   );
   return (
     <View style={styles.overview}>

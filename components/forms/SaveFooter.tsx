@@ -8,7 +8,6 @@ import { Button } from '../generic/Button';
 import type { SaveControls } from './use-entity-form';
 
 export type SaveFooterProps = SaveControls & {
-  isSaveDisabled?: boolean;
   /** Disables Save, and is shown above it. */
   saveDisabledReason?: string;
 };
@@ -16,7 +15,6 @@ export type SaveFooterProps = SaveControls & {
 export const SaveFooter = ({
   saveForm,
   saveError,
-  isSaveDisabled,
   saveDisabledReason,
 }: SaveFooterProps): ReactElement => {
   const { t } = useTranslation();
@@ -30,7 +28,7 @@ export const SaveFooter = ({
       )}
       <Button
         label={t('common.save')}
-        disabled={isSaveDisabled || saveDisabledReason !== undefined}
+        disabled={saveDisabledReason !== undefined}
         onPress={() => saveForm()}
         style={styles.save}
       />

@@ -6,7 +6,7 @@ import type { FindSummary } from '../../models/find';
 import { commonStyles, SIZES } from '../../stylesheets/theme';
 import { PassList } from '../passes/PassList';
 import { useServices } from '../app/app-context';
-import { Caption, Heading } from '../generic/AppText';
+import { Heading } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import {
   FolderInputIcon,
@@ -22,8 +22,8 @@ import { Screen } from '../app/Screen';
 import { useSingleFlight } from '../generic/use-single-flight';
 import { useAppNavigation, useOpenEventMap } from '../navigation';
 import type { ScreenProps } from '../navigation';
-import { PhotoStrip } from '../photos/PhotoStrip';
-import { FindTypeBars } from '../finds/FindTypeBars';
+import { LandCoverageSection } from '../boundary/CoverageSummary';
+import { FindSummarySection } from '../finds/FindSummarySection';
 import { SummaryMetrics } from './SummaryMetrics';
 import { SummaryHeader } from './SummaryHeader';
 
@@ -76,12 +76,8 @@ const EventSummary = ({
         <SummaryHeader event={event} />
         <RebuildProgress eventId={event.id} />
         <SummaryMetrics event={event} />
-        <View style={styles.section}>
-          <Heading>{t('counts.finds', { count: event.findCount })}</Heading>
-          {event.findCount === 0 && <Caption>{t('summary.noFinds')}</Caption>}
-          <FindTypeBars typeCounts={findSummary.typeCounts} />
-          <PhotoStrip photos={findSummary.photos} />
-        </View>
+        <LandCoverageSection landId={event.landId} />
+        <FindSummarySection event={event} summary={findSummary} />
         <PassList event={event} />
         <View style={commonStyles.wrappingRow}>
           <Button
@@ -121,6 +117,5 @@ export const EventSummaryScreen = ({
 
 const styles = StyleSheet.create({
   content: { gap: 16, padding: SIZES.screenPadding },
-  section: { gap: 8 },
   action: { flexGrow: 1, minHeight: SIZES.recordingControl },
 });

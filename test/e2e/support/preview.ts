@@ -1,6 +1,23 @@
 import { test as baseTest, expect } from '@playwright/test';
 import sharp from 'sharp';
 
+const ORIGIN = { lat: 52.2431, lng: 0.9172 };
+const METERS_PER_DEGREE = { lat: 111_195, lng: 68_086 };
+
+/** A straight line of fixes one second apart. Positions are meters east and north of the origin. */
+export const createLeg = ([fromX, fromY], [toX, toY], speedMps) => {
+  const stepCount = Math.round(Math.hypot(toX - fromX, toY - fromY) / speedMps);
+  return Array.from({ length: stepCount + 1 }, (_, index) => ({
+    lat:
+      ORIGIN.lat +
+      (fromY + ((toY - fromY) * index) / stepCount) / METERS_PER_DEGREE.lat,
+    lng:
+      ORIGIN.lng +
+      (fromX + ((toX - fromX) * index) / stepCount) / METERS_PER_DEGREE.lng,
+    speedMps,
+  }));
+};
+
 const createPreview = page => {
   const preview = {
     getButton: name => page.getByRole('button', { name, exact: true }),
@@ -45,11 +62,15 @@ const createPreview = page => {
     },
 
     /** Presses Record and plays a walk due north at 1.25 m/s. */
-    recordLine: async (fromM, toM) => {
-      const fixCount = (toM - fromM) / 1.25 + 1;
-      const rows = Array.from({ length: fixCount }, (_, index) => {
+    recordLine: (fromM, toM) =>
+      preview.recordFixes(createLeg([0, fromM], [0, toM], 1.25)),
+
+    /** Presses Record and plays one of `fixes` each second. */
+    recordFixes: async fixes => {
+      const fixCount = fixes.length;
+      const rows = fixes.map(({ lat, lng, speedMps }, index) => {
         const time = new Date(Date.UTC(2027, 0, 9, 9, 0, index)).toISOString();
-        return `${time},,${time},${52.2431 + (fromM + index * 1.25) / 111_195},0.9172,4,1.25`;
+        return `${time},,${time},${lat},${lng},4,${speedMps}`;
       });
       const csv = [
         'receivedAt,command,timestamp,lat,lng,accuracyM,speedMps',
@@ -58,7 +79,7 @@ const createPreview = page => {
       await preview.setControl('Source', 'fix log');
       await preview.setControl('Playback speed', '20');
       await page.getByLabel('Fix log', { exact: true }).setInputFiles({
-        name: `walk-${fromM}.csv`,
+        name: `walk-${fixes[0].lat}.csv`,
         mimeType: 'text/csv',
         buffer: Buffer.from(csv),
       });
