@@ -12,6 +12,7 @@ import type { ServiceContext } from '../service-context';
 import { buildDirtyEventFlag } from '../storage/dirty-flags';
 import { readEvent } from '../storage/event-queries';
 import { readPasses } from '../storage/pass-queries';
+import { buildPointLogMove } from '../storage/point-queries';
 import { requireEntity } from '../storage/sql';
 import { buildEventWrites } from './event-writes';
 import { measurePass } from './measure-pass';
@@ -178,7 +179,7 @@ export const createEventStore = (context: ServiceContext): EventStore => {
         statements: [
           ...buildEventWrites(previous, event, clock.getTimeMs()),
           ...(previous.status === 'recording'
-            ? [buildDirtyEventFlag(eventId)]
+            ? [...buildPointLogMove(), buildDirtyEventFlag(eventId)]
             : []),
           ...statements,
         ],

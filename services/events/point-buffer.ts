@@ -1,11 +1,15 @@
 import type { TrackPoint } from '../../models';
 import type { ServiceContext } from '../service-context';
-import { readPoints } from '../storage/point-queries';
+import {
+  buildPointLogInserts,
+  buildPointLogMove,
+  readPoints,
+} from '../storage/point-queries';
 import type { PointRange } from '../storage/point-queries';
-import { buildInserts } from '../storage/sql';
 
 /** Committed points that stay in memory, so that a live merge needs no query. */
 const RETAINED_POINT_COUNT = 100;
+const MAX_LOGGED_POINT_COUNT = 250;
 
 /** Inserts new points as they arrive, and serves them from memory until they have committed. */
 export type PointBuffer = {
@@ -28,7 +32,14 @@ export const createPointBuffer = ({
       tail.push(...points);
       writeQueue.enqueueWrite({
         eventId,
-        statements: buildInserts('track_points', points, 'INSERT OR IGNORE'),
+        statements: [
+          ...buildPointLogInserts(points),
+          ...(points.some(
+            point => point.sequence % MAX_LOGGED_POINT_COUNT === 0,
+          )
+            ? buildPointLogMove()
+            : []),
+        ],
         onCommit: () =>
           tail.splice(0, sequence - tail[0].sequence - RETAINED_POINT_COUNT),
       });

@@ -88,7 +88,7 @@ test('5. Background recording', async () => {
   expect(readMetric('Distance')).toBe(170);
   expect(
     await app.device.storage.queryRows(
-      'SELECT DISTINCT segment FROM track_points',
+      'SELECT segment FROM track_points UNION SELECT segment FROM point_log',
     ),
   ).toHaveLength(1);
   await app.waitForLayer('path');

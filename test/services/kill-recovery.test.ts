@@ -56,7 +56,7 @@ const readUserData = ({ device }: TestApp) =>
       'SELECT id, name, coveredSince FROM lands',
       'SELECT id, landId, name, swathM, finishedAt FROM events',
       'SELECT id, eventId, startedAt, trimStartedAt, trimEndedAt FROM passes',
-      'SELECT * FROM track_points',
+      'SELECT * FROM track_points UNION ALL SELECT * FROM point_log ORDER BY id',
       'SELECT * FROM finds',
       'SELECT * FROM photos',
       'SELECT * FROM find_draft',

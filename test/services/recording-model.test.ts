@@ -147,7 +147,7 @@ const createSimulation = async (latencies: number[]) => {
 
   const readStoredAccuracies = async ({ id }: EventModel) => {
     const rows = await storage.queryRows(
-      'SELECT accuracyM FROM passes JOIN track_points ON passId = passes.id WHERE eventId = ? ORDER BY accuracyM',
+      'SELECT accuracyM FROM passes JOIN (SELECT * FROM track_points UNION ALL SELECT * FROM point_log) ON passId = passes.id WHERE eventId = ? ORDER BY accuracyM',
       [id],
     );
     return rows.map(row => row.accuracyM);

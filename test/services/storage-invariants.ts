@@ -107,7 +107,13 @@ export const expectConsistentStorage = async (app: TestApp) => {
   expect(
     await queryRows("SELECT id FROM events WHERE status = 'recording'"),
   ).toEqual([]);
-  for (const table of ['dirty_events', 'dirty_lands', 'dirty_land_tiles']) {
+  for (const table of [
+    'point_log',
+    'staged_points',
+    'dirty_events',
+    'dirty_lands',
+    'dirty_land_tiles',
+  ]) {
     expect(await queryRows(`SELECT * FROM ${table}`)).toEqual([]);
   }
   expect(

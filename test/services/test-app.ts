@@ -81,6 +81,9 @@ export const createTestApp = async (device = createFakeDevice()) => {
       (
         await device.storage.queryRows(`SELECT COUNT(*) AS count FROM ${table}`)
       )[0].count,
+    countPoints: async () =>
+      (await app.countRows('track_points')) +
+      (await app.countRows('point_log')),
     readScopeAreaM2: async (scope: FootprintScope) => {
       const source = app.footprints.getTileSource(scope);
       const tiles = await source.readTiles(await source.listTiles());

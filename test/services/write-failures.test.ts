@@ -34,7 +34,7 @@ test('10 minutes on a full disk stay live, and every point is stored once there 
   expect(await app.readScopeAreaM2({ type: 'event', eventId })).toEqual(
     coveredAreaM2,
   );
-  expect(await app.countRows('track_points')).toBe(9);
+  expect(await app.countPoints()).toBe(9);
 
   device.storage.isDiskFull = false;
   await device.walkLine([760, 0], [770, 0]);
@@ -84,7 +84,7 @@ test('deleting an event drops its pending writes', async () => {
   app.device.storage.onDatabaseCall = (type, statements) => {
     if (
       type === 'write' &&
-      statements.some(({ sql }) => sql.includes('INTO track_points'))
+      statements.some(({ sql }) => sql.includes('INTO point_log'))
     ) {
       throw new Error('database or disk is full');
     }

@@ -158,6 +158,10 @@ export const setUpApp = () => {
         )
       )[0].count,
 
+    countPoints: async () =>
+      (await app.countRows('track_points')) +
+      (await app.countRows('point_log')),
+
     countShapes: layerKey => {
       const layer = app.map.props.overlays.layers.find(
         ({ key }) => key === layerKey,

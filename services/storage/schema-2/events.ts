@@ -1,3 +1,13 @@
+const POINT_COLUMNS = `
+    sequence INTEGER NOT NULL,
+    id TEXT NOT NULL,
+    segment INTEGER NOT NULL,
+    lat REAL NOT NULL,
+    lng REAL NOT NULL,
+    accuracyM REAL NOT NULL,
+    heading REAL,
+    speedMps REAL,
+    timestamp TEXT NOT NULL`;
 const PASS_POINTS = 'FROM track_points WHERE passId = passes.id';
 
 export const EVENT_STATEMENTS = [
@@ -26,18 +36,12 @@ export const EVENT_STATEMENTS = [
      (SELECT mergedPointSequence FROM events WHERE id = passes.eventId) - firstSequence + 1))`,
 
   `CREATE TABLE staged_points (
-    passId TEXT NOT NULL,
-    sequence INTEGER NOT NULL,
-    id TEXT NOT NULL,
-    segment INTEGER NOT NULL,
-    lat REAL NOT NULL,
-    lng REAL NOT NULL,
-    accuracyM REAL NOT NULL,
-    heading REAL,
-    speedMps REAL,
-    timestamp TEXT NOT NULL,
+    passId TEXT NOT NULL, ${POINT_COLUMNS},
     PRIMARY KEY (passId, sequence)
   ) WITHOUT ROWID`,
+  `CREATE TABLE point_log (
+    passId TEXT NOT NULL REFERENCES passes (id) ON DELETE CASCADE, ${POINT_COLUMNS}
+  )`,
 
   `CREATE TABLE partial_footprints (
     id TEXT NOT NULL PRIMARY KEY REFERENCES events (id) ON DELETE CASCADE,
