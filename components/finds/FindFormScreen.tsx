@@ -6,7 +6,11 @@ import { FIND_TYPES } from '../../models';
 import type { Coordinate, MarkerStyle } from '../../models';
 import { getManualPosition } from '../../models/find';
 import { DEFAULT_MARKERS, getMarkerForType } from '../../models/markers';
-import { countCodePoints, MAX_NOTE_LENGTH } from '../../models/validation';
+import {
+  countCodePoints,
+  MAX_NOTE_LENGTH,
+  trimText,
+} from '../../models/validation';
 import { useServices } from '../app/app-context';
 import { useClockSelector } from '../app/live-state';
 import { useOneTimeQuery } from '../app/queries';
@@ -74,7 +78,7 @@ const FindForm = ({
     }
   }, [placedPosition]);
 
-  const notesLength = countCodePoints(draft.notes.trim());
+  const notesLength = countCodePoints(trimText(draft.notes));
   // Only an edited time is checked, because the device clock may have been set back.
   const isInFuture = useClockSelector(
     nowMs =>
@@ -83,7 +87,7 @@ const FindForm = ({
   const saveBlocker = findKey(
     {
       position: position === null,
-      label: draft.type === 'custom' && draft.customLabel.trim() === '',
+      label: draft.type === 'custom' && trimText(draft.customLabel) === '',
       notes: notesLength > MAX_NOTE_LENGTH,
       date: isInFuture,
       photos: isAddingPhotos,

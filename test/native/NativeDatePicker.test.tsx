@@ -13,7 +13,7 @@ const pressButton = () =>
   fireEvent.press(screen.getByRole('button', { name: /^Date/ }));
 const queryCalendar = () => screen.UNSAFE_queryByType('RNDateTimePicker');
 
-const openPicker = platform => {
+const openPicker = (platform, props = {}) => {
   jest.replaceProperty(Platform, 'OS', platform);
   const onChange = jest.fn();
   render(
@@ -21,6 +21,7 @@ const openPicker = platform => {
       value="2026-01-09"
       accessibilityLabel="Date"
       onChange={onChange}
+      {...props}
     />,
   );
   pressButton();
@@ -68,4 +69,36 @@ describe('Android', () => {
       expect(onChange.mock.calls).toEqual([['2026-02-03']]);
     },
   );
+});
+
+describe('the time mode', () => {
+  const TIME_PROPS = { mode: 'time', value: '09:05' };
+  const CHOSEN_TIME = new Date(2026, 0, 14, 17, 30);
+
+  it('uses a spinner on iOS', () => {
+    const onChange = openPicker('ios', TIME_PROPS);
+    expect(queryCalendar().props).toMatchObject({
+      mode: 'time',
+      displayIOS: 'spinner',
+    });
+    fireEvent(queryCalendar(), 'change', {
+      nativeEvent: { timestamp: CHOSEN_TIME.getTime() },
+    });
+    expect(onChange.mock.calls).toEqual([['17:30']]);
+  });
+
+  it('opens the time dialog on Android', () => {
+    const openDialog = jest
+      .spyOn(DateTimePickerAndroid, 'open')
+      .mockImplementation(() => {});
+    const onChange = openPicker('android', TIME_PROPS);
+    const [{ mode, value, onValueChange }] = openDialog.mock.calls[0];
+    expect([mode, value.getHours(), value.getMinutes()]).toEqual([
+      'time',
+      9,
+      5,
+    ]);
+    onValueChange({}, CHOSEN_TIME);
+    expect(onChange.mock.calls).toEqual([['17:30']]);
+  });
 });

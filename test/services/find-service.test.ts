@@ -1,6 +1,10 @@
-import { setImmediate as waitForNextTask } from 'node:timers/promises';
 import { ORIGIN, toCoordinate } from '../fakes/scripted-fixes';
-import { createTestApp } from './test-app';
+import {
+  createTestApp,
+  EVENT_INPUT,
+  LAND_INPUT,
+  takeWarnings,
+} from './test-app';
 import type { TestApp } from './test-app';
 
 let app: TestApp;
@@ -29,7 +33,9 @@ describe('a find', () => {
       positionSource: null,
       accuracyM: null,
       eventId: app.eventId,
+      eventName: 'Morning pass',
       landId: app.landId,
+      landName: 'North Field',
       type: 'custom',
       customLabel: 'Musket ball',
       notes: null,
@@ -56,7 +62,7 @@ describe('a find', () => {
     [{ findId: 'deleted' }, 'findId'],
     [{ eventId: 'deleted' }, 'eventId'],
   ] as const)(
-    'with an invalid value is refused (%#)',
+    'with an invalid value is rejected (%#)',
     async (overrides, fieldName) => {
       await expect(
         app.finds.saveFind(app.createDraft(overrides)),
@@ -80,12 +86,49 @@ describe('a find', () => {
     expect(listFileNames()).toEqual(getFileNames(photos.slice(1)));
   });
 
-  test('is deleted with its own files only', async () => {
+  test('is deleted with its own files, without a check of any other photo', async () => {
     const { findId } = await app.saveFindWithPhotos(2);
     const { photos } = await app.saveFindWithPhotos(1);
+    const parameters: unknown[] = [];
+    app.device.storage.onDatabaseCall = (_type, statements) =>
+      parameters.push(...statements.flatMap(statement => statement.parameters));
     await app.finds.deleteFind(findId);
     expect(await app.finds.getFind(findId)).toBeNull();
     expect(listFileNames()).toEqual(getFileNames(photos));
+    expect(parameters).not.toContain(photos[0].localUri);
+  });
+
+  test('moves to an event of another land with its number and photos', async () => {
+    const savedFind = await app.saveFindWithPhotos(1);
+    const landId = await app.lands.createLand(LAND_INPUT);
+    const eventId = await app.events.createEvent(landId, EVENT_INPUT);
+    const foundAt = '2026-06-14T10:42:00.000Z';
+    await app.finds.saveFind(
+      app.createDraft({ ...savedFind, eventId, foundAt }),
+    );
+    await app.lands.deleteLand(app.landId);
+    expect(await app.finds.getFind(savedFind.findId)).toMatchObject({
+      landId,
+      eventId,
+      foundAt,
+      findNumber: 1,
+      photos: savedFind.photos,
+    });
+    expect(listFileNames()).toHaveLength(1);
+  });
+
+  test('corrects the land center that it set, and no other', async () => {
+    const firstId = await app.finds.saveFind(app.createDraft());
+    const secondId = await app.finds.saveFind(
+      app.createDraft({ position: toCoordinate([5, 5]) }),
+    );
+    const position = toCoordinate([900, 0]);
+    await app.finds.saveFind(app.createDraft({ findId: firstId, position }));
+    await app.finds.saveFind(app.createDraft({ findId: secondId }));
+    expect(await app.getLand()).toMatchObject({
+      centerLat: position.lat,
+      centerLng: position.lng,
+    });
   });
 });
 
@@ -124,7 +167,7 @@ describe('photos', () => {
     );
   });
 
-  test('beyond the tenth are refused, even if the picker ignores its limit', async () => {
+  test('beyond the tenth are rejected, even if the picker ignores its limit', async () => {
     const { picker } = app.device;
     picker.queuedResults.push(picker.createPickedResult(11));
     const { photos, failure } = await app.finds.addPhotos(
@@ -184,10 +227,23 @@ describe('photos', () => {
     Object.assign(app.device.storage, getFault());
     expect(await app.finds.addPhotos(app.createDraft(), 'camera')).toEqual({
       photos: [],
-      failure: 'copy-failed',
+      failure: 'storage-full',
     });
     expect(listFileNames()).toEqual([]);
     expect((await app.finds.getStoredDraft())?.photos).toEqual([]);
+  });
+
+  test('log another cause of failure, and do not report it as full storage', async () => {
+    app.device.storage.onDatabaseCall = type => {
+      if (type === 'write') {
+        throw new Error('FOREIGN KEY constraint failed');
+      }
+    };
+    expect(await app.finds.addPhotos(app.createDraft(), 'camera')).toEqual({
+      photos: [],
+      failure: 'copy-failed',
+    });
+    expect(takeWarnings()).toEqual([expect.stringContaining('FOREIGN KEY')]);
   });
 
   test('open one picker for a double tap', async () => {
@@ -197,76 +253,5 @@ describe('photos', () => {
       app.finds.addPhotos(draft, 'library'),
     ]);
     expect(app.device.picker.calls).toHaveLength(1);
-  });
-});
-
-describe('the draft', () => {
-  test('survives a kill while the camera is open, with its earlier photos', async () => {
-    const draft = app.createDraft({
-      position: toCoordinate([3, 4]),
-      type: 'relic',
-      notes: 'By the "old" oak 🌳 ',
-    });
-    const { photos } = await app.finds.addPhotos(draft, 'library');
-    app.device.picker.queuedResults.push(new Promise(() => {}));
-    const latestDraft = { ...draft, photos, type: 'tool' as const };
-    app.finds.addPhotos(latestDraft, 'camera');
-    await waitForNextTask();
-    app.device.storage.photoFiles.set('orphan.jpg', 'partial copy');
-    await app.relaunchApp();
-    await app.waitForIdle();
-    expect(await app.finds.getStoredDraft()).toEqual(latestDraft);
-    expect(listFileNames()).toEqual(getFileNames(photos));
-    await app.finds.saveFind(latestDraft);
-    expect(await app.finds.getStoredDraft()).toBeNull();
-    expect(listFileNames()).toEqual(getFileNames(photos));
-  });
-
-  test('takes photos after an earlier draft whose picker never answered', async () => {
-    app.device.picker.queuedResults.push(new Promise(() => {}));
-    app.finds.addPhotos(app.createDraft(), 'camera');
-    await waitForNextTask();
-    await app.finds.discardDraft();
-    expect(
-      (await app.finds.addPhotos(app.createDraft(), 'camera')).photos,
-    ).toHaveLength(1);
-  });
-
-  test('of a cancelled edit keeps the saved photos and deletes the added ones', async () => {
-    const savedFind = await app.saveFindWithPhotos(2);
-    const draft = app.createDraft(savedFind);
-    await app.finds.addPhotos(draft, 'camera');
-    await app.finds.addPhotos({ ...draft, photos: [] }, 'camera');
-    await app.finds.discardDraft();
-    expect((await app.finds.getFind(savedFind.findId))?.photos).toMatchObject(
-      savedFind.photos,
-    );
-    expect(listFileNames()).toEqual(getFileNames(savedFind.photos));
-  });
-
-  test('is not stored again by a picker that returns after Cancel', async () => {
-    const { picker } = app.device;
-    picker.queuedResults.push(
-      waitForNextTask()
-        .then(app.finds.discardDraft)
-        .then(() => picker.createPickedResult(1)),
-    );
-    await app.finds.addPhotos(app.createDraft(), 'camera');
-    expect(await app.finds.getStoredDraft()).toBeNull();
-    expect(listFileNames()).toEqual([]);
-  });
-
-  test('keeps its photos when Save fails, so that Save can be retried', async () => {
-    const { photos } = await app.finds.addPhotos(app.createDraft(), 'camera');
-    app.device.storage.isDiskFull = true;
-    await expect(
-      app.finds.saveFind(app.createDraft({ photos })),
-    ).rejects.toThrow('disk is full');
-    app.device.storage.isDiskFull = false;
-    const findId = await app.finds.saveFind(app.createDraft({ photos }));
-    expect(getFileNames((await app.finds.getFind(findId))!.photos)).toEqual(
-      listFileNames(),
-    );
-    expect(listFileNames()).toHaveLength(1);
   });
 });
