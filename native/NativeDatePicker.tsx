@@ -5,7 +5,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import type { DatePickerProps } from '../components/forms/date-picker-props';
-import { PickerButton } from '../components/finds/PickerButton';
+import { PickerButton } from '../components/forms/PickerButton';
 import { CalendarIcon, ClockIcon } from '../components/generic/icons';
 import { parseCalendarDate, toCalendarDate } from '../models/calendar-date';
 import { parseLocalTime, toTimeOfDay } from '../models/time-of-day';

@@ -7,7 +7,7 @@ import { parseLocalTime, toTimeOfDay } from '../../models/time-of-day';
 import { usePlatformComponents } from '../app/app-context';
 import { useChoosers } from '../events/use-choosers';
 import { Field } from '../forms/Field';
-import { PickerButton } from './PickerButton';
+import { PickerButton } from '../forms/PickerButton';
 import { ChevronDownIcon } from '../generic/icons';
 
 type Props = {
