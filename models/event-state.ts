@@ -125,3 +125,18 @@ export const setDriveStart = (
     pass.id === passId ? { ...pass, driveStartedAt } : pass,
   ),
 });
+
+/** Moves the Record command that ended the open pass's latest pause. */
+export const setResumeTime = (
+  state: EventState,
+  timeMs: number,
+): EventState => ({
+  ...state,
+  passes: resumeOpenPass(
+    updateOpenPass(state.passes, ({ pauses, resumedAt }) => ({
+      pausedAt: pauses.at(-1)?.startedAt ?? resumedAt,
+      pauses: pauses.slice(0, -1),
+    })),
+    timeMs,
+  ),
+});

@@ -7,6 +7,7 @@ import { getDistanceM } from './track-distance';
 
 const MAX_ACCURACY_M = 25;
 const MIN_POINT_SPACING_M = 1;
+const MAX_FIRST_FIX_AGE_MS = 5000;
 
 /** The fixes that have not become points, by reason. */
 export type OmissionCounts = {
@@ -99,12 +100,15 @@ export const createTrackFilter = <
   };
 };
 
-/** A fix's own time, unless it lies outside the interval from the Record command to its delivery. */
+/**
+ * The time of a fix's measurement, from the Record command at the earliest. A fix that is dated
+ * long before Record, or after its delivery, has the time of its delivery.
+ */
 export const getStoredTimeMs = (
-  timestampMs: number,
+  { receivedAtMs, delayMs }: { receivedAtMs: number; delayMs: number },
   resumedAtMs: number,
-  receivedAtMs: number,
-): number =>
-  timestampMs < resumedAtMs || timestampMs > receivedAtMs
-    ? receivedAtMs
-    : timestampMs;
+): number => {
+  const measuredAtMs = receivedAtMs - delayMs;
+  const isMisdated = measuredAtMs < resumedAtMs - MAX_FIRST_FIX_AGE_MS;
+  return Math.max(resumedAtMs, isMisdated ? receivedAtMs : measuredAtMs);
+};

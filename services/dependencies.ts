@@ -29,9 +29,9 @@ export type LocationSource = {
    * unsubscribed, so the caller unsubscribes when the app leaves the foreground.
    */
   watchForeground: (listener: LocationListener) => Unsubscribe;
-  /** Delivers fixes in the foreground and the background. Rejects if tracking does not start. */
+  /** Delivers fixes in any app state. If tracking does not start, it rejects or stays pending. */
   startBackgroundTracking: (listener: LocationListener) => Promise<void>;
-  /** Idempotent. Also stops tracking left by a killed process. */
+  /** Idempotent. Also ends a pending start, and tracking left by a killed process. */
   stopBackgroundTracking: () => Promise<void>;
   /** False once the system has ended tracking or removed its listener. */
   isBackgroundTrackingActive: () => Promise<boolean>;

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { getRecordTarget } from '../../models/event-state';
 import type { EventDetail } from '../../models/read-models';
-import { commonStyles, SIZES } from '../../stylesheets/theme';
+import { commonStyles } from '../../stylesheets/theme';
 import { useServices } from '../app/app-context';
 import { Caption } from '../generic/AppText';
-import { Button } from '../generic/Button';
 import { useShowDialog } from '../generic/DialogProvider';
 import {
   CircleIcon,
@@ -18,13 +17,17 @@ import {
 } from '../generic/icons';
 import { useClockSelector } from '../app/live-state';
 import { isAccessBlocked } from '../location/location-hooks';
-import { useIsNarrow } from '../generic/use-is-narrow';
 import { useSingleFlight } from '../generic/use-single-flight';
 import { useAppNavigation } from '../navigation';
+import { CommandButton } from './CommandButton';
+import { useDriveOffer } from './use-drive-offer';
 import { useStartRecording } from './use-start-recording';
 
 /** Says whether Record resumes a pass or starts one; a long pause changes the answer. */
-const RecordHint = ({ passes }: Pick<EventDetail, 'passes'>): ReactElement => {
+const RecordHint = ({
+  passes,
+  isStarting,
+}: Pick<EventDetail, 'passes'> & { isStarting: boolean }): ReactElement => {
   const { t } = useTranslation();
   const hint = useClockSelector(nowMs => {
     const { action, passIndex } = getRecordTarget(passes, nowMs);
@@ -35,14 +38,14 @@ const RecordHint = ({ passes }: Pick<EventDetail, 'passes'>): ReactElement => {
       maxFontSizeMultiplier={1.3}
       style={[commonStyles.centeredText, styles.hint]}
     >
-      {hint}
+      {isStarting ? t('recording.startingHint') : hint}
     </Caption>
   );
 };
 
 type Props = { event: EventDetail; onRecordingStart: () => void };
 
-/** The commands that are valid in the event's state. */
+/** Each command keeps its own position in every state, so a repeated press never becomes another. */
 export const RecordingControls = ({
   event,
   onRecordingStart,
@@ -51,15 +54,27 @@ export const RecordingControls = ({
   const { recording, location } = useServices();
   const navigation = useAppNavigation();
   const showDialog = useShowDialog();
-  const isNarrow = useIsNarrow();
   const isBlocked = useStore(location.store, state =>
     isAccessBlocked(state.access),
   );
-  const startRecording = useStartRecording(event.id, onRecordingStart);
+  const isStarting = useStore(
+    recording.store,
+    state => state.startingEventId === event.id,
+  );
+  const isRecording = useStore(
+    recording.store,
+    state => state.activeRecording?.eventId === event.id,
+  );
+  const startRecording = useStartRecording(event, onRecordingStart);
+  const offerDriveTrim = useDriveOffer(event.id);
   const hasOpenPass = event.passes.some(pass => pass.endedAt === null);
 
   const openSummary = (): void =>
     navigation.navigate('EventSummary', { eventId: event.id });
+  const stopEvent = useSingleFlight(async () => {
+    await recording.stopEvent(event.id);
+    await offerDriveTrim();
+  });
   const finishEvent = useSingleFlight(async () => {
     const isConfirmed = await showDialog({
       title: t('recording.finishTitle'),
@@ -68,71 +83,56 @@ export const RecordingControls = ({
     });
     if (isConfirmed) {
       await recording.finishEvent(event.id);
+      await offerDriveTrim();
       openSummary();
     }
   });
-
-  const primaryAction =
-    event.status === 'recording'
-      ? {
-          label: t('recording.pause'),
-          icon: PauseIcon,
-          onPress: () => recording.pauseEvent(event.id),
-        }
-      : {
-          label: t('recording.record'),
-          icon: CircleIcon,
-          onPress: startRecording,
-          disabled: isBlocked,
-        };
-  const secondaryActions = [
-    ...(hasOpenPass
-      ? [
-          {
-            label: t('recording.stop'),
-            icon: SquareIcon,
-            onPress: () => recording.stopEvent(event.id),
-          },
-        ]
-      : []),
+  const finalCommand =
     event.status === 'finished'
       ? {
           label: t('events.summary'),
           icon: ClipboardListIcon,
           onPress: openSummary,
         }
-      : { label: t('recording.finish'), icon: FlagIcon, onPress: finishEvent },
-  ];
+      : { label: t('recording.finish'), icon: FlagIcon, onPress: finishEvent };
 
   return (
     <>
-      <View style={commonStyles.wrappingRow}>
-        <Button
-          {...primaryAction}
-          isIconFilled
-          style={[styles.control, styles.primaryControl]}
+      {!isRecording && (
+        <RecordHint passes={event.passes} isStarting={isStarting} />
+      )}
+      <View style={styles.commands}>
+        <CommandButton
+          label={t('recording.record')}
+          icon={CircleIcon}
+          widthRatio={1.15}
+          isPrimary={!isRecording}
+          isBusy={isStarting}
+          disabled={isRecording || isBlocked}
+          onPress={startRecording}
         />
-        {secondaryActions.map(({ icon, ...action }) => (
-          <Button
-            key={action.label}
-            {...action}
-            icon={isNarrow && hasOpenPass ? undefined : icon}
-            variant="outline"
-            style={styles.control}
-          />
-        ))}
+        <CommandButton
+          label={t('recording.pause')}
+          icon={PauseIcon}
+          widthRatio={1.05}
+          isPrimary={isRecording}
+          disabled={!isRecording}
+          onPress={() => recording.pauseEvent(event.id)}
+        />
+        <CommandButton
+          label={t('recording.stop')}
+          icon={SquareIcon}
+          widthRatio={1}
+          disabled={!isRecording && !isStarting && !hasOpenPass}
+          onPress={stopEvent}
+        />
+        <CommandButton {...finalCommand} widthRatio={1.6} />
       </View>
-      {event.status !== 'recording' && <RecordHint passes={event.passes} />}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  control: {
-    flexGrow: 1,
-    minHeight: SIZES.recordingControl,
-    paddingHorizontal: 7,
-  },
-  primaryControl: { flexGrow: 3 },
+  commands: { flexDirection: 'row', gap: 6 },
   hint: { marginVertical: -4 },
 });

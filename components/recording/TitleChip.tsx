@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,32 +11,44 @@ import {
 } from '../../stylesheets/theme';
 import { formatDistance } from '../../translation/measurements';
 import { useServices, useUnits } from '../app/app-context';
-import { Caption, Heading } from '../generic/AppText';
+import { AppText, Caption, Heading } from '../generic/AppText';
 import { isAccessBlocked, useGpsStatus } from '../location/location-hooks';
 import { StatusLabel } from '../events/StatusLabel';
 
 const MAX_FONT_SCALE = 1.3;
 
-const GpsQualityLabel = (): ReactElement => {
+/** The GPS accuracy, or the reason that no point is being kept. */
+const SignalLabel = ({ eventId }: { eventId: string }): ReactElement => {
   const { t } = useTranslation();
+  const { location, recording } = useServices();
   const units = useUnits();
   const { fix, quality } = useGpsStatus();
-  const isBlocked = useStore(useServices().location.store, state =>
+  const isBlocked = useStore(location.store, state =>
     isAccessBlocked(state.access),
   );
-  const problem = isBlocked ? 'unavailable' : quality !== 'good' && quality;
+  const motionState = useStore(recording.store, ({ activeRecording }) =>
+    activeRecording?.eventId === eventId
+      ? activeRecording.motionState
+      : 'walking',
+  );
+  const reason = compact([
+    isBlocked && ('unavailable' as const),
+    quality !== 'good' && quality,
+    motionState !== 'walking' && motionState,
+  ]).at(0);
   return (
-    <Caption
-      color={problem ? 'paused' : 'secondaryText'}
+    <AppText
+      variant={reason ? 'label' : 'caption'}
+      color={reason ? 'paused' : 'secondaryText'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
     >
-      {problem
-        ? t(`location.${problem}`)
+      {reason
+        ? t(`location.${reason}`)
         : fix &&
           t('location.accuracy', {
             accuracy: formatDistance(fix.accuracyM, units),
           })}
-    </Caption>
+    </AppText>
   );
 };
 
@@ -61,7 +74,7 @@ export const TitleChip = ({ event }: { event: EventDetail }): ReactElement => {
             >{`· ${t('passes.name', { index: event.passCount })}`}</Caption>
           )}
         </View>
-        <GpsQualityLabel />
+        <SignalLabel eventId={event.id} />
       </View>
     </View>
   );

@@ -1,4 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import type { SearchEvent } from '../../models';
+import { logError } from '../../services/errors';
+import type { RecordResult } from '../../services/recording/types';
 import { useServices } from '../app/app-context';
 import { useShowDialog } from '../generic/DialogProvider';
 import { useSingleFlight } from '../generic/use-single-flight';
@@ -6,11 +9,11 @@ import { useAccessRequests } from '../location/use-access-requests';
 
 /** The Record button's flow: permissions, a conflict with another event, and a failed start. */
 export const useStartRecording = (
-  eventId: string,
+  { id: eventId, landId }: Pick<SearchEvent, 'id' | 'landId'>,
   onStart: () => void,
 ): (() => Promise<void>) => {
   const { t } = useTranslation();
-  const { recording, location } = useServices();
+  const { recording, location, lands } = useServices();
   const showDialog = useShowDialog();
 
   const accessRequests = useAccessRequests();
@@ -29,8 +32,13 @@ export const useStartRecording = (
     if (!other || other.eventId === eventId) {
       return true;
     }
+    const name = other.eventName;
+    const otherLand =
+      other.landId === landId ? null : await lands.getLand(other.landId);
     const isConfirmed = await showDialog({
-      title: t('recording.conflictTitle', { name: other.eventName }),
+      title: otherLand
+        ? t('recording.conflictOnLandTitle', { name, land: otherLand.name })
+        : t('recording.conflictTitle', { name }),
       message: t('recording.conflictMessage'),
       confirmLabel: t('recording.conflictConfirm'),
     });
@@ -40,13 +48,22 @@ export const useStartRecording = (
     return isConfirmed;
   };
 
-  return useSingleFlight(async () => {
-    if (!(await requestPermissions()) || !(await pauseOtherEvent())) {
-      return;
+  const recordEvent = async (): Promise<RecordResult> => {
+    try {
+      return (await requestPermissions()) && (await pauseOtherEvent())
+        ? await recording.recordEvent(eventId)
+        : 'canceled';
+    } catch (error) {
+      logError('start recording', error);
+      return 'tracking-failed';
     }
-    if ((await recording.recordEvent(eventId)) === 'recording') {
+  };
+
+  return useSingleFlight(async () => {
+    const result = await recordEvent();
+    if (result === 'recording') {
       onStart();
-    } else {
+    } else if (result !== 'canceled') {
       await showDialog({
         title: t('recording.failedTitle'),
         message: t('recording.failedMessage'),

@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { delay } from 'es-toolkit/promise';
 import BackgroundGeolocation, {
   AccuracyAuthorization,
   AuthorizationStatus,
@@ -12,8 +12,11 @@ import type {
   LocationListener,
   LocationSource,
 } from '../../services/dependencies';
+import { logError } from '../../services/errors';
 import { toLocationFix } from './location-fix';
 import { createTrackingConfig } from './tracking-config';
+
+const ENABLED_POLL_INTERVAL_MS = 100;
 
 const hasPreciseAuthorization = ({
   status,
@@ -28,11 +31,16 @@ const hasPreciseAuthorization = ({
  * it includes a position request, which must not delay Record or a following Pause.
  */
 const enterMovingState = (): void => {
-  // The outcome also arrives as a `motionchange` event or a `location` error.
-  BackgroundGeolocation.changePace(true).catch(() => {});
+  // A failure also arrives as a `motionchange` event or a `location` error, which retries.
+  BackgroundGeolocation.changePace(true).catch(error =>
+    logError('enter the moving state', error),
+  );
 };
 
-const subscribeToEvents = (listener: LocationListener): Subscription[] => [
+const subscribeToEvents = (
+  listener: LocationListener,
+  onStationary: () => void,
+): Subscription[] => [
   BackgroundGeolocation.onLocation(
     location => {
       // Samples are the discarded attempts of a position request, and may be cached positions.
@@ -42,7 +50,7 @@ const subscribeToEvents = (listener: LocationListener): Subscription[] => [
     },
     error => {
       if (error === LocationError.Timeout) {
-        enterMovingState();
+        onStationary();
       }
       listener.onError(
         error === LocationError.PermissionDenied
@@ -53,7 +61,7 @@ const subscribeToEvents = (listener: LocationListener): Subscription[] => [
   ),
   BackgroundGeolocation.onMotionChange(({ isMoving }) => {
     if (!isMoving) {
-      enterMovingState();
+      onStationary();
     }
   }),
   BackgroundGeolocation.onProviderChange(provider => {
@@ -68,57 +76,77 @@ const subscribeToEvents = (listener: LocationListener): Subscription[] => [
 const isTrackingEnabled = async (): Promise<boolean> =>
   (await BackgroundGeolocation.getState()).enabled;
 
+/** No call waits for an earlier one, since the library may never respond to it. */
 export const createBackgroundTracker = (): Omit<
   LocationSource,
   'watchForeground'
 > => {
-  const mutex = new Mutex();
-  let subscriptions: Subscription[] = [];
+  /** Those of the latest start, until a stop is called. */
+  let activeSubscriptions: Subscription[] | null = null;
 
-  const removeSubscriptions = (): void => {
-    subscriptions.forEach(subscription => subscription.remove());
-    subscriptions = [];
-  };
+  const removeSubscriptions = (subscriptions: Subscription[] | null): void =>
+    subscriptions?.forEach(subscription => subscription.remove());
 
   const stopTracking = async (): Promise<void> => {
-    if (subscriptions.length > 0) {
-      removeSubscriptions();
-      await BackgroundGeolocation.stop();
+    const subscriptions = activeSubscriptions;
+    activeSubscriptions = null;
+    if (subscriptions) {
+      // Fixes that the library has queued still reach the listener.
+      await BackgroundGeolocation.stop().finally(() =>
+        removeSubscriptions(subscriptions),
+      );
     } else if (await isTrackingEnabled()) {
       // `enabled` survives a killed process, and the library takes commands only after `ready`.
       await BackgroundGeolocation.ready(createTrackingConfig());
-      await BackgroundGeolocation.stop();
+      if (!activeSubscriptions) {
+        await BackgroundGeolocation.stop();
+      }
+    }
+  };
+
+  const enableTracking = async (isCurrent: () => boolean): Promise<void> => {
+    // Android drops the native listeners with the Activity, which JavaScript can outlive, and only
+    // `ready` registers them again. The bridge treats any other repeated call as `setConfig`.
+    await BackgroundGeolocation.ready(createTrackingConfig());
+    let isEnabled =
+      isCurrent() && (await BackgroundGeolocation.start()).enabled;
+    // On iOS, `start` never rejects, and resolves without waiting for the SDK's state to change.
+    while (isCurrent() && !isEnabled) {
+      await delay(ENABLED_POLL_INTERVAL_MS);
+      isEnabled = await isTrackingEnabled();
+    }
+    if (!isCurrent()) {
+      throw new Error(
+        'Tracking was stopped or restarted before it was enabled',
+      );
     }
   };
 
   const startTracking = async (listener: LocationListener): Promise<void> => {
-    removeSubscriptions();
-    subscriptions = subscribeToEvents(listener);
-    try {
-      // Android drops the native listeners with the Activity, which JavaScript can outlive, and only
-      // `ready` registers them again. The bridge treats any other repeated call as `setConfig`.
-      await BackgroundGeolocation.ready(createTrackingConfig());
-      const { enabled } = await BackgroundGeolocation.start();
-      // On iOS, `start` never rejects.
-      if (!enabled) {
-        throw new Error(
-          'BackgroundGeolocation.start resolved with enabled: false',
-        );
+    removeSubscriptions(activeSubscriptions);
+    const isCurrent = (): boolean => activeSubscriptions === subscriptions;
+    const subscriptions = subscribeToEvents(listener, () => {
+      if (isCurrent()) {
+        enterMovingState();
       }
+    });
+    activeSubscriptions = subscriptions;
+    try {
+      await enableTracking(isCurrent);
     } catch (error) {
-      await stopTracking();
+      // A stop can overtake a start, which then leaves tracking enabled.
+      if (isCurrent() || !activeSubscriptions) {
+        await stopTracking();
+      }
       throw error;
     }
     enterMovingState();
   };
 
   return {
-    startBackgroundTracking: listener =>
-      mutex.runExclusive(() => startTracking(listener)),
-    stopBackgroundTracking: () => mutex.runExclusive(stopTracking),
-    isBackgroundTrackingActive: () =>
-      mutex.runExclusive(
-        async () => subscriptions.length > 0 && isTrackingEnabled(),
-      ),
+    startBackgroundTracking: startTracking,
+    stopBackgroundTracking: stopTracking,
+    isBackgroundTrackingActive: async () =>
+      activeSubscriptions !== null && isTrackingEnabled(),
   };
 };

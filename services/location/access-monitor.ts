@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { withTimeout } from 'es-toolkit/promise';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
@@ -13,6 +14,8 @@ import { loadStoredValue } from '../recording/stored-value';
 import type { ServiceContext } from '../service-context';
 import { buildDelete, buildInsert } from '../storage/sql';
 import type { LocationAccess, LocationState } from './types';
+
+const CHECK_TIMEOUT_MS = 10_000;
 
 type Permission = keyof LocationPermissions;
 
@@ -125,7 +128,10 @@ export const createAccessMonitor = async (
 
   const checkPermissions = async (): Promise<void> => {
     const responseCountAtStart = responseCount;
-    const checkedPermissions = await permissionClient.checkLocation();
+    const checkedPermissions = await withTimeout(
+      () => permissionClient.checkLocation(),
+      CHECK_TIMEOUT_MS,
+    );
     // Closing a prompt activates the app, so a check can overlap the user's response.
     if (responseCount === responseCountAtStart) {
       setPermissions(checkedPermissions);

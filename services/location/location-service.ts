@@ -21,7 +21,6 @@ export const createLocationService = async (
     context,
     locationSource,
     accessMonitor,
-    deviceStore,
   );
   const headingFeed = createHeadingFeed(
     headingSource,

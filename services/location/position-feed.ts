@@ -1,60 +1,77 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { noop } from 'es-toolkit/function';
+import { withTimeout } from 'es-toolkit/promise';
 import { createOutlierDetector } from '../../models/gps-quality';
+import type { ReceivedFix } from '../../models/gps-quality';
 import { hasValidCoordinates } from '../../models/track-filter';
 import type {
   LocationListener,
   LocationSource,
   Unsubscribe,
 } from '../dependencies';
-import type { ServiceContext } from '../service-context';
+import { logError } from '../errors';
 import type { ActiveRecording } from '../recording/types';
-import type { DeviceState } from '../service-context';
-import type { ReceivedFix } from './types';
+import type { ServiceContext } from '../service-context';
 import type { AccessMonitor } from './access-monitor';
 
-export type TrackingMode = ActiveRecording['trackingMode'];
+const START_TIMEOUT_MS = 10_000;
+const CALL_TIMEOUT_MS = 3000;
 
-type Tracking = { mode: TrackingMode; onFix: (fix: ReceivedFix) => void };
+export type TrackingMode = ActiveRecording['trackingMode'];
+export type StartResult = 'started' | 'failed' | 'canceled';
+
+export type TrackingListener = {
+  onFix: (fix: ReceivedFix) => void;
+  /** Foreground tracking has been suspended, because the app has left the foreground. */
+  onUpdatesStopped: () => void;
+};
+
+type Tracking = TrackingListener & { mode: TrackingMode };
 
 /** Runs at most one of the two location libraries, for the maps and the recorder. */
 export type PositionFeed = {
   watchPosition: () => Unsubscribe;
-  /** Replaces the current tracking. Resolves false, and keeps it, if `mode` does not start. */
-  startTracking: (tracking: Tracking) => Promise<boolean>;
+  /** Replaces the current tracking, or keeps it if `mode` does not start. */
+  startTracking: (
+    mode: TrackingMode,
+    listener: TrackingListener,
+  ) => Promise<StartResult>;
+  /** Ends the wait of a `startTracking` call to which the library has not responded. */
+  cancelStart: () => void;
+  /** The listener receives fixes until this resolves. */
   stopTracking: () => Promise<void>;
   hasTrackingEnded: () => Promise<boolean>;
 };
 
 export const createPositionFeed = (
-  { clock, tasks }: ServiceContext,
+  { clock, tasks, deviceStore }: ServiceContext,
   locationSource: LocationSource,
   accessMonitor: AccessMonitor,
-  deviceStore: StoreApi<DeviceState>,
 ): PositionFeed => {
   const { store } = accessMonitor;
   const positionWatches = new Set<object>();
   const detectOutlier = createOutlierDetector();
   let tracking: Tracking | null = null;
+  let stoppingTracking: Tracking | null = null;
   let stopForegroundWatch: Unsubscribe | null = null;
+  let cancelStart = noop;
 
   const createListener = (mode: TrackingMode): LocationListener => ({
     onFix: fix => {
-      if (mode === 'background' && tracking?.mode !== mode) {
+      const receiver = tracking ?? stoppingTracking;
+      if (mode === 'background' && receiver?.mode !== mode) {
         // Retries a stop that failed.
         stopBackgroundTracking();
         return;
       }
       accessMonitor.setServicesDisabled(false);
-      if (hasValidCoordinates(fix)) {
-        const receivedAtMs = clock.getTimeMs();
+      if (hasValidCoordinates(fix) && Number.isFinite(fix.timestampMs)) {
         const latestFix = {
           ...fix,
-          receivedAtMs,
-          delayMs: Math.max(0, receivedAtMs - fix.timestampMs),
+          ...clock.timeFix(fix.timestampMs),
           isOutlier: detectOutlier(fix),
         };
-        if (tracking?.mode === mode) {
-          tracking.onFix(latestFix);
+        if (receiver?.mode === mode) {
+          receiver.onFix(latestFix);
         }
         store.setState({ latestFix });
       }
@@ -89,7 +106,7 @@ export const createPositionFeed = (
       stopForegroundWatch = null;
     } else if (stopForegroundWatch === null) {
       // Assigned first: a listener that is called synchronously re-enters this function.
-      stopForegroundWatch = () => {};
+      stopForegroundWatch = noop;
       stopForegroundWatch = locationSource.watchForeground(
         createListener('foreground'),
       );
@@ -104,8 +121,26 @@ export const createPositionFeed = (
   const stopBackgroundTracking = (): Promise<void> =>
     tasks.trackTask(
       'stop background tracking',
-      locationSource.stopBackgroundTracking(),
+      withTimeout(
+        () => locationSource.stopBackgroundTracking(),
+        CALL_TIMEOUT_MS,
+      ),
     );
+
+  const startBackgroundTracking = async (): Promise<StartResult> => {
+    const start = new Promise<StartResult>((resolve, reject) => {
+      cancelStart = () => resolve('canceled');
+      locationSource
+        .startBackgroundTracking(createListener('background'))
+        .then(() => resolve('started'), reject);
+    });
+    try {
+      return await withTimeout(() => start, START_TIMEOUT_MS);
+    } catch (error) {
+      logError('start background tracking', error);
+      return 'failed';
+    }
+  };
 
   store.subscribe(updateForegroundWatch);
   deviceStore.subscribe((state, previousState) => {
@@ -113,6 +148,8 @@ export const createPositionFeed = (
       // If location is still off, the next watch reports it again.
       accessMonitor.setServicesDisabled(false);
       accessMonitor.refreshAccess();
+    } else if (!state.isAppActive && tracking?.mode === 'foreground') {
+      tracking.onUpdatesStopped();
     }
     updateForegroundWatch();
   });
@@ -127,30 +164,33 @@ export const createPositionFeed = (
         updateForegroundWatch();
       };
     },
-    startTracking: async newTracking => {
+    startTracking: async (mode, listener) => {
       const previousTracking = tracking;
-      setTracking(newTracking);
-      if (newTracking.mode === 'foreground') {
+      setTracking({ ...listener, mode });
+      if (mode === 'foreground') {
         await stopBackgroundTracking();
-        return true;
+        return 'started';
       }
-      try {
-        await locationSource.startBackgroundTracking(
-          createListener('background'),
-        );
-        return true;
-      } catch {
+      const result = await startBackgroundTracking();
+      if (result !== 'started') {
+        previousTracking?.onUpdatesStopped();
         setTracking(previousTracking);
-        await stopBackgroundTracking();
-        return false;
+        stopBackgroundTracking();
       }
+      return result;
     },
-    stopTracking: () => {
+    cancelStart: () => cancelStart(),
+    stopTracking: async () => {
+      stoppingTracking = tracking;
       setTracking(null);
-      return stopBackgroundTracking();
+      await stopBackgroundTracking();
+      stoppingTracking = null;
     },
     hasTrackingEnded: async () =>
       tracking?.mode === 'background' &&
-      !(await locationSource.isBackgroundTrackingActive()),
+      !(await withTimeout(
+        () => locationSource.isBackgroundTrackingActive(),
+        CALL_TIMEOUT_MS,
+      )),
   };
 };

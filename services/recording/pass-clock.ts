@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
+import type { Pass } from '../../models';
+import { getRecordTarget } from '../../models/event-state';
 import type { Clock, DeviceClock } from '../dependencies';
 
 /** A smaller difference between two clocks is latency or a routine adjustment. */
@@ -28,10 +30,15 @@ type PassClockState = z.infer<typeof passClockStateSchema>;
 
 /** The device clock, except that during a recording it ignores changes made since the pass began. */
 export type PassClock = Clock & {
-  /** Continues from `state`, or from the device clock, but from no earlier than `minTimeMs`. */
-  startCorrection: (state: PassClockState | null, minTimeMs: number) => void;
-  /** The result keeps following clock changes until the next `startCorrection`. */
-  stopCorrection: () => PassClockState;
+  /**
+   * Returns the time of a Record command for an event with `passes`. The state carries over only if
+   * the command resumes `lastPassId`, the pass that this clock timed last.
+   */
+  startCorrection: (passes: Pass[], lastPassId: string | undefined) => number;
+  /** The state keeps following clock changes until the next `startCorrection`. */
+  stopCorrection: () => void;
+  getState: () => PassClockState;
+  restoreState: (state: PassClockState) => void;
   /** Takes the timestamp of each fix as it arrives. */
   timeFix: (timestampMs: number) => { receivedAtMs: number; delayMs: number };
   /** True while fixes suggest a change that occurred in their absence, and are not yet live. */
@@ -127,21 +134,29 @@ export const createPassClock = (
 
   return {
     getTimeMs: () => toAppTimeMs(updateCorrection()),
-    startCorrection: (initialState, minTimeMs) => {
+    startCorrection: (passes, lastPassId) => {
       const { deviceTimeMs } = updateCorrection();
+      const pass = passes.at(-1);
+      const { action } = getRecordTarget(
+        passes,
+        deviceTimeMs + state.correctionMs,
+      );
+      if (action === 'start' || pass?.id !== lastPassId) {
+        state = { correctionMs: 0, anchor: null };
+      }
+      if (pass?.pausedAt) {
+        const minCorrectionMs = Date.parse(pass.pausedAt) - deviceTimeMs;
+        state.correctionMs = Math.max(state.correctionMs, minCorrectionMs);
+      }
       isCorrecting = true;
-      state = {
-        correctionMs: Math.max(
-          initialState?.correctionMs ?? 0,
-          minTimeMs - deviceTimeMs,
-        ),
-        anchor: initialState?.anchor ?? null,
-      };
-      isContinuous = false;
+      return deviceTimeMs + state.correctionMs;
     },
     stopCorrection: () => {
       isCorrecting = false;
-      return state;
+    },
+    getState: () => ({ ...state }),
+    restoreState: ({ correctionMs, anchor }) => {
+      state = { correctionMs, anchor };
     },
     timeFix: timestampMs => {
       const reading = updateCorrection(true);

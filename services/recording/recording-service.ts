@@ -4,50 +4,43 @@ import {
   applyReopen,
   applyStop,
 } from '../../models/event-state';
-import type { EventStore } from '../events/event-store';
+import type { Dependencies } from '../dependencies';
 import type { DerivedData } from '../footprint/derived-data';
-import type { FootprintMerger } from '../footprint/footprint-merger';
 import type { AccessMonitor } from '../location/access-monitor';
-import type { PositionFeed, TrackingMode } from '../location/position-feed';
+import type { TrackingMode } from '../location/position-feed';
 import type { ServiceContext } from '../service-context';
+import type { SettingsService } from '../settings-service';
 import { readRecordingEventId } from '../storage/event-queries';
-import type { Interruption, RecordingService, RecordResult } from './types';
-import type { LocationAccess } from '../location/types';
+import { listDriveOffers } from './drive-offers';
 import { createRecorder } from './recorder';
-import type { Transition } from './recorder';
+import type { RecorderCollaborators, Transition } from './recorder';
+import type {
+  InterruptionCause,
+  RecordingService,
+  RecordResult,
+} from './types';
+import { bindWakeLock } from './wake-lock-binding';
 
-type Collaborators = {
+type Collaborators = RecorderCollaborators & {
   accessMonitor: AccessMonitor;
-  positionFeed: PositionFeed;
-  eventStore: EventStore;
-  merger: FootprintMerger;
   derivedData: DerivedData;
+  settings: SettingsService;
+  dependencies: Pick<Dependencies, 'vibrator' | 'wakeLock'>;
 };
 
-const getAccessLossCause = (
-  access: LocationAccess,
-): Interruption['cause'] | null => {
-  if (access === 'granted') {
-    return null;
-  }
-  return access === 'services-disabled' ? access : 'permission-lost';
-};
-
-export const createRecordingService = (
+export const createRecordingService = async (
   context: ServiceContext,
-  {
-    accessMonitor,
-    positionFeed,
-    eventStore,
-    merger,
-    derivedData,
-  }: Collaborators,
-): {
+  collaborators: Collaborators,
+): Promise<{
   recording: RecordingService;
+  /** Call after the first permission check. */
   recoverKilledRecording: () => Promise<void>;
-} => {
+}> => {
   const { database, tasks, writeQueue, dataChanges } = context;
-  const recorder = createRecorder(context, positionFeed, eventStore, merger);
+  const { accessMonitor, positionFeed, eventStore, merger, derivedData } =
+    collaborators;
+  const { vibrator, wakeLock } = collaborators.dependencies;
+  const recorder = await createRecorder(context, collaborators);
   const { store } = recorder;
   const { mutex } = eventStore;
 
@@ -55,6 +48,14 @@ export const createRecordingService = (
     accessMonitor.store.getState().backgroundAccess === 'granted'
       ? 'background'
       : 'foreground';
+
+  const getAccessLossCause = (): InterruptionCause | null => {
+    const { access } = accessMonitor.store.getState();
+    if (access === 'granted') {
+      return null;
+    }
+    return access === 'services-disabled' ? access : 'permission-lost';
+  };
 
   /** Runs outside `mutex`, so that no write or merge delays the next command. */
   const completeCommand = async (eventId: string | null): Promise<void> => {
@@ -79,13 +80,39 @@ export const createRecordingService = (
   const createCommand =
     (transition: Transition) =>
     async (eventId: string): Promise<void> => {
+      if (store.getState().startingEventId === eventId) {
+        positionFeed.cancelStart();
+      }
       await mutex.runExclusive(async () => {
-        if (await eventStore.loadEvent(eventId)) {
-          await recorder.applyTransition(eventId, transition);
+        const event = await eventStore.loadEvent(eventId);
+        if (event && transition(event, context.clock.getTimeMs()) !== event) {
+          await recorder.applyTransition(event, transition);
+          if (event.passes.at(-1)?.endedAt === null) {
+            vibrator.vibrate('short');
+          }
         }
       });
       await completeCommand(eventId);
     };
+
+  const startTracking = async (eventId: string): Promise<RecordResult> => {
+    await eventStore.prepareRecording(eventId);
+    await accessMonitor.refreshAccess();
+    const result = getAccessLossCause()
+      ? 'failed'
+      : await recorder.startRecording(eventId, getPermittedMode());
+    if (result === 'failed') {
+      return getAccessLossCause() ? 'location-unavailable' : 'tracking-failed';
+    }
+    if (result === 'canceled') {
+      return result;
+    }
+    vibrator.vibrate('short');
+    if (getAccessLossCause()) {
+      verifyRecording();
+    }
+    return 'recording';
+  };
 
   const startRecording = async (eventId: string): Promise<RecordResult> => {
     const recordingEventId = recorder.getRecordingEventId();
@@ -94,38 +121,30 @@ export const createRecordingService = (
         ? 'recording'
         : 'other-event-recording';
     }
-    await eventStore.prepareRecording(eventId);
-    const hasAccess = (): boolean =>
-      accessMonitor.store.getState().access === 'granted';
-    await accessMonitor.refreshAccess();
-    if (
-      hasAccess() &&
-      (await recorder.startRecording(eventId, getPermittedMode()))
-    ) {
-      if (!hasAccess()) {
-        verifyRecording();
-      }
-      return 'recording';
-    }
-    return hasAccess() ? 'tracking-failed' : 'location-unavailable';
+    store.setState({ startingEventId: eventId });
+    return startTracking(eventId).finally(() =>
+      store.setState({ startingEventId: null }),
+    );
   };
 
   /** Closes the pass at its last point, or at the latest Record if no point followed that. */
-  const stopAtLastPoint = (
-    eventId: string,
-    cause: Interruption['cause'],
-  ): Promise<void> =>
-    recorder.applyTransition(
-      eventId,
-      state => {
-        const { id, resumedAt } = state.passes[state.passes.length - 1];
-        return applyStop(
-          state,
-          Date.parse(eventStore.getLastPoint(id)?.timestamp ?? resumedAt),
-        );
-      },
-      cause,
+  const applyStopAtLastPoint: Transition = state => {
+    const { id, resumedAt } = state.passes[state.passes.length - 1];
+    return applyStop(
+      state,
+      Date.parse(eventStore.getLastPoint(id)?.timestamp ?? resumedAt),
     );
+  };
+
+  const interruptRecording = async (
+    eventId: string,
+    transition: Transition,
+    cause: InterruptionCause,
+  ): Promise<void> => {
+    const event = await eventStore.requireEvent(eventId);
+    await recorder.applyTransition(event, transition, cause);
+    vibrator.vibrate('long');
+  };
 
   /** Resolves with the id of the recording event if it had to be paused. */
   const reconcileTracking = async (): Promise<string | null> => {
@@ -135,11 +154,12 @@ export const createRecordingService = (
     }
     const mode = getPermittedMode();
     const hasTrackingEnded = await positionFeed.hasTrackingEnded();
-    const lossCause = getAccessLossCause(accessMonitor.store.getState().access);
+    const lossCause = getAccessLossCause();
     if (hasTrackingEnded && (lossCause || mode === 'background')) {
-      await stopAtLastPoint(eventId, lossCause ?? 'tracking-ended');
+      const cause = lossCause ?? 'tracking-ended';
+      await interruptRecording(eventId, applyStopAtLastPoint, cause);
     } else if (lossCause) {
-      await recorder.applyTransition(eventId, applyPause, lossCause);
+      await interruptRecording(eventId, applyPause, lossCause);
     } else {
       await recorder.switchTrackingMode(mode);
       return null;
@@ -159,12 +179,23 @@ export const createRecordingService = (
   accessMonitor.subscribeToChecks(verifyRecording);
   accessMonitor.store.subscribe((state, previousState) => {
     if (
-      state.access !== previousState.access ||
-      state.backgroundAccess !== previousState.backgroundAccess
+      recorder.getRecordingEventId() &&
+      (state.access !== previousState.access ||
+        state.backgroundAccess !== previousState.backgroundAccess)
     ) {
       verifyRecording();
+      tasks.trackTask(
+        'request notifications',
+        accessMonitor.requestNotifications(),
+      );
     }
   });
+  bindWakeLock(
+    wakeLock,
+    store,
+    collaborators.settings.store,
+    context.deviceStore,
+  );
 
   return {
     recording: {
@@ -180,14 +211,24 @@ export const createRecordingService = (
       stopEvent: createCommand(applyStop),
       finishEvent: createCommand(applyFinish),
       reopenEvent: createCommand(applyReopen),
-      dismissInterruption: () => store.setState({ interruption: null }),
+      listDriveOffers: eventId => listDriveOffers(context, eventStore, eventId),
+      dismissInterruption: recorder.dismissInterruption,
+      refreshMissedTime: recorder.refreshMissedTime,
+      dismissMissedTime: recorder.dismissMissedTime,
     },
     recoverKilledRecording: async () => {
       const eventId = await readRecordingEventId(database);
       if (eventId !== null) {
+        // Both systems can kill an app whose permission is revoked.
+        const isModeRevoked =
+          recorder.getTrackingMode() === 'background' &&
+          getPermittedMode() !== 'background';
+        const cause =
+          getAccessLossCause() ??
+          (isModeRevoked ? 'permission-lost' : 'process-killed');
         await eventStore.prepareRecording(eventId);
         await mutex.runExclusive(() =>
-          stopAtLastPoint(eventId, 'process-killed'),
+          interruptRecording(eventId, applyStopAtLastPoint, cause),
         );
         await completeCommand(eventId);
       }

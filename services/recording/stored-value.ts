@@ -14,7 +14,8 @@ export type StoredValue<Value> = {
 
 export const loadStoredValue = async <Value>(
   { database, writeQueue }: ServiceContext,
-  name: 'interruption' | 'passClock' | 'areNotificationsRequested',
+  name:
+    'interruption' | 'passClock' | 'trackingMode' | 'areNotificationsRequested',
   schema: z.ZodType<Value>,
 ): Promise<StoredValue<Value>> => {
   const [row] = await database.queryRows<{ valueJson: string }>(

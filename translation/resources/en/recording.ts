@@ -7,11 +7,13 @@ export const recordingTexts = {
     bar: 'Recording · {{name}}',
     startHint: 'Record starts pass {{index}}',
     resumeHint: 'Record resumes pass {{index}}',
+    startingHint: 'Starting the GPS…',
     finishTitle: 'Finish this event?',
     finishMessage:
       'You’ll see its summary, and you can reopen it later for another pass.',
     finishConfirm: 'Finish',
     conflictTitle: '“{{name}}” is recording',
+    conflictOnLandTitle: '“{{name}}” is recording on {{land}}',
     conflictMessage:
       'Only one event can record at a time. Pause it and record here instead?',
     conflictConfirm: 'Pause it and record here',
@@ -26,15 +28,31 @@ export const recordingTexts = {
     openEvent: 'Open event',
     interruptionTitle: '“{{name}}” was paused',
     interruption: {
-      'process-killed':
-        'Swathmap was closed while recording. Your walk is saved up to {{time}}.',
-      'tracking-ended':
-        'Your phone stopped the GPS. Your walk is saved up to {{time}}.',
-      'permission-lost':
-        'Precise location access was turned off. Your walk is saved up to {{time}}.',
-      'services-disabled':
-        'Location was switched off. Your walk is saved up to {{time}}.',
+      'process-killed': 'Swathmap was closed while recording.',
+      'tracking-ended': 'Your phone stopped the GPS.',
+      'permission-lost': 'Location access was turned off or limited.',
+      'services-disabled': 'Location was switched off.',
     },
+    savedUpTo: 'Your walk is saved up to {{time}}.',
+    nothingSaved: 'No part of that pass was saved.',
+    missedTime: {
+      'off-screen':
+        '{{duration}} not recorded while Swathmap was off screen. Allow location all the time.',
+      'no-fixes':
+        '{{duration}} not recorded: no GPS. If you were outdoors, turn off power saving.',
+      'weak-signal':
+        '{{duration}} not recorded: weak signal. Give your phone a clear view of the sky.',
+    },
+    afterDriveHint:
+      'Your walk appears, from its start, after 3 minutes on foot.',
+    driveTitle: 'You drove away at {{time}}. End this pass there?',
+    driveMessage:
+      'The time since then won’t count. You can undo this with Trim.',
+    driveAndWalkMessage:
+      'This also leaves out the {{distance}} recorded after that, so keep the whole pass if you drove on to search elsewhere. You can undo this with Trim.',
+    driveConfirm: 'End pass there',
+    driveDismiss: 'Keep whole pass',
+    driveFailed: 'Couldn’t end the pass there',
   },
   disclosure: {
     foregroundTitle: 'Use your location',
@@ -58,6 +76,9 @@ export const recordingTexts = {
     waiting: 'Waiting for GPS',
     useCurrentPosition: 'Use current position',
     weak: 'Signal too weak to record',
+    'too-fast': 'Too fast to record',
+    driving: 'In a vehicle: not mapping',
+    'after-drive': 'Waiting after a drive',
     unavailable: 'No GPS',
     denied:
       'Swathmap can’t use your location. In settings, turn location on and allow it for Swathmap.',
