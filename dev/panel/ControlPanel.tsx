@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
-import { controlStore } from '../stand-ins/controls';
+import { controlStore, outputStore } from '../stand-ins/controls';
 import { zoomRequests } from '../stand-ins/PreviewMap';
 import { ControlCheckbox, ControlSelect } from './ControlInputs';
 import { DataControls } from './DataControls';
@@ -20,6 +20,16 @@ const LockScreen = (): ReactElement | false =>
       Screen locked. Click to unlock.
     </button>
   );
+
+const PhoneOutputs = (): ReactElement => {
+  const { isWakeLockHeld, vibrations } = useStore(outputStore);
+  return (
+    <p>
+      Screen kept on: {isWakeLockHeld ? 'yes' : 'no'}. Last vibrations:{' '}
+      {vibrations.join(', ') || 'none'}.
+    </p>
+  );
+};
 
 export const ControlPanel = (): ReactElement => (
   <>
@@ -64,6 +74,9 @@ export const ControlPanel = (): ReactElement => (
         <ControlCheckbox label="Lock screen" name="isLocked" />
         <ControlCheckbox label="Offline" name="isOffline" />
         <ControlCheckbox label="Failing writes" name="areWritesFailing" />
+<ControlCheckbox label="Tracking hangs" name="isTrackingHung" />
+<ControlSelect label="Clock offset (h)" name="clockOffsetHours" options={[-1, 0, 1]} />
+<PhoneOutputs />
       </fieldset>
       <DataControls />
     </details>

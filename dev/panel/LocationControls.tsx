@@ -36,6 +36,16 @@ const FixLogInput = (): ReactElement => {
   );
 };
 
+const WalkerControls = (): ReactElement => (
+  <>
+    <p>Walks lanes. Arrow keys steer; L returns to lanes.</p>
+    <ControlSelect label="Walks" name="walkerMode" options={['while recording', 'always', 'never']} />
+    <ControlSelect label="Speed (m/s)" name="walkerSpeedMps" options={[0.4, 1.25, 3.4, 14]} />
+    <ControlSelect label="GPS error" name="gpsError" options={['none', '2 m']} />
+    <ControlSelect label="Signal" name="signal" options={['good', 'weak', 'none']} />
+  </>
+);
+
 export const LocationControls = (): ReactElement => {
   const { locationSource, headingDeg } = useStore(controlStore);
   return (
@@ -46,9 +56,7 @@ export const LocationControls = (): ReactElement => {
         name="locationSource"
         options={['walker', 'fix log', 'browser']}
       />
-      {locationSource === 'walker' && (
-        <p>Walks lanes during a pass. Arrow keys steer; L returns to lanes.</p>
-      )}
+      {locationSource === 'walker' && <WalkerControls />}
       {locationSource === 'fix log' && <FixLogInput />}
       <ControlSelect
         label="Playback speed"

@@ -7,6 +7,12 @@ export type Controls = LocationPermissions & {
   locationSource: 'walker' | 'fix log' | 'browser';
   /** Simulated seconds per second while recording. */
   playbackSpeed: number;
+  walkerMode: 'while recording' | 'always' | 'never';
+  walkerSpeedMps: number;
+  gpsError: 'none' | '2 m';
+  signal: 'good' | 'weak' | 'none';
+  clockOffsetHours: number;
+  isTrackingHung: boolean;
   /** Null is a phone without a magnetometer. */
   headingDeg: number | null;
   isLocationOn: boolean;
@@ -25,6 +31,12 @@ export const controlStore = createStore<Controls>()(
       background: 'granted',
       locationSource: 'walker',
       playbackSpeed: 1,
+      walkerMode: 'while recording',
+      walkerSpeedMps: 1.25,
+      gpsError: 'none',
+      signal: 'good',
+      clockOffsetHours: 0,
+      isTrackingHung: false,
       headingDeg: null,
       isLocationOn: true,
       isCameraAllowed: true,
@@ -38,11 +50,18 @@ export const controlStore = createStore<Controls>()(
   ),
 );
 
-/** What the preview observes of the app: the simulated searcher walks only while it records. */
+/** What the preview observes of the app. */
 export const recorderStore = createStore(() => ({
   isRecording: false,
   hasLaunchTasks: true,
 }));
+
+export const isWalkerMoving = (): boolean => {
+  const { walkerMode } = controlStore.getState();
+  return walkerMode === 'while recording'
+    ? recorderStore.getState().isRecording
+    : walkerMode === 'always';
+};
 
 /** What the app has asked of the simulated phone. The control panel shows it. */
 export const outputStore = createStore(() => ({

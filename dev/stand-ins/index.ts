@@ -6,7 +6,7 @@ import {
 } from './browser-photos';
 import { controlStore } from './controls';
 import { createBrowserFiles } from './files';
-import { createSimulatedClock } from './simulated-clock';
+import { createDeviceClock, createSimulatedClock } from './simulated-clock';
 import {
   appStateSource,
   connectivitySource,
@@ -34,7 +34,7 @@ export const createBrowserDependencies = async (): Promise<Dependencies> => {
     files: createBrowserFiles(),
     connectivitySource,
     appStateSource,
-    clock,
+    clock: createDeviceClock(clock),
     wakeLock,
     vibrator,
   };

@@ -1,26 +1,47 @@
-import type { Clock } from '../../services/dependencies';
-import { controlStore, recorderStore } from './controls';
+import type { Clock, DeviceClock } from '../../services/dependencies';
+import { controlStore, isWalkerMoving, recorderStore } from './controls';
 
 const OFFSET_STORAGE_KEY = 'swathmap-clock-offset-ms';
+const HOUR_MS = 3_600_000;
 
-/** Runs at the playback speed while recording. Its lead over real time survives a reload. */
+/**
+ * True time, which runs at the playback speed while the app records or the walker moves. Its lead
+ * over real time survives a reload.
+ */
 export const createSimulatedClock = (): Clock => {
   let offsetMs = Number(localStorage.getItem(OFFSET_STORAGE_KEY));
-  let previousRealMs = Date.now();
+  let realMs = Date.now();
+  let isFrozen = false;
+
+  const advanceTime = (): void => {
+    const elapsedMs = Date.now() - realMs;
+    const { playbackSpeed } = controlStore.getState();
+    realMs += elapsedMs;
+    if (
+      playbackSpeed > 1 && elapsedMs > 0 &&
+      (recorderStore.getState().isRecording || isWalkerMoving())
+    ) {
+      offsetMs += elapsedMs * (playbackSpeed - 1);
+      localStorage.setItem(OFFSET_STORAGE_KEY, String(offsetMs));
+    }
+  };
+
   return {
     getTimeMs: () => {
-      const realMs = Date.now();
-      const { playbackSpeed } = controlStore.getState();
-      if (
-        recorderStore.getState().isRecording &&
-        playbackSpeed > 1 &&
-        realMs > previousRealMs
-      ) {
-        offsetMs += (realMs - previousRealMs) * (playbackSpeed - 1);
-        localStorage.setItem(OFFSET_STORAGE_KEY, String(offsetMs));
+      // One task reads one time, so that fast playback does not stretch a batch of fixes.
+      if (!isFrozen) {
+        advanceTime();
+        isFrozen = true;
+        queueMicrotask(() => (isFrozen = false));
       }
-      previousRealMs = realMs;
       return realMs + offsetMs;
     },
   };
 };
+
+/** The phone's clock, which the control panel can set back or forward. */
+export const createDeviceClock = (clock: Clock): DeviceClock => ({
+  getTimeMs: () =>
+    clock.getTimeMs() + controlStore.getState().clockOffsetHours * HOUR_MS,
+  getUptimeMs: clock.getTimeMs,
+});

@@ -36,7 +36,7 @@ const watchGeneratedFixes = (
 
 /** Stands in for both location libraries, with the source that the control panel selects. */
 export const createSimulatedLocationSource = (clock: Clock): LocationSource => {
-  const generators = { walker: createWalker(), 'fix log': generateLogFixes };
+  const generators = { walker: createWalker(clock), 'fix log': generateLogFixes };
   let stopTracking: Unsubscribe | null = null;
 
   const watchSelectedSource = (listener: LocationListener): Unsubscribe => {
@@ -62,6 +62,9 @@ export const createSimulatedLocationSource = (clock: Clock): LocationSource => {
   return {
     watchForeground: watchSelectedSource,
     startBackgroundTracking: async listener => {
+      if (controlStore.getState().isTrackingHung) {
+        await new Promise(() => {});
+      }
       stopTracking?.();
       stopTracking = watchSelectedSource(listener);
     },

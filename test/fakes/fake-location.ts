@@ -4,6 +4,7 @@ import type {
   LocationListener,
   LocationSource,
 } from '../../services/dependencies';
+import { waitForever } from './fake-process';
 import type { FakeProcess } from './fake-process';
 
 export const createFakeLocation = () => {
@@ -18,6 +19,10 @@ export const createFakeLocation = () => {
   const controls = {
     failsToStartTracking: false,
     failsToStopTracking: false,
+    /** Calls to start or stop tracking never settle. */
+    isTrackingHung: false,
+    /** Fixes that the library still holds, and delivers when tracking stops. */
+    undeliveredFixes: [] as LocationFix[],
     /** Delivers `fix` to every running watch, in any app state. */
     emitFix: (fix: LocationFix) => {
       if (areServicesEnabled) {
@@ -64,7 +69,10 @@ export const createFakeLocation = () => {
         }
         return startWatch(foregroundListeners, listener);
       },
-      startBackgroundTracking: guardCall(listener => {
+      startBackgroundTracking: guardCall(async listener => {
+        if (controls.isTrackingHung) {
+ await waitForever();
+}
         if (controls.failsToStartTracking) {
           throw new Error('The tracking service did not start');
         }
@@ -72,7 +80,11 @@ export const createFakeLocation = () => {
         isTrackingEnabled = true;
         startWatch(backgroundListeners, listener);
       }),
-      stopBackgroundTracking: guardCall(() => {
+      stopBackgroundTracking: guardCall(async () => {
+        if (controls.isTrackingHung) {
+ await waitForever();
+}
+ controls.undeliveredFixes.splice(0).forEach(controls.emitFix);
         if (controls.failsToStopTracking) {
           throw new Error('The tracking service did not stop');
         }

@@ -1,8 +1,9 @@
-/** One run of the app. After `killProcess`, its dependencies neither act nor answer. */
+export const waitForever = () => new Promise<never>(() => {});
+
+/** One run of the app. After `killProcess`, its dependencies neither act nor respond. */
 export const createFakeProcess = () => {
   let isAlive = true;
   const cleanups = new Set<() => void>();
-  const waitForever = () => new Promise<never>(() => {});
 
   return {
     isAlive: () => isAlive,

@@ -2,10 +2,10 @@ import { installNativeModules, selectAndroidFile } from './native-modules';
 
 const getShortName = permission => permission.split('.').pop();
 
-/** `statuses` holds what a check returns and `answers` what a request returns, by short name. */
+/** `statuses` holds what a check returns and `responses` what a request returns, by short name. */
 const loadClient = (
   platform,
-  { statuses = {}, answers = {}, accuracy = 'full', apiLevel = 36 } = {},
+  { statuses = {}, responses = {}, accuracy = 'full', apiLevel = 36 } = {},
 ) => {
   const currentStatuses = { ...statuses };
   const prompts = [];
@@ -15,11 +15,11 @@ const loadClient = (
     prompts.push(permissions.map(getShortName));
     return Object.fromEntries(
       permissions.map(permission => {
-        const answer = answers[getShortName(permission)] ?? 'blocked';
+        const response = responses[getShortName(permission)] ?? 'blocked';
         // An Android check never returns `blocked`.
         currentStatuses[getShortName(permission)] =
-          platform === 'android' && answer === 'blocked' ? 'denied' : answer;
-        return [permission, answer];
+          platform === 'android' && response === 'blocked' ? 'denied' : response;
+        return [permission, response];
       }),
     );
   };
@@ -74,7 +74,7 @@ describe('iOS', () => {
 
   it('requests when-in-use and always separately', async () => {
     const { client, prompts } = loadClient('ios', {
-      answers: { LOCATION_WHEN_IN_USE: 'granted' },
+      responses: { LOCATION_WHEN_IN_USE: 'granted' },
     });
     expect(await client.requestForegroundLocation()).toEqual({
       foreground: 'granted',
@@ -90,9 +90,9 @@ describe('iOS', () => {
   it.each([
     ['granted', true],
     ['blocked', false],
-  ])('allows the library while the camera is %s', async (answer, expected) => {
+  ])('allows the library while the camera is %s', async (response, expected) => {
     const { client, prompts } = loadClient('ios', {
-      answers: { CAMERA: answer },
+      responses: { CAMERA: response },
     });
     expect(await client.requestPhotoSource('camera')).toBe(expected);
     expect(await client.requestPhotoSource('library')).toBe(true);
@@ -134,8 +134,8 @@ describe('Android', () => {
     [{ ACCESS_FINE_LOCATION: 'blocked' }, 'denied'],
   ])(
     'requests fine and coarse together, and reads %j as %s',
-    async (answers, foreground) => {
-      const { client, prompts } = loadClient('android', { answers });
+    async (responses, foreground) => {
+      const { client, prompts } = loadClient('android', { responses });
       expect(await client.requestForegroundLocation()).toEqual({
         foreground,
         background: 'requestable',
@@ -147,29 +147,32 @@ describe('Android', () => {
   );
 
   it.each([
-    [
-      33,
-      'granted',
-      'granted',
-      ['ACCESS_BACKGROUND_LOCATION', 'POST_NOTIFICATIONS'],
-    ],
-    [32, 'granted', 'granted', ['ACCESS_BACKGROUND_LOCATION']],
-    [33, 'blocked', 'denied', ['ACCESS_BACKGROUND_LOCATION']],
-  ])(
-    'on API %i reads the background answer %s as %s',
-    async (apiLevel, answer, background, expectedPrompts) => {
-      const { client, prompts } = loadClient('android', {
-        apiLevel,
-        statuses: PRECISE,
-        answers: { ACCESS_BACKGROUND_LOCATION: answer },
-      });
-      expect(await client.requestBackgroundLocation()).toEqual({
-        foreground: 'granted',
-        background,
-      });
-      expect(prompts.flat()).toEqual(expectedPrompts);
-    },
-  );
+    ['granted', 'granted'],
+    ['blocked', 'denied'],
+  ])('reads the background response %s as %s', async (response, background) => {
+    const { client, prompts } = loadClient('android', {
+      statuses: PRECISE,
+      responses: { ACCESS_BACKGROUND_LOCATION: response },
+    });
+    expect(await client.requestBackgroundLocation()).toEqual({ foreground: 'granted', background });
+    expect(prompts).toEqual([['ACCESS_BACKGROUND_LOCATION']]);
+  });
+
+  it.each([
+    [33, ['POST_NOTIFICATIONS']],
+    [32, []],
+  ])('on API %i requests notifications with the prompts %j', async (apiLevel, expected) => {
+    const { client, prompts } = loadClient('android', { apiLevel });
+    await client.requestNotifications();
+    expect(prompts.flat()).toEqual(expected);
+  });
+
+  it("opens the device's location switch", async () => {
+    const { client, openSettings } = loadClient('android');
+    await client.openLocationSettings();
+    expect(require('react-native').Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
+    expect(openSettings).not.toHaveBeenCalled();
+  });
 
   it('needs no background permission below Android 10', async () => {
     const { client } = loadClient('android', {
