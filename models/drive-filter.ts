@@ -3,7 +3,8 @@ import { MAX_WALKING_SPEED_MPS } from './plausibility-filter';
 import type { FilteredFix } from './plausibility-filter';
 import { getDistanceM } from './track-distance';
 
-const MIN_DRIVE_SPEED_MPS = 5;
+/** An implied speed includes position error, so more of it is required. */
+const MIN_DRIVE_SPEEDS_MPS = { reported: 5, implied: 12 };
 const MIN_DRIVE_DISTANCE_M = 150;
 /** A faster step between two fixes is a position error. */
 const MAX_DRIVE_SPEED_MPS = 60;
@@ -46,8 +47,10 @@ const extendWalk = <Fix extends LocationFix>(
   walk.fixes.push({ fix, isSegmentStart: walk.segmentStart === fix });
 };
 
+type Speed = { speedMps: number; source: keyof typeof MIN_DRIVE_SPEEDS_MPS };
+
 /** The meter returns a fix's reported speed, or its implied speed if the source reports none. */
-const createSpeedMeter = (): ((fix: LocationFix) => number) => {
+const createSpeedMeter = (): ((fix: LocationFix) => Speed) => {
   let previousFix: LocationFix | null = null;
   let isSpeedReported = false;
   return fix => {
@@ -55,29 +58,29 @@ const createSpeedMeter = (): ((fix: LocationFix) => number) => {
     previousFix = fix;
     isSpeedReported ||= (fix.speedMps ?? 0) > 0;
     if (isSpeedReported && fix.speedMps !== null) {
-      return fix.speedMps;
+      return { speedMps: fix.speedMps, source: 'reported' };
     }
     const speedMps =
       (getDistanceM(from, fix) * 1000) / (fix.timestampMs - from.timestampMs);
-    return speedMps <= MAX_DRIVE_SPEED_MPS ? speedMps : 0;
+    return { speedMps: speedMps <= MAX_DRIVE_SPEED_MPS ? speedMps : 0, source: 'implied' };
   };
 };
 
 export const createDriveFilter = <
   Fix extends LocationFix,
 >(): DriveFilter<Fix> => {
-  const measureSpeedMps = createSpeedMeter();
+  const measureSpeed = createSpeedMeter();
   let lastWalkedFix: Fix | null = null;
   let driveStart: Fix | null = null;
   let fastFixCount = 0;
   /** Set from the start of a drive until a walk has ended it. */
   let pendingWalk: PendingWalk<Fix> | null = null;
 
-  const detectDrive = (fix: Fix, speedMps: number): void => {
+  const detectDrive = (fix: Fix, { speedMps, source }: Speed): void => {
     fastFixCount += 1;
     const isDriveSpeedAndDistance =
       lastWalkedFix !== null &&
-      speedMps >= MIN_DRIVE_SPEED_MPS &&
+      speedMps >= MIN_DRIVE_SPEEDS_MPS[source] &&
       getDistanceM(lastWalkedFix, fix) > MIN_DRIVE_DISTANCE_M;
     if (
       fastFixCount >= MIN_FAST_FIX_COUNT &&
@@ -111,13 +114,13 @@ export const createDriveFilter = <
 
   return {
     addFix: (fix, acceptedFixes) => {
-      const speedMps = measureSpeedMps(fix);
+      const speed = measureSpeed(fix);
       // A fix after a gap is accepted at any speed, so only a step shows walking.
       const isWalkingStep = acceptedFixes.at(-1)?.isSegmentStart === false;
       if (isWalkingStep) {
         fastFixCount = 0;
-      } else if (speedMps > MAX_WALKING_SPEED_MPS) {
-        detectDrive(fix, speedMps);
+      } else if (speed.speedMps > MAX_WALKING_SPEED_MPS) {
+        detectDrive(fix, speed);
       }
       const walkedFixes = releaseFixes(acceptedFixes);
       if (!pendingWalk && (isWalkingStep || !lastWalkedFix)) {

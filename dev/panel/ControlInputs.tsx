@@ -18,7 +18,7 @@ export const ControlCheckbox = ({
     {label}
     <input
       type="checkbox"
- name={name}
+      name={name}
       checked={useStore(controlStore, controls => controls[name])}
       onChange={event =>
         controlStore.setState({ [name]: event.target.checked })

@@ -74,9 +74,13 @@ export const ControlPanel = (): ReactElement => (
         <ControlCheckbox label="Lock screen" name="isLocked" />
         <ControlCheckbox label="Offline" name="isOffline" />
         <ControlCheckbox label="Failing writes" name="areWritesFailing" />
-<ControlCheckbox label="Tracking hangs" name="isTrackingHung" />
-<ControlSelect label="Clock offset (h)" name="clockOffsetHours" options={[-1, 0, 1]} />
-<PhoneOutputs />
+        <ControlCheckbox label="Tracking hangs" name="isTrackingHung" />
+        <ControlSelect
+          label="Clock offset (h)"
+          name="clockOffsetHours"
+          options={[-1, 0, 1]}
+        />
+        <PhoneOutputs />
       </fieldset>
       <DataControls />
     </details>

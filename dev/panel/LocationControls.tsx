@@ -39,10 +39,26 @@ const FixLogInput = (): ReactElement => {
 const WalkerControls = (): ReactElement => (
   <>
     <p>Walks lanes. Arrow keys steer; L returns to lanes.</p>
-    <ControlSelect label="Walks" name="walkerMode" options={['while recording', 'always', 'never']} />
-    <ControlSelect label="Speed (m/s)" name="walkerSpeedMps" options={[0.4, 1.25, 3.4, 14]} />
-    <ControlSelect label="GPS error" name="gpsError" options={['none', '2 m']} />
-    <ControlSelect label="Signal" name="signal" options={['good', 'weak', 'none']} />
+    <ControlSelect
+      label="Walks"
+      name="walkerMode"
+      options={['while recording', 'always', 'never']}
+    />
+    <ControlSelect
+      label="Speed (m/s)"
+      name="walkerSpeedMps"
+      options={[0.4, 1.25, 3.4, 14]}
+    />
+    <ControlSelect
+      label="GPS error"
+      name="gpsError"
+      options={['none', '2 m']}
+    />
+    <ControlSelect
+      label="Signal"
+      name="signal"
+      options={['good', 'weak', 'none']}
+    />
   </>
 );
 

@@ -18,7 +18,8 @@ export const createSimulatedClock = (): Clock => {
     const { playbackSpeed } = controlStore.getState();
     realMs += elapsedMs;
     if (
-      playbackSpeed > 1 && elapsedMs > 0 &&
+      playbackSpeed > 1 &&
+      elapsedMs > 0 &&
       (recorderStore.getState().isRecording || isWalkerMoving())
     ) {
       offsetMs += elapsedMs * (playbackSpeed - 1);

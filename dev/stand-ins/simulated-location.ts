@@ -36,7 +36,10 @@ const watchGeneratedFixes = (
 
 /** Stands in for both location libraries, with the source that the control panel selects. */
 export const createSimulatedLocationSource = (clock: Clock): LocationSource => {
-  const generators = { walker: createWalker(clock), 'fix log': generateLogFixes };
+  const generators = {
+    walker: createWalker(clock),
+    'fix log': generateLogFixes,
+  };
   let stopTracking: Unsubscribe | null = null;
 
   const watchSelectedSource = (listener: LocationListener): Unsubscribe => {

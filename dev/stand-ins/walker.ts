@@ -1,7 +1,11 @@
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 import type { Clock } from '../../services/dependencies';
-import { createPositionError, ERROR_MODELS, offsetCoordinate } from '../scenarios';
+import {
+  createPositionError,
+  ERROR_MODELS,
+  offsetCoordinate,
+} from '../scenarios';
 import { createRandom } from '../scenarios/random';
 import { controlStore, isWalkerMoving, recorderStore } from './controls';
 import type { FixGenerator } from './fix-generator';
@@ -49,7 +53,11 @@ export const createWalker = (clock: Clock): FixGenerator => {
 
   const advanceWalker = (timeMs: number): void => {
     let { eastM, northM, stepIndex } = store.getState();
-    for (; lastStepAtMs + STEP_INTERVAL_MS <= timeMs; lastStepAtMs += STEP_INTERVAL_MS) {
+    for (
+      ;
+      lastStepAtMs + STEP_INTERVAL_MS <= timeMs;
+      lastStepAtMs += STEP_INTERVAL_MS
+    ) {
       const headingRad = (getHeadingDeg(stepIndex) * Math.PI) / 180;
       eastM += speedMps * Math.sin(headingRad);
       northM += speedMps * Math.cos(headingRad);
@@ -59,7 +67,9 @@ export const createWalker = (clock: Clock): FixGenerator => {
   };
 
   const updateSpeed = (): void => {
-    const newSpeedMps = isWalkerMoving() ? controlStore.getState().walkerSpeedMps : 0;
+    const newSpeedMps = isWalkerMoving()
+      ? controlStore.getState().walkerSpeedMps
+      : 0;
     if (newSpeedMps !== speedMps) {
       advanceWalker(clock.getTimeMs());
       speedMps = newSpeedMps;

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from './support/preview';
 
-test('a newcomer presses Record and sees the footprint grow', async ({
+test('with an empty database and default controls, Record grows a footprint', async ({
   preview,
 }) => {
   await preview.createLand();
@@ -56,7 +56,7 @@ test('a saved event is opened, recorded again, finished and reopened', async ({
   await preview.pressButton('Finish event');
   await preview.pressButton('Finish');
   await expect(page.getByRole('group', { name: '2 passes' })).toBeVisible();
-  for (const text of ['114 m²', '100 m', '+77 m² new', '+37 m² new']) {
+  for (const text of ['114 m²', '100 m', '+77 m² to this event', '+37 m² to this event']) {
     await expect(preview.getText(text)).toBeVisible();
   }
 

@@ -71,8 +71,8 @@ export const createFakeLocation = () => {
       },
       startBackgroundTracking: guardCall(async listener => {
         if (controls.isTrackingHung) {
- await waitForever();
-}
+          await waitForever();
+        }
         if (controls.failsToStartTracking) {
           throw new Error('The tracking service did not start');
         }
@@ -82,9 +82,9 @@ export const createFakeLocation = () => {
       }),
       stopBackgroundTracking: guardCall(async () => {
         if (controls.isTrackingHung) {
- await waitForever();
-}
- controls.undeliveredFixes.splice(0).forEach(controls.emitFix);
+          await waitForever();
+        }
+        controls.undeliveredFixes.splice(0).forEach(controls.emitFix);
         if (controls.failsToStopTracking) {
           throw new Error('The tracking service did not stop');
         }

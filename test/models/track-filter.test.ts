@@ -30,8 +30,16 @@ test.each([
   ['three scattered outliers', '0@0 50@1 90@2 20@3 4@4 6@5 8@6', '|0 |4 6 8'],
   ['a weak fix within 10 m', '0@0 5@4@40 9@8', '|0 9'],
   ['a weak fix within more than 10 m', '0@0 5@4@40 11@8 22@16', '|0 |11 22'],
-  ['an alternating cached position', '300@0@20 0@1 300@2@20 2@3 300@4@20 4@5 300@6@20 6@7', '|300 |0 2 4 6'],
-  ['accurate outliers beside a walk', '0@0 9@1@3 2@2 4@4 13@5@3 6@6 8@8 17@9@3 10@10', '|0 2 4 6 8 10'],
+  [
+    'an alternating cached position',
+    '300@0@20 0@1 300@2@20 2@3 300@4@20 4@5 300@6@20 6@7',
+    '|300 |0 2 4 6',
+  ],
+  [
+    'accurate outliers beside a walk',
+    '0@0 9@1@3 2@2 4@4 13@5@3 6@6 8@8 17@9@3 10@10',
+    '|0 2 4 6 8 10',
+  ],
   ['repeated timestamps', '0@0 2@0 4@0 6@0 2@1', '|0 2'],
   [
     'every fix delivered twice',
@@ -87,5 +95,12 @@ test('counts each omitted fix by its reason', () => {
     createFix([2, 0], 3000, { accuracyM: 30 }),
     createFix([90, 0], 4000),
   ].forEach(filter.addFix);
-  expect(filter.getOmissionCounts()).toEqual({ invalid: 1, inaccurate: 1, repeatedTimestamp: 1, tooFast: 1, driving: 0, tooClose: 1 });
+  expect(filter.getOmissionCounts()).toEqual({
+    invalid: 1,
+    inaccurate: 1,
+    repeatedTimestamp: 1,
+    tooFast: 1,
+    driving: 0,
+    tooClose: 1,
+  });
 });

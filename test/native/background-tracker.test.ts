@@ -1,4 +1,8 @@
-import { emitNativeEvent, flushPromises, installNativeModules } from './native-modules';
+import {
+  emitNativeEvent,
+  flushPromises,
+  installNativeModules,
+} from './native-modules';
 import { createTrackingModule } from './tracking-module';
 
 const LOCATION = {
@@ -101,7 +105,9 @@ describe('startBackgroundTracking', () => {
   it('rejects and leaves nothing running if start rejects', async () => {
     const { tracker, listener, nativeModule } = loadTracker();
     nativeModule.start.mockRejectedValue(new Error('Permission denied'));
-    await expect(tracker.startBackgroundTracking(listener)).rejects.toThrow('Permission denied');
+    await expect(tracker.startBackgroundTracking(listener)).rejects.toThrow(
+      'Permission denied',
+    );
     emitNativeEvent('location', LOCATION);
     expect(listener.onFix).not.toHaveBeenCalled();
     expect(nativeModule.stop).toHaveBeenCalledTimes(1);
@@ -117,16 +123,19 @@ describe('startBackgroundTracking', () => {
     expect(callNames).toEqual(['ready', 'changePace']);
   });
 
-  it.each(['ready', 'start'])('stops and starts again while an earlier %s never settles', async methodName => {
-    const { tracker, listener, nativeModule } = loadTracker();
-    nativeModule[methodName].mockReturnValueOnce(new Promise(() => {}));
-    tracker.startBackgroundTracking(listener);
-    await flushPromises();
-    await tracker.stopBackgroundTracking();
-    await tracker.startBackgroundTracking(listener);
-    emitNativeEvent('location', LOCATION);
-    expect(listener.onFix).toHaveBeenCalledTimes(1);
-  });
+  it.each(['ready', 'start'])(
+    'stops and starts again while an earlier %s never settles',
+    async methodName => {
+      const { tracker, listener, nativeModule } = loadTracker();
+      nativeModule[methodName].mockReturnValueOnce(new Promise(() => {}));
+      tracker.startBackgroundTracking(listener);
+      await flushPromises();
+      await tracker.stopBackgroundTracking();
+      await tracker.startBackgroundTracking(listener);
+      emitNativeEvent('location', LOCATION);
+      expect(listener.onFix).toHaveBeenCalledTimes(1);
+    },
+  );
 
   it('restarts after Android has destroyed the Activity, without duplicate fixes', async () => {
     const { tracker, listener, state } = await startTracker();
@@ -240,7 +249,9 @@ describe('stopBackgroundTracking', () => {
       await tracker.stopBackgroundTracking();
       return { ...Object.assign(state, { enabled: true }) };
     });
-    await expect(tracker.startBackgroundTracking(listener)).rejects.toThrow('stopped');
+    await expect(tracker.startBackgroundTracking(listener)).rejects.toThrow(
+      'stopped',
+    );
     expect(state.enabled).toBe(false);
   });
 

@@ -18,7 +18,9 @@ const loadClient = (
         const response = responses[getShortName(permission)] ?? 'blocked';
         // An Android check never returns `blocked`.
         currentStatuses[getShortName(permission)] =
-          platform === 'android' && response === 'blocked' ? 'denied' : response;
+          platform === 'android' && response === 'blocked'
+            ? 'denied'
+            : response;
         return [permission, response];
       }),
     );
@@ -90,14 +92,17 @@ describe('iOS', () => {
   it.each([
     ['granted', true],
     ['blocked', false],
-  ])('allows the library while the camera is %s', async (response, expected) => {
-    const { client, prompts } = loadClient('ios', {
-      responses: { CAMERA: response },
-    });
-    expect(await client.requestPhotoSource('camera')).toBe(expected);
-    expect(await client.requestPhotoSource('library')).toBe(true);
-    expect(prompts).toEqual([['CAMERA']]);
-  });
+  ])(
+    'allows the library while the camera is %s',
+    async (response, expected) => {
+      const { client, prompts } = loadClient('ios', {
+        responses: { CAMERA: response },
+      });
+      expect(await client.requestPhotoSource('camera')).toBe(expected);
+      expect(await client.requestPhotoSource('library')).toBe(true);
+      expect(prompts).toEqual([['CAMERA']]);
+    },
+  );
 
   it("opens the app's settings", async () => {
     const { client, openSettings } = loadClient('ios');
@@ -154,23 +159,31 @@ describe('Android', () => {
       statuses: PRECISE,
       responses: { ACCESS_BACKGROUND_LOCATION: response },
     });
-    expect(await client.requestBackgroundLocation()).toEqual({ foreground: 'granted', background });
+    expect(await client.requestBackgroundLocation()).toEqual({
+      foreground: 'granted',
+      background,
+    });
     expect(prompts).toEqual([['ACCESS_BACKGROUND_LOCATION']]);
   });
 
   it.each([
     [33, ['POST_NOTIFICATIONS']],
     [32, []],
-  ])('on API %i requests notifications with the prompts %j', async (apiLevel, expected) => {
-    const { client, prompts } = loadClient('android', { apiLevel });
-    await client.requestNotifications();
-    expect(prompts.flat()).toEqual(expected);
-  });
+  ])(
+    'on API %i requests notifications with the prompts %j',
+    async (apiLevel, expected) => {
+      const { client, prompts } = loadClient('android', { apiLevel });
+      await client.requestNotifications();
+      expect(prompts.flat()).toEqual(expected);
+    },
+  );
 
   it("opens the device's location switch", async () => {
     const { client, openSettings } = loadClient('android');
     await client.openLocationSettings();
-    expect(require('react-native').Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
+    expect(require('react-native').Linking.sendIntent).toHaveBeenCalledWith(
+      'android.settings.LOCATION_SOURCE_SETTINGS',
+    );
     expect(openSettings).not.toHaveBeenCalled();
   });
 

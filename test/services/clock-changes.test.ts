@@ -23,14 +23,23 @@ const startRecording = async ({ hasUptime, hasSatelliteTimestamps }: Phone) => {
     app,
     shiftClock: (changeMinutes: number) => {
       device.clock.shiftDeviceClock(changeMinutes * MINUTE_MS);
-      timestampOffsetMs += hasSatelliteTimestamps ? 0 : changeMinutes * MINUTE_MS;
+      timestampOffsetMs += hasSatelliteTimestamps
+        ? 0
+        : changeMinutes * MINUTE_MS;
     },
     /** Walks for 20 s. */
     walkLane: async () => {
       const startTimeMs = device.clock.getTimeMs() + 1000;
-      for (const fix of createWalkFixes([eastM + 1.25, 0], [(eastM += 25), 0], startTimeMs)) {
+      for (const fix of createWalkFixes(
+        [eastM + 1.25, 0],
+        [(eastM += 25), 0],
+        startTimeMs,
+      )) {
         device.clock.setTimeMs(fix.timestampMs);
-        device.location.emitFix({ ...fix, timestampMs: fix.timestampMs + timestampOffsetMs });
+        device.location.emitFix({
+          ...fix,
+          timestampMs: fix.timestampMs + timestampOffsetMs,
+        });
         await app.waitForIdle();
       }
     },
@@ -49,82 +58,105 @@ const startRecording = async ({ hasUptime, hasSatelliteTimestamps }: Phone) => {
         durationS,
         activeDurationS,
       });
-      const rows = await device.storage.queryRows('SELECT timestamp FROM track_points ORDER BY sequence');
-      const timesS = rows.map(row => (Date.parse(row.timestamp) - START_TIME_MS) / 1000);
-      expect(timesS).toEqual([...timesS].sort((first, second) => first - second));
+      const rows = await device.storage.queryRows(
+        'SELECT timestamp FROM track_points ORDER BY sequence',
+      );
+      const timesS = rows.map(
+        row => (Date.parse(row.timestamp) - START_TIME_MS) / 1000,
+      );
+      expect(timesS).toEqual(
+        [...timesS].sort((first, second) => first - second),
+      );
       expect([timesS[0], timesS.at(-1)]).toEqual([1, durationS]);
     },
   };
 };
 
-describe.each([-60, 60])('a device clock changed by %d minutes', changeMinutes => {
-  test.each([
-    { hasUptime: true, hasSatelliteTimestamps: true, isAppActive: true },
-    { hasUptime: true, hasSatelliteTimestamps: true, isAppActive: false },
-    { hasUptime: true, hasSatelliteTimestamps: false, isAppActive: true },
-    { hasUptime: true, hasSatelliteTimestamps: false, isAppActive: false },
-    { hasUptime: false, hasSatelliteTimestamps: true, isAppActive: true },
-  ])('during a recording changes no duration, with %j', async phone => {
-    const { app, walkLane, shiftClock, expectDurations } = await startRecording(phone);
-    app.device.setAppActive(phone.isAppActive);
-    await walkLane();
-    shiftClock(changeMinutes);
-    await walkLane();
-    expect(app.clock.getTimeMs()).toBe(START_TIME_MS + 40_000);
-    expect(app.getRecordingState().missedTime).toBeNull();
-    await expectDurations(40, 40);
-    expect(app.clock.getTimeMs()).toBe(START_TIME_MS + 40_000 + changeMinutes * MINUTE_MS);
-  });
+describe.each([-60, 60])(
+  'a device clock changed by %d minutes',
+  changeMinutes => {
+    test.each([
+      { hasUptime: true, hasSatelliteTimestamps: true, isAppActive: true },
+      { hasUptime: true, hasSatelliteTimestamps: true, isAppActive: false },
+      { hasUptime: true, hasSatelliteTimestamps: false, isAppActive: true },
+      { hasUptime: true, hasSatelliteTimestamps: false, isAppActive: false },
+      { hasUptime: false, hasSatelliteTimestamps: true, isAppActive: true },
+    ])('during a recording changes no duration, with %j', async phone => {
+      const { app, walkLane, shiftClock, expectDurations } =
+        await startRecording(phone);
+      app.device.setAppActive(phone.isAppActive);
+      await walkLane();
+      shiftClock(changeMinutes);
+      await walkLane();
+      expect(app.clock.getTimeMs()).toBe(START_TIME_MS + 40_000);
+      expect(app.getRecordingState().missedTime).toBeNull();
+      await expectDurations(40, 40);
+      expect(app.clock.getTimeMs()).toBe(
+        START_TIME_MS + 40_000 + changeMinutes * MINUTE_MS,
+      );
+    });
 
-  test.each([
-    { hasUptime: true, isRelaunched: false },
-    { hasUptime: true, isRelaunched: true },
-    { hasUptime: false, isRelaunched: false },
-  ])('during a pause in deep sleep changes no duration, with %j', async ({ hasUptime, isRelaunched }) => {
-    const { app, walkLane, shiftClock, sleepFor, expectDurations } =
-      await startRecording({ hasUptime, hasSatelliteTimestamps: true });
-    await walkLane();
-    await app.recording.pauseEvent(app.eventId);
-    app.device.setAppActive(false);
-    shiftClock(changeMinutes);
-    await sleepFor(45 * MINUTE_MS);
-    if (isRelaunched) {
+    test.each([
+      { hasUptime: true, isRelaunched: false },
+      { hasUptime: true, isRelaunched: true },
+      { hasUptime: false, isRelaunched: false },
+    ])(
+      'during a pause in deep sleep changes no duration, with %j',
+      async ({ hasUptime, isRelaunched }) => {
+        const { app, walkLane, shiftClock, sleepFor, expectDurations } =
+          await startRecording({ hasUptime, hasSatelliteTimestamps: true });
+        await walkLane();
+        await app.recording.pauseEvent(app.eventId);
+        app.device.setAppActive(false);
+        shiftClock(changeMinutes);
+        await sleepFor(45 * MINUTE_MS);
+        if (isRelaunched) {
+          await app.relaunchApp();
+        }
+        await app.recording.recordEvent(app.eventId);
+        await walkLane();
+        await expectDurations(2740, 40);
+      },
+    );
+
+    test('during a pause on screen changes no duration, when fixes follow the clock', async () => {
+      const { app, walkLane, shiftClock, expectDurations } =
+        await startRecording({
+          hasUptime: true,
+          hasSatelliteTimestamps: false,
+        });
+      await walkLane();
+      await app.recording.pauseEvent(app.eventId);
+      shiftClock(changeMinutes);
+      app.device.clock.advanceTime(MINUTE_MS);
+      await app.recording.recordEvent(app.eventId);
+      await walkLane();
+      await expectDurations(100, 40);
+    });
+
+    test('before a pause stays corrected after a relaunch', async () => {
+      const { app, walkLane, shiftClock, sleepFor, expectDurations } =
+        await startRecording({
+          hasUptime: true,
+          hasSatelliteTimestamps: false,
+        });
+      shiftClock(changeMinutes);
+      await walkLane();
+      await app.recording.pauseEvent(app.eventId);
+      await sleepFor(MINUTE_MS);
       await app.relaunchApp();
-    }
-    await app.recording.recordEvent(app.eventId);
-    await walkLane();
-    await expectDurations(2740, 40);
-  });
-
-  test('during a pause on screen changes no duration, when fixes follow the clock', async () => {
-    const { app, walkLane, shiftClock, expectDurations } =
-      await startRecording({ hasUptime: true, hasSatelliteTimestamps: false });
-    await walkLane();
-    await app.recording.pauseEvent(app.eventId);
-    shiftClock(changeMinutes);
-    app.device.clock.advanceTime(MINUTE_MS);
-    await app.recording.recordEvent(app.eventId);
-    await walkLane();
-    await expectDurations(100, 40);
-  });
-
-  test('before a pause stays corrected after a relaunch', async () => {
-    const { app, walkLane, shiftClock, sleepFor, expectDurations } =
-      await startRecording({ hasUptime: true, hasSatelliteTimestamps: false });
-    shiftClock(changeMinutes);
-    await walkLane();
-    await app.recording.pauseEvent(app.eventId);
-    await sleepFor(MINUTE_MS);
-    await app.relaunchApp();
-    await app.recording.recordEvent(app.eventId);
-    await walkLane();
-    await expectDurations(100, 40);
-  });
-});
+      await app.recording.recordEvent(app.eventId);
+      await walkLane();
+      await expectDurations(100, 40);
+    });
+  },
+);
 
 test('deep sleep during a recording is not taken for a clock change', async () => {
-  const { app, walkLane, sleepFor, expectDurations } =
-    await startRecording({ hasUptime: true, hasSatelliteTimestamps: false });
+  const { app, walkLane, sleepFor, expectDurations } = await startRecording({
+    hasUptime: true,
+    hasSatelliteTimestamps: false,
+  });
   await walkLane();
   await sleepFor(60 * MINUTE_MS);
   await walkLane();

@@ -18,7 +18,8 @@ const travelEast = (distanceM: number, speedMps = 1.25) =>
     fix: fixOverrides,
   });
 
-const getMotionState = () => app.getRecordingState().activeRecording?.motionState;
+const getMotionState = () =>
+  app.getRecordingState().activeRecording?.motionState;
 
 const stopAndReadMetrics = async () => {
   await app.recording.stopEvent(app.eventId);
@@ -38,7 +39,7 @@ test.each([{}, { speedMps: null }, { speedMps: 0 }])(
     fixOverrides = overrides;
     await travelEast(50);
     for (const queueLengthM of [10, 60, 200, 200]) {
-      await travelEast(1000, 10);
+      await travelEast(1400, 14);
       await travelEast(queueLengthM, 2);
     }
     expect(await stopAndReadMetrics()).toMatchObject(matchSegments(50));
@@ -57,7 +58,11 @@ test('the next field is stored from its first step after 3 minutes, despite an o
   await travelEast(500, 10);
   expect(getMotionState()).toBe('driving');
   await travelEast(200);
-  app.device.location.emitFix(createFix([eastM, 400], app.device.clock.getTimeMs() + 500, { speedMps: 30 }));
+  app.device.location.emitFix(
+    createFix([eastM, 400], app.device.clock.getTimeMs() + 500, {
+      speedMps: 30,
+    }),
+  );
   await travelEast(20);
   expect(getMotionState()).toBe('after-drive');
   await travelEast(10);
@@ -77,7 +82,9 @@ test('Pause and Record end the wait', async () => {
 test('a run at 3.4 m/s reads as too fast throughout, and is no drive', async () => {
   await travelEast(17, 3.4);
   const motionStates = new Set([getMotionState()]);
-  const unsubscribe = app.recording.store.subscribe(() => motionStates.add(getMotionState()));
+  const unsubscribe = app.recording.store.subscribe(() =>
+    motionStates.add(getMotionState()),
+  );
   await travelEast(340, 3.4);
   unsubscribe();
   expect([...motionStates]).toEqual(['too-fast']);
@@ -92,7 +99,9 @@ test('the offer ends the pass at the last step before the drive, survives a kill
   expect(await app.recording.listDriveOffers(app.eventId)).toEqual([]);
   await app.relaunchApp();
   const offers = await app.recording.listDriveOffers(app.eventId);
-  expect(offers).toMatchObject([{ trim: FIRST_WALK, laterDistanceM: matchApproximately(250) }]);
+  expect(offers).toMatchObject([
+    { trim: FIRST_WALK, laterDistanceM: matchApproximately(250) },
+  ]);
   await app.passes.clearDriveStart(offers[0].pass);
   expect(await app.recording.listDriveOffers(app.eventId)).toEqual([]);
 });
@@ -104,6 +113,9 @@ test('after two fields and the drive home, the offer keeps both fields', async (
   await travelEast(500, 10);
   await app.recording.finishEvent(app.eventId);
   expect(await app.recording.listDriveOffers(app.eventId)).toMatchObject([
-    { trim: { endedAt: '2026-09-05T09:04:50.000Z' }, laterDistanceM: expect.closeTo(0) },
+    {
+      trim: { endedAt: '2026-09-05T09:04:50.000Z' },
+      laterDistanceM: expect.closeTo(0),
+    },
   ]);
 });

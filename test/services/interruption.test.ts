@@ -38,18 +38,21 @@ test.each<[string, (app: TestApp) => unknown]>([
   ['recorded', app => app.recording.recordEvent(app.eventId)],
   ['finished', app => app.recording.finishEvent(app.eventId)],
   ['deleted', app => app.lands.deleteLand(app.landId)],
-])('the interruption survives relaunches until it is %s', async (_, runAction) => {
-  const app = await createTestApp();
-  await app.recording.recordEvent(app.eventId);
-  await app.relaunchApp();
-  await app.relaunchApp();
-  expect(app.getRecordingState().interruption).not.toBeNull();
-  await runAction(app);
-  expect(app.getRecordingState().interruption).toBeNull();
-  await app.recording.pauseEvent(app.eventId);
-  await app.relaunchApp();
-  expect(app.getRecordingState().interruption).toBeNull();
-});
+])(
+  'the interruption survives relaunches until it is %s',
+  async (_, runAction) => {
+    const app = await createTestApp();
+    await app.recording.recordEvent(app.eventId);
+    await app.relaunchApp();
+    await app.relaunchApp();
+    expect(app.getRecordingState().interruption).not.toBeNull();
+    await runAction(app);
+    expect(app.getRecordingState().interruption).toBeNull();
+    await app.recording.pauseEvent(app.eventId);
+    await app.relaunchApp();
+    expect(app.getRecordingState().interruption).toBeNull();
+  },
+);
 
 describe('after a walk of 8 s and a dig of 50 s', () => {
   const LAST_POINT_AT = '2026-09-05T09:00:08.000Z';
@@ -78,7 +81,9 @@ describe('after a walk of 8 s and a dig of 50 s', () => {
     async permission => {
       app.device.permissions.location[permission] = 'requestable';
       await app.relaunchApp();
-      expect(app.getRecordingState().interruption?.cause).toBe('permission-lost');
+      expect(app.getRecordingState().interruption?.cause).toBe(
+        'permission-lost',
+      );
     },
   );
 

@@ -5,5 +5,7 @@ import { getLineAreaM2, matchApproximately } from './test-app';
 export const matchSegments = (...lengthsM: number[]) => ({
   segmentCount: lengthsM.length,
   distanceM: matchApproximately(sum(lengthsM)),
-  coveredAreaM2: matchApproximately(sumBy(lengthsM, lengthM => getLineAreaM2(lengthM))),
+  coveredAreaM2: matchApproximately(
+    sumBy(lengthsM, lengthM => getLineAreaM2(lengthM)),
+  ),
 });

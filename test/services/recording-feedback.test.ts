@@ -26,28 +26,38 @@ describe('missed time', () => {
   test.each([
     ['granted', 'no-fixes'],
     ['denied', 'off-screen'],
-  ] as const)('with background permission %s adds up as %s until it is dismissed', async (permission, cause) => {
-    app.device.permissions.location.background = permission;
-    await recordEvent();
-    for (const durationMs of [600_000, 90_000, 300_000]) {
+  ] as const)(
+    'with background permission %s adds up as %s until it is dismissed',
+    async (permission, cause) => {
+      app.device.permissions.location.background = permission;
+      await recordEvent();
+      for (const durationMs of [600_000, 90_000, 300_000]) {
+        await app.device.walkLine([0, 0], [10, 0]);
+        await lockScreenFor(durationMs);
+      }
+      expect(getMissedTime()).toMatchObject({ cause, durationS: 900 });
+      app.recording.dismissMissedTime();
       await app.device.walkLine([0, 0], [10, 0]);
-      await lockScreenFor(durationMs);
-    }
-    expect(getMissedTime()).toMatchObject({ cause, durationS: 900 });
-    app.recording.dismissMissedTime();
-    await app.device.walkLine([0, 0], [10, 0]);
-    expect(getMissedTime()).toBeNull();
-  });
+      expect(getMissedTime()).toBeNull();
+    },
+  );
 
   test('names a weak signal', async () => {
     await recordEvent();
     await app.device.walkLine([0, 0], [200, 0], { fix: { accuracyM: 40 } });
-    expect(getMissedTime()).toMatchObject({ cause: 'weak-signal', durationS: 160 });
+    expect(getMissedTime()).toMatchObject({
+      cause: 'weak-signal',
+      durationS: 160,
+    });
   });
 
   test('is withdrawn when the fixes arrive in a late batch', async () => {
     await recordEvent();
-    const fixes = createWalkFixes([0, 0], [200, 0], app.device.clock.getTimeMs() - 500);
+    const fixes = createWalkFixes(
+      [0, 0],
+      [200, 0],
+      app.device.clock.getTimeMs() - 500,
+    );
     await lockScreenFor(160_000);
     expect(getMissedTime()).not.toBeNull();
     fixes.forEach(app.device.location.emitFix);
@@ -137,7 +147,10 @@ describe('the fix that may position a find', () => {
   const readFixState = () => {
     const { latestFix } = app.location.store.getState();
     const nowMs = app.clock.getTimeMs();
-    return [getCurrentFix(latestFix, nowMs) !== null, getGpsQuality(latestFix, nowMs)];
+    return [
+      getCurrentFix(latestFix, nowMs) !== null,
+      getGpsQuality(latestFix, nowMs),
+    ];
   };
 
   test.each([
@@ -151,16 +164,27 @@ describe('the fix that may position a find', () => {
     [{ accuracyM: -1 }, false, 'weak'],
     [{ clockOffsetMs: 3_600_000 }, true, 'good'],
     [{ clockOffsetMs: -3_600_000, delayMs: 30_000 }, false, 'good'],
-  ])('with %j is available: %p, and the signal is %s', async (options: Record<string, number | undefined>, ...expected) => {
-    const { accuracyM = 4, jumpM = 0, delayMs = 0, ageMs = 0, clockOffsetMs = 0 } = options;
-    const { clock, location } = app.device;
-    clock.shiftDeviceClock(clockOffsetMs);
-    app.location.watchPosition();
-    await app.device.walkLine([0, 0], [5, 0]);
-    const fix = createFix([5, jumpM], clock.getTimeMs() + 1000, { accuracyM });
-    clock.advanceTime(1000 + delayMs);
-    location.emitFix(fix);
-    clock.advanceTime(ageMs);
-    expect(readFixState()).toEqual(expected);
-  });
+  ])(
+    'with %j is available: %p, and the signal is %s',
+    async (options: Record<string, number | undefined>, ...expected) => {
+      const {
+        accuracyM = 4,
+        jumpM = 0,
+        delayMs = 0,
+        ageMs = 0,
+        clockOffsetMs = 0,
+      } = options;
+      const { clock, location } = app.device;
+      clock.shiftDeviceClock(clockOffsetMs);
+      app.location.watchPosition();
+      await app.device.walkLine([0, 0], [5, 0]);
+      const fix = createFix([5, jumpM], clock.getTimeMs() + 1000, {
+        accuracyM,
+      });
+      clock.advanceTime(1000 + delayMs);
+      location.emitFix(fix);
+      clock.advanceTime(ageMs);
+      expect(readFixState()).toEqual(expected);
+    },
+  );
 });

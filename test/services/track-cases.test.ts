@@ -72,27 +72,30 @@ describe('a walk', () => {
     },
   );
 
-  test.each([0.05, 0])('with a dig of 5 minutes at a reported speed of %d gains no distance', async speedMps => {
-    await app.device.walkLine([0, 0], [25, 0]);
-    await app.device.playFixes(
-      Array.from({ length: 300 }, (_, index) => {
-        const angle = ((index + 1) / 100) * 2 * Math.PI;
-        return createFix(
-          [25 + 2 * Math.sin(angle), 2 - 2 * Math.cos(angle)],
-          getTimeMs() + (index + 1) * 1000,
-          { speedMps },
-        );
-      }),
-    );
-    await app.device.walkLine([25, 0], [50, 0]);
-    const metrics = await stopAndReadMetrics();
-    expect(metrics).toMatchObject({
-      segmentCount: 1,
-      distanceM: matchApproximately(50),
-      activeDurationS: 340,
-    });
-    expect(metrics.pointCount).toBeGreaterThan(41 + 30);
-  });
+  test.each([0.05, 0])(
+    'with a dig of 5 minutes at a reported speed of %d gains no distance',
+    async speedMps => {
+      await app.device.walkLine([0, 0], [25, 0]);
+      await app.device.playFixes(
+        Array.from({ length: 300 }, (_, index) => {
+          const angle = ((index + 1) / 100) * 2 * Math.PI;
+          return createFix(
+            [25 + 2 * Math.sin(angle), 2 - 2 * Math.cos(angle)],
+            getTimeMs() + (index + 1) * 1000,
+            { speedMps },
+          );
+        }),
+      );
+      await app.device.walkLine([25, 0], [50, 0]);
+      const metrics = await stopAndReadMetrics();
+      expect(metrics).toMatchObject({
+        segmentCount: 1,
+        distanceM: matchApproximately(50),
+        activeDurationS: 340,
+      });
+      expect(metrics.pointCount).toBeGreaterThan(41 + 30);
+    },
+  );
 
   test('delivered in one batch after 2 minutes is one segment', async () => {
     const fixes = createWalkFixes([0, 0], [150, 0], getTimeMs());
@@ -118,7 +121,11 @@ describe('a walk', () => {
     'keeps the fixes from before %s that arrive while tracking stops',
     async command => {
       await app.device.walkLine([0, 0], [25, 0]);
-      app.device.location.undeliveredFixes = createWalkFixes([25, 0], [55, 0], getTimeMs());
+      app.device.location.undeliveredFixes = createWalkFixes(
+        [25, 0],
+        [55, 0],
+        getTimeMs(),
+      );
       app.device.clock.advanceTime(20_000);
       const { emitFix } = app.device.location;
       app.device.location.emitFix = fix => {
@@ -126,7 +133,10 @@ describe('a walk', () => {
         emitFix(fix);
       };
       await app.recording[command](app.eventId);
-      expect(await app.readStoredMetrics()).toMatchObject({ ...matchSegments(50), durationS: 40 });
+      expect(await app.readStoredMetrics()).toMatchObject({
+        ...matchSegments(50),
+        durationS: 40,
+      });
     },
   );
 
