@@ -62,7 +62,10 @@ const createSpeedMeter = (): ((fix: LocationFix) => Speed) => {
     }
     const speedMps =
       (getDistanceM(from, fix) * 1000) / (fix.timestampMs - from.timestampMs);
-    return { speedMps: speedMps <= MAX_DRIVE_SPEED_MPS ? speedMps : 0, source: 'implied' };
+    return {
+      speedMps: speedMps <= MAX_DRIVE_SPEED_MPS ? speedMps : 0,
+      source: 'implied',
+    };
   };
 };
 

@@ -1,11 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { Coordinate } from '../../models';
 import { getCurrentFix, getGpsQuality } from '../../models/gps-quality';
-import type { GpsQuality } from '../../models/gps-quality';
-import type {
-  LocationAccess,
-  ReceivedFix,
-} from '../../services/location/types';
+import type { GpsQuality, ReceivedFix } from '../../models/gps-quality';
+import type { LocationAccess } from '../../services/location/types';
 import { useServices } from '../app/app-context';
 import {
   useClockSelector,

@@ -45,7 +45,7 @@ export const RecordingBar = ({
           variant="strong"
           color="onPrimary"
           numberOfLines={1}
- ellipsizeMode="middle"
+          ellipsizeMode="middle"
           maxFontSizeMultiplier={1.3}
           style={commonStyles.fill}
         >

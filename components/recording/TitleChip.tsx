@@ -61,7 +61,7 @@ export const TitleChip = ({ event }: { event: EventDetail }): ReactElement => {
         variant="strong"
         color="text"
         numberOfLines={1}
- ellipsizeMode="middle"
+        ellipsizeMode="middle"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {event.name}

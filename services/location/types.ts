@@ -6,8 +6,6 @@ import type { Unsubscribe } from '../dependencies';
 export type LocationAccess =
   'undetermined' | 'granted' | 'approximate' | 'denied' | 'services-disabled';
 
-export type { ReceivedFix };
-
 export type LocationState = {
   access: LocationAccess;
   backgroundAccess: 'undetermined' | 'granted' | 'denied';

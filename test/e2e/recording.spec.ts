@@ -56,7 +56,12 @@ test('a saved event is opened, recorded again, finished and reopened', async ({
   await preview.pressButton('Finish event');
   await preview.pressButton('Finish');
   await expect(page.getByRole('group', { name: '2 passes' })).toBeVisible();
-  for (const text of ['114 m²', '100 m', '+77 m² to this event', '+37 m² to this event']) {
+  for (const text of [
+    '114 m²',
+    '100 m',
+    '+77 m² to this event',
+    '+37 m² to this event',
+  ]) {
     await expect(preview.getText(text)).toBeVisible();
   }
 

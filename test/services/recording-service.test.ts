@@ -24,7 +24,7 @@ test('each point is stored as it arrives, and the area follows every 5 s', async
   await app.recording.recordEvent(app.eventId);
   await app.device.walkLine([0, 0], [15, 0]);
   await app.waitForIdle();
-  expect(await app.countRows('track_points')).toBe(13);
+  expect(await app.countPoints()).toBe(13);
   expect(onTileChange).toHaveBeenCalledTimes(2);
   expect(app.getRecordingState().activeRecording).toMatchObject({
     trackingMode: 'background',
@@ -92,7 +92,7 @@ test('a fix that arrives while paused moves the position and is not stored', asy
   expect(app.location.store.getState().latestFix?.receivedAtMs).toBe(
     app.device.clock.getTimeMs(),
   );
-  expect(await app.countRows('track_points')).toBe(0);
+  expect(await app.countPoints()).toBe(0);
 });
 
 test('renaming the recording event renames the active recording', async () => {
