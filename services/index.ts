@@ -56,18 +56,17 @@ const startServices = async (
     merger,
     refreshBoundary: boundaryUpdater.refreshBoundary,
   });
-  const recordingCollaborators = {
-    accessMonitor,
-    positionFeed,
-    eventStore,
-    merger,
-    derivedData,
-    settings,
-    dependencies,
-  };
   const { recording, recoverKilledRecording } = await createRecordingService(
     context,
-    recordingCollaborators,
+    {
+      accessMonitor,
+      positionFeed,
+      eventStore,
+      merger,
+      derivedData,
+      settings,
+      dependencies,
+    },
   );
 
   // First, because revoking a permission kills the process and the notice names that cause.

@@ -120,9 +120,11 @@ export const createEventImporter = (
 
   return {
     runImport: importEntities =>
-      mutex.runExclusive(() =>
-        importEntities(session).finally(discardStagedPoints),
-      ),
+      mutex.runExclusive(async () => {
+        // The final discard of an earlier import can have failed.
+        await discardStagedPoints();
+        return importEntities(session).finally(discardStagedPoints);
+      }),
     recoverKilledImport: () => mutex.runExclusive(discardStagedPoints),
   };
 };

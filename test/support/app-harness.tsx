@@ -148,7 +148,7 @@ export const setUpApp = () => {
 
     startRecording: async () => {
       await pressButton('Record');
-      await findButton('Pause');
+      await screen.findByRole('button', { name: 'Pause', disabled: false });
     },
 
     countRows: async table =>
