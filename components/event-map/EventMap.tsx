@@ -1,29 +1,31 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { EventDetail, LandDetail } from '../../models/read-models';
+import { useWindowDimensions, View } from 'react-native';
 import type { FindMarker } from '../../models/find';
-import { commonStyles, useTheme } from '../../stylesheets/theme';
-import { FindPreview } from '../finds/FindPreview';
-import { useServices } from '../app/app-context';
-import { CompassIcon, LocateFixedIcon } from '../generic/icons';
-import {
-  getEventLayers,
-  getOtherEventLayers,
-  getPathLayers,
-} from '../map/layers/coverage-layers';
-import { MapButton } from '../map/MapButton';
-import { MapStyleButton, useMapStyle } from '../map/MapStyleButton';
+import type { EventDetail, LandDetail } from '../../models/read-models';
+import { commonStyles, createThemedStyles, FLOATING_SHADOW, SIZES, useTheme } from '../../stylesheets/theme';
+import { Button } from '../generic/Button';
+import { CompassIcon, LocateFixedIcon, MapPinPlusIcon } from '../generic/icons';
+import { useAccessRequests } from '../location/use-access-requests';
+import { getEventLayers, getOtherEventLayers, getPathLayers } from '../map/layers/coverage-layers';
+import { FitButton, MapButton } from '../map/MapButton';
+import { MapHeader } from '../map/MapHeader';
+import { MapStyleButton } from '../map/MapStyleButton';
 import { MapView } from '../map/MapView';
+import { useMapPadding } from '../map/use-map-padding';
 import { useAppNavigation } from '../navigation';
-import { EventSheet, ESTIMATED_SHEET_HEIGHT_DP } from './EventSheet';
-import { LiveMetrics } from '../recording/LiveMetrics';
-import { MapControls, TITLE_BAR_HEIGHT_DP } from './MapControls';
-import { RecordingControls } from '../recording/RecordingControls';
+import { RecordingNotices } from '../recording/RecordingNotices';
+import { TitleChip } from '../recording/TitleChip';
+import { EventSheet } from './EventSheet';
+import { MapLegend } from './MapLegend';
 import { SheetDetails } from './SheetDetails';
 import { useEventCamera } from './use-event-camera';
+import { useEventMarkers } from './use-event-markers';
+import { useMapOptions } from './use-map-options';
+
+/** A sheet that leaves less of the screen than this hides the banner, which would cover the rest. */
+const MIN_HEIGHT_WITH_BANNER_DP = 300;
 
 type Props = {
   event: EventDetail;
@@ -32,45 +34,72 @@ type Props = {
   initialFindId: string | null;
 };
 
-export const EventMap = ({
-  event,
-  land,
-  markers,
-  initialFindId,
-}: Props): ReactElement => {
+export const EventMap = ({ event, land, markers, initialFindId }: Props): ReactElement => {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { location } = useServices();
+  const styles = useStyles();
   const navigation = useAppNavigation();
-  const insets = useSafeAreaInsets();
+  const { requestForegroundAccess } = useAccessRequests();
   const eventId = event.id;
 
-  const camera = useEventCamera(event, land, markers);
-  const [mapStyle, setMapStyle] = useMapStyle();
-  const [isCompassOn, setIsCompassOn] = useState(false);
-  const [isOtherCoverageShown, setIsOtherCoverageShown] = useState(true);
+  const { padding, setHeaderHeight, setSheetHeight } = useMapPadding();
+  const hasRoomForBanner = useWindowDimensions().height - padding.bottom >= MIN_HEIGHT_WITH_BANNER_DP;
+  const [options, updateOptions] = useMapOptions(eventId);
   const [isSheetExpanded, setIsSheetExpanded] = useState(false);
-  const [sheetHeightDp, setSheetHeightDp] = useState(
-    ESTIMATED_SHEET_HEIGHT_DP + insets.bottom,
+  const [selectedFindId, selectFind] = useState(initialFindId);
+  const { hasEarlierFinds, dotMarkers, selectedMarker } = useEventMarkers(
+    land.id,
+    markers,
+    options.areEarlierFindsShown,
+    selectedFindId,
   );
-  const [selectedPassId, setSelectedPassId] = useState<string | null>(null);
-  const [pressedFindId, setPressedFindId] = useState(initialFindId);
-  const selectedFindId = markers.some(({ id }) => id === pressedFindId)
-    ? pressedFindId
-    : null;
-  const drawnPassId =
-    selectedPassId ??
-    event.passes.find(pass => pass.endedAt === null)?.id ??
-    null;
-
+  const [pressedPassId, setPressedPassId] = useState<string | null>(null);
+  const selectedPass = event.passes.find(({ id }) => id === pressedPassId);
+  const openPass = event.passes.find(pass => pass.endedAt === null);
+  const drawnPass = selectedPass ?? openPass;
+  const camera = useEventCamera({
+    event,
+    land,
+    markers,
+    hasSelectedFind: selectedFindId !== null,
+    selectedPassId: selectedPass?.id ?? null,
+  });
   const otherEventLayers = getOtherEventLayers(land, event, theme);
 
+  // The route of an open pass returns when the sheet closes.
+  if (openPass && selectedPass && !isSheetExpanded) {
+    setPressedPassId(null);
+  }
   useEffect(() => {
-    location.requestForegroundAccess();
-  }, [location]);
-  useEffect(
-    () => navigation.addListener('blur', () => setIsSheetExpanded(false)),
-    [navigation],
+    requestForegroundAccess();
+  }, [requestForegroundAccess]);
+  useEffect(() => navigation.addListener('blur', () => setIsSheetExpanded(false)), [navigation]);
+
+  const buttons = (
+    <>
+      <MapStyleButton value={options.mapStyle} onChange={mapStyle => updateOptions({ mapStyle })} />
+      <MapButton
+        label={t('map.follow')}
+        icon={LocateFixedIcon}
+        isOn={camera.followMode !== 'off'}
+        onPress={camera.toggleFollow}
+      />
+      <MapButton
+        label={t('map.compass')}
+        icon={CompassIcon}
+        isOn={options.isCompassOn}
+        onPress={() => updateOptions({ isCompassOn: !options.isCompassOn })}
+      />
+      <FitButton onPress={camera.fitGround} />
+    </>
+  );
+  const addFindButton = (
+    <Button
+      label={t('finds.add')}
+      icon={MapPinPlusIcon}
+      onPress={() => navigation.navigate('FindForm', { eventId })}
+      style={styles.addFind}
+    />
   );
 
   return (
@@ -78,96 +107,72 @@ export const EventMap = ({
       <MapView
         bounds={camera.bounds}
         fitRequestCount={camera.fitRequestCount}
-        mapStyle={mapStyle}
-        padding={{
-          top: insets.top + TITLE_BAR_HEIGHT_DP,
-          bottom: sheetHeightDp,
-        }}
+        followMode={camera.followMode}
+        isCompassOn={options.isCompassOn}
+        mapStyle={options.mapStyle}
+        padding={padding}
         layers={[
-          ...(isOtherCoverageShown ? otherEventLayers : []),
+          ...(options.isOtherCoverageShown ? otherEventLayers : []),
           ...getEventLayers(event, theme),
-          ...getPathLayers(
-            event.passes.find(({ id }) => id === drawnPassId),
-            theme,
-          ),
+          ...getPathLayers(drawnPass, theme),
         ]}
         markers={markers}
+        dotMarkers={dotMarkers}
         selectedFindId={selectedFindId}
-        isFollowing={camera.isFollowing}
-        isCompassOn={isCompassOn}
-        onDrag={() => camera.setIsFollowing(false)}
-        onPress={() => setPressedFindId(null)}
-        onLongPress={position =>
-          navigation.navigate('FindForm', { eventId, position })
-        }
+        buttons={!isSheetExpanded && buttons}
+        action={!isSheetExpanded && addFindButton}
+        onFollowEnd={camera.endFollow}
+        onPress={() => selectFind(null)}
+        onLongPress={position => navigation.navigate('FindForm', { eventId, position })}
         onMarkerPress={findId => {
           setIsSheetExpanded(false);
-          setPressedFindId(findId);
+          selectFind(findId);
         }}
       />
-      <MapControls
-        event={event}
-        bottomDp={sheetHeightDp}
-        areButtonsHidden={isSheetExpanded}
+      <MapHeader
+        openEventId={eventId}
+        banner={hasRoomForBanner && <RecordingNotices openEventId={eventId} bannerStyle={styles.banner} />}
+        onHeightChange={setHeaderHeight}
       >
-        <MapStyleButton value={mapStyle} onChange={setMapStyle} />
-        <MapButton
-          label={t('map.follow')}
-          icon={LocateFixedIcon}
-          isOn={camera.isFollowing}
-          onPress={() => camera.setIsFollowing(!camera.isFollowing)}
-        />
-        <MapButton
-          label={t('map.compass')}
-          icon={CompassIcon}
-          isOn={isCompassOn}
-          onPress={() => setIsCompassOn(!isCompassOn)}
-        />
-      </MapControls>
+        <TitleChip event={event} />
+      </MapHeader>
       <EventSheet
+        event={event}
         isExpanded={isSheetExpanded}
+        previewedFindId={selectedMarker?.id ?? null}
         onExpandedChange={setIsSheetExpanded}
-        onHeightChange={setSheetHeightDp}
-        details={
-          selectedFindId === null && (
-            <SheetDetails
-              event={event}
-              drawnPassId={drawnPassId}
-              onPassPress={passId => {
-                setSelectedPassId(passId === drawnPassId ? null : passId);
-                camera.fitFootprint();
-              }}
-              otherCoverageSwitch={
-                otherEventLayers.length > 0
-                  ? {
-                      value: isOtherCoverageShown,
-                      onChange: setIsOtherCoverageShown,
-                    }
-                  : null
-              }
-            />
-          )
-        }
+        onHeightChange={setSheetHeight}
+        onPreviewClose={() => selectFind(null)}
+        onRecordingStart={() => {
+          camera.applyFollowDefault();
+          setPressedPassId(null);
+          setIsSheetExpanded(false);
+        }}
       >
-        {selectedFindId === null ? (
-          <>
-            <LiveMetrics event={event} />
-            <RecordingControls
-              event={event}
-              onRecordingStart={() => {
-                camera.applyFollowDefault();
-                setSelectedPassId(null);
-                setIsSheetExpanded(false);
-              }}
-            />
-          </>
-        ) : (
-          <FindPreview
-            findId={selectedFindId}
-            onClose={() => setPressedFindId(null)}
+        <SheetDetails
+          event={event}
+          drawnPassId={drawnPass?.id ?? null}
+          onPassPress={passId => setPressedPassId(passId === pressedPassId ? null : passId)}
+        >
+          <MapLegend
+            land={land}
+            hasOtherCoverage={otherEventLayers.length > 0}
+            hasEarlierFinds={hasEarlierFinds}
+            options={options}
+            onChange={updateOptions}
           />
-        )}
+        </SheetDetails>
       </EventSheet>
     </View>
   );
 };
+
+const useStyles = createThemedStyles(theme => ({
+  banner: { borderWidth: 1, borderColor: theme.divider },
+  addFind: {
+    minHeight: SIZES.recordingControl,
+    paddingHorizontal: 20,
+    borderRadius: SIZES.recordingControl / 2,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));

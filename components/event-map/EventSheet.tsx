@@ -1,163 +1,62 @@
-import { clamp } from 'es-toolkit/math';
-import { useEffect, useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  createThemedStyles,
-  FLOATING_SHADOW,
-  SIZES,
-} from '../../stylesheets/theme';
-import { Touchable } from '../generic/Touchable';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import type { EventDetail } from '../../models/read-models';
+import { SIZES } from '../../stylesheets/theme';
+import { FindPreview } from '../finds/FindPreview';
+import { MapSheet } from '../map/MapSheet';
+import { LiveMetrics } from '../recording/LiveMetrics';
+import { RecordingControls } from '../recording/RecordingControls';
 
-/** The collapsed height until it has been measured. */
-export const ESTIMATED_SHEET_HEIGHT_DP = 188;
-
-const DETAILS_HEIGHT_FRACTION = 0.36;
-const MAX_DETAILS_HEIGHT_DP = 330;
-const HANDLE_HEIGHT_DP = 28;
-/** A released drag is judged by where its velocity would carry it in this time. */
-const FLING_DURATION_S = 0.2;
+/** Of the screen, for a preview together with any recording controls. */
+const MAX_PREVIEW_HEIGHT_FRACTION = 0.52;
 
 type Props = {
+  event: EventDetail;
   isExpanded: boolean;
+  previewedFindId: string | null;
   onExpandedChange: (isExpanded: boolean) => void;
-  /** Receives the height at which the sheet comes to rest. */
   onHeightChange: (heightDp: number) => void;
-  /** Revealed by expanding; false makes the sheet fixed. */
-  details: ReactElement | false;
+  onPreviewClose: () => void;
+  onRecordingStart: () => void;
+  /** Revealed by expanding. */
   children: ReactNode;
 };
 
-/** `children` keep their natural height, so the recording controls are never cut off. */
-export const EventSheet = ({
-  isExpanded,
-  onExpandedChange,
-  onHeightChange,
-  details,
-  children,
-}: Props): ReactElement => {
+/** The metrics or a find's preview, above the recording controls, which an open pass always keeps. */
+export const EventSheet = ({ event, previewedFindId, ...props }: Props): ReactElement => {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const [headerHeightDp, setHeaderHeightDp] = useState(
-    ESTIMATED_SHEET_HEIGHT_DP,
-  );
-  const [isDragging, setIsDragging] = useState(false);
-  const [revealedHeight] = useState(() => new Animated.Value(0));
-  const detailsHeightDp = Math.min(
-    MAX_DETAILS_HEIGHT_DP,
-    Math.round(useWindowDimensions().height * DETAILS_HEIGHT_FRACTION),
-  );
-  const restingHeightDp = isExpanded ? detailsHeightDp : 0;
-  const isExpandable = details !== false;
-
-  useEffect(
-    () => onHeightChange(headerHeightDp + restingHeightDp + insets.bottom),
-    [headerHeightDp, insets.bottom, onHeightChange, restingHeightDp],
-  );
-  useEffect(() => {
-    revealedHeight.stopAnimation(heightDp => {
-      if (!isDragging && heightDp !== restingHeightDp) {
-        Animated.timing(revealedHeight, {
-          toValue: restingHeightDp,
-          duration: 180,
-          useNativeDriver: false,
-        }).start();
-      }
-    });
-  }, [isDragging, restingHeightDp, revealedHeight]);
-
-  const drag = useMemo(
-    () =>
-      Gesture.Pan()
-        .enabled(isExpandable)
-        .activeOffsetY([-10, 10])
-        .onStart(() => setIsDragging(true))
-        .onUpdate(({ translationY }) =>
-          revealedHeight.setValue(
-            clamp(restingHeightDp - translationY, 0, detailsHeightDp),
-          ),
-        )
-        .onEnd(({ translationY, velocityY }) => {
-          onExpandedChange(
-            restingHeightDp - translationY - velocityY * FLING_DURATION_S >
-              detailsHeightDp / 2,
-          );
-          // Deferred past the press that releasing the handle can also produce.
-          setTimeout(() => setIsDragging(false));
-        }),
-    [
-      detailsHeightDp,
-      isExpandable,
-      onExpandedChange,
-      restingHeightDp,
-      revealedHeight,
-    ],
-  );
-
+  const hasOpenPass = event.passes.some(pass => pass.endedAt === null);
+  const maxPreviewHeightDp =
+    useWindowDimensions().height * MAX_PREVIEW_HEIGHT_FRACTION - (hasOpenPass ? SIZES.recordingControl : 0);
   return (
-    <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-      <GestureDetector gesture={drag}>
-        <View
-          style={styles.header}
-          onLayout={({ nativeEvent }) =>
-            setHeaderHeightDp(
-              Math.ceil(nativeEvent.layout.height) || headerHeightDp,
-            )
-          }
+    <MapSheet
+      isExpanded={props.isExpanded}
+      handleLabel={t(props.isExpanded ? 'map.collapseSheet' : 'map.expandSheet')}
+      details={previewedFindId === null && props.children}
+      onExpandedChange={props.onExpandedChange}
+      onHeightChange={props.onHeightChange}
+    >
+      {previewedFindId === null ? (
+        <LiveMetrics event={event} />
+      ) : (
+        <ScrollView
+          key={previewedFindId}
+          bounces={false}
+          style={[styles.preview, { maxHeight: maxPreviewHeightDp }]}
+          contentContainerStyle={styles.previewContent}
         >
-          {isExpandable && (
-            <Touchable
-              aria-label={t(
-                isExpanded ? 'map.collapseSheet' : 'map.expandSheet',
-              )}
-              aria-expanded={isExpanded}
-              style={styles.handle}
-              onPress={
-                isDragging ? undefined : () => onExpandedChange(!isExpanded)
-              }
-            >
-              <View style={styles.handleBar} />
-            </Touchable>
-          )}
-          <View style={styles.headerContent}>{children}</View>
-        </View>
-      </GestureDetector>
-      <Animated.View style={{ height: revealedHeight }}>
-        {(isExpanded || isDragging) && <ScrollView>{details}</ScrollView>}
-      </Animated.View>
-    </View>
+          <FindPreview findId={previewedFindId} onClose={props.onPreviewClose} />
+        </ScrollView>
+      )}
+      {(previewedFindId === null || hasOpenPass) && (
+        <RecordingControls event={event} onRecordingStart={props.onRecordingStart} />
+      )}
+    </MapSheet>
   );
 };
 
-const useStyles = createThemedStyles(theme => ({
-  sheet: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    borderTopLeftRadius: 18,
-    borderTopRightRadius: 18,
-    backgroundColor: theme.surface,
-    boxShadow: FLOATING_SHADOW,
-  },
-  header: { paddingBottom: SIZES.screenPadding },
-  headerContent: { gap: 12, paddingHorizontal: SIZES.screenPadding },
-  // A full touch target that overlaps the metrics below it.
-  handle: {
-    zIndex: 1,
-    height: SIZES.touchTarget,
-    marginBottom: HANDLE_HEIGHT_DP - SIZES.touchTarget,
-    alignItems: 'center',
-  },
-  handleBar: {
-    width: 40,
-    height: 5,
-    marginTop: 9,
-    borderRadius: 3,
-    backgroundColor: theme.fieldBorder,
-  },
-}));
+const styles = StyleSheet.create({
+  preview: { marginHorizontal: -SIZES.screenPadding },
+  previewContent: { gap: 12, paddingHorizontal: SIZES.screenPadding },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { roundPassMetrics } from '../../models/pass-rounding';
@@ -10,10 +10,9 @@ import {
 } from '../../stylesheets/theme';
 import { PassMetrics } from '../passes/PassMetrics';
 import { useUnits } from '../app/app-context';
-import { AppText, Caption, Heading } from '../generic/AppText';
+import { Caption, Heading } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { ClipboardListIcon, PencilIcon } from '../generic/icons';
-import { SwitchRow } from '../generic/SwitchRow';
 import { Touchable } from '../generic/Touchable';
 import { useAppNavigation } from '../navigation';
 import { useLiveEvent } from '../recording/use-live-event';
@@ -22,11 +21,8 @@ type Props = {
   event: EventDetail;
   drawnPassId: string | null;
   onPassPress: (passId: string) => void;
-  /** Null when the land has no other coverage. */
-  otherCoverageSwitch: {
-    value: boolean;
-    onChange: (value: boolean) => void;
-  } | null;
+  /** The legend. */
+  children: ReactNode;
 };
 
 /** The expanded sheet: passes, legend and links. */
@@ -34,7 +30,7 @@ export const SheetDetails = ({
   event,
   drawnPassId,
   onPassPress,
-  otherCoverageSwitch,
+  children,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -64,20 +60,7 @@ export const SheetDetails = ({
           );
         })}
       </View>
-      <View>
-        <Heading>{t('map.legend')}</Heading>
-        <View style={[commonStyles.row, styles.legendRow]}>
-          <View style={[styles.swatch, styles.eventSwatch]} />
-          <AppText>{t('map.thisEvent')}</AppText>
-        </View>
-        {otherCoverageSwitch && (
-          <SwitchRow
-            label={t('map.otherEvents')}
-            symbol={<View style={[styles.swatch, styles.otherSwatch]} />}
-            {...otherCoverageSwitch}
-          />
-        )}
-      </View>
+      {children}
       <View style={commonStyles.wrappingRow}>
         {status !== 'finished' && (
           <Button
@@ -126,14 +109,4 @@ const useStyles = createThemedStyles(theme => ({
     borderColor: theme.fieldBorder,
   },
   checkedRadio: { borderWidth: 6, borderColor: theme.accent },
-  legendRow: { marginTop: 8 },
-  swatch: {
-    width: 22,
-    height: 22,
-    borderRadius: 5,
-    borderWidth: 1,
-    borderColor: theme.divider,
-  },
-  eventSwatch: { backgroundColor: theme.footprintFill },
-  otherSwatch: { backgroundColor: theme.otherEventsFill },
 }));

@@ -1,73 +1,113 @@
-import { useMemo, useState } from 'react';
-import { getDistanceToBoundsM } from '../../geometry/bounds';
-import type { Bounds, Coordinate, Land } from '../../models';
-import type { EventDetail } from '../../models/read-models';
+import { useEffect, useMemo, useState } from 'react';
+import { getCoordinateBounds } from '../../geometry/bounds';
+import { getEventFrame } from '../../geometry/framing';
+import type { Bounds, Coordinate } from '../../models';
+import type { EventDetail, LandDetail } from '../../models/read-models';
+import { logError } from '../../services/errors';
 import { useServices } from '../app/app-context';
+import { useServiceQuery } from '../app/queries';
 import { useNextPosition } from '../location/location-hooks';
-import {
-  getContentBounds,
-  getLandCenter,
-  getPointBounds,
-} from '../map/content-bounds';
+import { getContentBounds, useLandBounds } from '../map/content-bounds';
+import type { FollowMode } from '../map/map-view-props';
+import { readPassBounds } from './pass-bounds';
 
-/** Beyond this distance from the saved footprint, the map opens on the field and not on the user. */
-const MAX_FOLLOW_START_DISTANCE_M = 500;
-
-type EventCamera = {
-  bounds: Bounds | null;
-  isFollowing: boolean;
-  setIsFollowing: (isFollowing: boolean) => void;
-  applyFollowDefault: () => void;
-  fitRequestCount: number;
-  /** Stops following and shows the whole footprint. */
-  fitFootprint: () => void;
+type Options = {
+  event: EventDetail;
+  land: LandDetail;
+  markers: Coordinate[];
+  hasSelectedFind: boolean;
+  /** Framed in place of the event, with Follow suspended. */
+  selectedPassId: string | null;
 };
 
-/** Opens on the saved footprint and finds, else on the user, else on the land's centre. */
-export const useEventCamera = (
-  event: EventDetail,
-  land: Land,
-  markers: Coordinate[],
-): EventCamera => {
-  const { settings } = useServices();
-  const [firstPosition, setFirstPosition] = useState<Coordinate | null>(null);
+export type EventCamera = {
+  bounds: Bounds | null;
+  fitRequestCount: number;
+  followMode: FollowMode;
+  toggleFollow: () => void;
+  endFollow: () => void;
+  applyFollowDefault: () => void;
+  /** Stops following, and shows the event's ground, or the land's if the event has none. */
+  fitGround: () => void;
+};
+
+/** What the Event map frames, and whether it follows the position. */
+export const useEventCamera = ({ event, land, markers, hasSelectedFind, selectedPassId }: Options): EventCamera => {
+  const { settings, location, passes } = useServices();
+  const eventId = event.id;
+  // The frame includes the position as it was when the map opened, or at the latest fit request.
+  const [position, setPosition] = useState<Coordinate | null>(null);
   // Null until the first position or the user decides it.
-  const [isFollowing, setIsFollowing] = useState<boolean | null>(null);
+  const [chosenMode, setChosenMode] = useState<FollowMode | null>(null);
   const [fitRequestCount, setFitRequestCount] = useState(0);
-  const contentBounds = useMemo(
-    () => getContentBounds(event.footprintGeoJson, markers),
-    [event.footprintGeoJson, markers],
+  const [passBounds, setPassBounds] = useState<Bounds | null>(null);
+
+  // The outline lacks the ground of a pass that is still open.
+  const hasOpenPass = event.passes.some(pass => pass.endedAt === null);
+  const { data: liveTiles, refetch: refetchLiveTiles } = useServiceQuery(
+    ['live-tiles', eventId],
+    async ({ footprints }) =>
+      hasOpenPass ? footprints.getTileSource({ type: 'event', eventId }).listTiles() : [],
   );
+  const frameInput = {
+    eventBounds: useMemo(
+      () => getContentBounds(event.footprintGeoJson, markers, liveTiles),
+      [event.footprintGeoJson, liveTiles, markers],
+    ),
+    boundaryBounds: useMemo(() => getCoordinateBounds(land.boundary ?? []), [land.boundary]),
+    landBounds: useLandBounds(land),
+  };
 
   useNextPosition(
-    firstPosition === null,
-    position => {
-      const isNearby =
-        !contentBounds ||
-        getDistanceToBoundsM(position, contentBounds) <=
-          MAX_FOLLOW_START_DISTANCE_M;
-      const isFollowDefault =
-        settings.store.getState().followDefault &&
-        (isNearby || event.status === 'recording');
-      setFirstPosition(position);
-      setIsFollowing(current => current ?? isFollowDefault);
+    position === null,
+    firstPosition => {
+      const { canFollow } = getEventFrame({ ...frameInput, position: firstPosition });
+      const defaultMode = event.status === 'recording' ? 'on' : canFollow ? 'fitted' : 'off';
+      const isDefaultApplied = settings.store.getState().followDefault && !hasSelectedFind;
+      setPosition(firstPosition);
+      setChosenMode(mode => mode ?? (isDefaultApplied ? defaultMode : 'off'));
     },
     { isWeakFixAccepted: true },
   );
 
+  useEffect(() => {
+    if (selectedPassId === null) {
+      setPassBounds(null);
+      return undefined;
+    }
+    let isCurrent = true;
+    readPassBounds(passes, { id: selectedPassId, eventId }).then(
+      bounds => {
+        if (isCurrent) {
+          setPassBounds(bounds);
+          setFitRequestCount(count => count + 1);
+        }
+      },
+      error => logError('read the bounds of a pass', error),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [eventId, passes, selectedPassId]);
+
+  const followMode = passBounds ? 'off' : (chosenMode ?? 'off');
+  const chooseMode = (mode: FollowMode): void => {
+    setPassBounds(null);
+    setChosenMode(mode);
+  };
   return {
-    bounds:
-      contentBounds ?? getPointBounds(firstPosition ?? getLandCenter(land)),
-    isFollowing: isFollowing ?? false,
-    setIsFollowing,
+    bounds: passBounds ?? getEventFrame({ ...frameInput, position }).bounds,
     fitRequestCount,
-    fitFootprint: () => {
-      setIsFollowing(false);
-      setFitRequestCount(fitRequestCount + 1);
-    },
+    followMode,
+    toggleFollow: () => chooseMode(followMode === 'off' ? 'on' : 'off'),
+    endFollow: () => setChosenMode('off'),
     applyFollowDefault: () =>
-      setIsFollowing(
-        current => current || settings.store.getState().followDefault,
-      ),
+      chooseMode(followMode !== 'off' || settings.store.getState().followDefault ? 'on' : 'off'),
+    fitGround: () => {
+      chooseMode('off');
+      setPosition(location.store.getState().latestFix);
+      setFitRequestCount(count => count + 1);
+      refetchLiveTiles();
+    },
   };
 };

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { MapViewProps } from './map-view-props';
 import { MapStyleButton, useMapStyle } from './MapStyleButton';
@@ -9,21 +9,12 @@ type Props = Omit<MapViewProps, 'mapStyle'> & {
   style: StyleProp<ViewStyle>;
 };
 
-/** A map inside a screen's content, with its own style switcher. */
-export const EmbeddedMap = ({ style, ...mapProps }: Props): ReactElement => {
+/** A map inside a screen's content, with its own style switcher before `buttons`. */
+export const EmbeddedMap = ({ style, buttons, ...mapProps }: Props): ReactElement => {
   const [mapStyle, setMapStyle] = useMapStyle();
   return (
     <View style={style}>
-      <MapView {...mapProps} mapStyle={mapStyle} isEmbedded />
-      <MapStyleButton
-        value={mapStyle}
-        onChange={setMapStyle}
-        style={styles.button}
-      />
+      <MapView {...mapProps} mapStyle={mapStyle} isEmbedded buttons={<><MapStyleButton value={mapStyle} onChange={setMapStyle} />{buttons}</>} />
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  button: { position: 'absolute', top: 10, right: 10 },
-});

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useTranslation } from 'react-i18next';
 import { createThemedStyles, FLOATING_SHADOW } from '../../stylesheets/theme';
 import { IconButton } from '../generic/IconButton';
 import type { IconAction } from '../generic/IconButton';
+import { ScanIcon } from '../generic/icons';
+
+export const MAP_BUTTON_SIZE_DP = 52;
 
 type Props = IconAction & {
   /** Makes the button a switch. */
   isOn?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
-export const MapButton = ({ isOn, style, ...action }: Props): ReactElement => {
+export const MapButton = ({ isOn, ...action }: Props): ReactElement => {
   const styles = useStyles();
   return (
     <IconButton
@@ -18,16 +20,20 @@ export const MapButton = ({ isOn, style, ...action }: Props): ReactElement => {
       role={isOn === undefined ? 'button' : 'switch'}
       aria-checked={isOn}
       color={isOn ? 'onPrimary' : 'accent'}
-      style={[styles.button, isOn && styles.on, style]}
+      style={[styles.button, isOn && styles.on]}
     />
   );
 };
 
+export const FitButton = ({ onPress }: { onPress: () => void }): ReactElement => (
+  <MapButton label={useTranslation().t('map.fit')} icon={ScanIcon} onPress={onPress} />
+);
+
 const useStyles = createThemedStyles(theme => ({
   button: {
-    width: 52,
-    height: 52,
-    borderRadius: 26,
+    width: MAP_BUTTON_SIZE_DP,
+    height: MAP_BUTTON_SIZE_DP,
+    borderRadius: MAP_BUTTON_SIZE_DP / 2,
     backgroundColor: theme.surface,
     boxShadow: FLOATING_SHADOW,
   },

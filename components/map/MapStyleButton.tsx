@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { MAP_STYLES } from '../../models';
 import type { MapStyle } from '../../models';
 import { useServices } from '../app/app-context';
@@ -16,13 +15,11 @@ export const useMapStyle = (): [MapStyle, (mapStyle: MapStyle) => void] =>
 type Props = {
   value: MapStyle;
   onChange: (value: MapStyle) => void;
-  style?: StyleProp<ViewStyle>;
 };
 
 export const MapStyleButton = ({
   value,
   onChange,
-  style,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const showDialog = useShowDialog();
@@ -41,7 +38,6 @@ export const MapStyleButton = ({
       label={t('map.style')}
       icon={LayersIcon}
       onPress={openMenu}
-      style={style}
     />
   );
 };

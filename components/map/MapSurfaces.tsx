@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { usePlatformComponents } from '../app/app-context';
 import type { CameraController } from './camera-controller';
@@ -10,16 +10,16 @@ const PROVIDER_READY_TIMEOUT_MS = 1500;
 
 type Props = Omit<
   MapSurfaceProps,
-  'ref' | 'initialCamera' | 'onReady' | 'onCameraChange'
+  'ref' | 'initialCamera' | 'onReady' | 'onCameraChange' | 'onGestureStart' | 'onGestureEnd'
 > & {
   controller: CameraController;
-  renderCaptions: (hasImagery: boolean) => ReactNode;
+  onImageryChange: (hasImagery: boolean) => void;
 };
 
 /** The provider's map, covered by `GridMap` when it has no key or is late in becoming ready. */
 export const MapSurfaces = ({
   controller,
-  renderCaptions,
+  onImageryChange,
   ...props
 }: Props): ReactElement => {
   const { ProviderMap } = usePlatformComponents();
@@ -44,15 +44,22 @@ export const MapSurfaces = ({
   }, [providerStatus]);
 
   const activeHandle = providerStatus === 'ready' ? providerHandle : gridHandle;
-  useEffect(
-    () => controller.attachSurface(activeHandle),
-    [activeHandle, controller],
-  );
+  useEffect(() => {
+    controller.attachSurface(activeHandle);
+    return () => controller.attachSurface(null);
+  }, [activeHandle, controller]);
+  useEffect(() => {
+    if (providerStatus !== 'loading') {
+      onImageryChange(providerStatus === 'ready');
+    }
+  }, [onImageryChange, providerStatus]);
 
   const surfaceProps = {
     ...props,
     initialCamera: controller.store.getState(),
     onCameraChange: controller.store.setState,
+    onGestureStart: controller.startGesture,
+    onGestureEnd: controller.endGesture,
   };
   return (
     <>
@@ -66,7 +73,6 @@ export const MapSurfaces = ({
       {providerStatus === 'unavailable' && (
         <GridMap {...surfaceProps} ref={setGridHandle} />
       )}
-      {renderCaptions(providerStatus !== 'unavailable')}
     </>
   );
 };

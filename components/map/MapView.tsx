@@ -1,151 +1,133 @@
-import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LayoutRectangle } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { clusterMarkers } from '../../geometry/rendering/marker-clusters';
-import { createThemedStyles } from '../../stylesheets/theme';
-import { getFindName } from '../../translation/find-name';
-import { useServices } from '../app/app-context';
-import { useShowDialog } from '../generic/DialogProvider';
+import { getMetersPerDp } from '../../geometry/mercator';
+import type { Coordinate } from '../../models';
+import type { FindMarker } from '../../models/find';
+import { createThemedStyles, useTheme } from '../../stylesheets/theme';
 import { useIsVisible } from '../app/live-state';
-import { useGpsStatus, usePositionWatch } from '../location/location-hooks';
 import { useStableValue } from '../generic/use-stable-value';
-import { fitCamera, MAX_ZOOM } from './camera';
-import type { MapLayout } from './camera';
-import { createCameraController } from './camera-controller';
-import type { MapViewProps } from './map-view-props';
-import { MapCaptions } from './MapCaptions';
-import { MapSurfaces } from './MapSurfaces';
+import { usePositionWatch } from '../location/location-hooks';
+import { getScreenCenter } from './camera';
+import type { MapCamera, MapLayout } from './camera';
 import { useDrawnLayers } from './layers/use-drawn-layers';
+import type { MapViewProps } from './map-view-props';
+import { FitButton } from './MapButton';
+import { MapControls, useControlLayout } from './MapControls';
+import { MapHandles } from './MapHandles';
+import { MapNotes } from './MapNotes';
+import { MapSurfaces } from './MapSurfaces';
+import { getAnchorStyle } from './MapSymbols';
+import { getGuideLayers } from './markers/guide-layers';
+import { useClusters } from './markers/use-clusters';
+import { ScaleBar } from './ScaleBar';
+import { useCameraController } from './use-camera-controller';
+import { useMapPosition } from './use-map-position';
+import { useMapPresses } from './use-map-presses';
 import { useViewport } from './use-viewport';
 
-/** A pressed cluster of up to this many finds is listed; a larger one is zoomed into. */
-const MAX_LISTED_FIND_COUNT = 6;
+const NO_MARKERS: FindMarker[] = [];
+
+const pickCoordinate = (point: Coordinate | null): Coordinate | null =>
+  point && { lat: point.lat, lng: point.lng };
 
 const MeasuredMap = ({
   layout,
-  fitRequestCount,
-  mapStyle,
-  markers,
-  selectedFindId = null,
+  fitRequestCount = 0,
+  markers = NO_MARKERS,
+  dotMarkers = NO_MARKERS,
+  selectedFindId,
   pin = null,
-  isFollowing,
-  isCompassOn,
+  followMode = 'off',
+  isCompassOn = false,
+  isEmbedded = false,
   ...props
 }: MapViewProps & { layout: MapLayout }): ReactElement => {
-  const { t } = useTranslation();
-  const { location } = useServices();
-  const showDialog = useShowDialog();
+  const styles = useStyles();
+  const theme = useTheme();
+  const isFocused = useIsFocused();
   const isVisible = useIsVisible();
-  const { fix, quality } = useGpsStatus();
-
-  const bounds = useStableValue(props.bounds);
-  const [controller] = useState(() =>
-    createCameraController(fitCamera(bounds, layout)),
-  );
-  useLayoutEffect(
-    () => controller.resumeFitting(),
-    [controller, fitRequestCount],
-  );
-  useLayoutEffect(
-    () => controller.fitBounds(bounds, layout),
-    [bounds, controller, fitRequestCount, layout],
-  );
-  useEffect(
+  const position = useMapPosition();
+  const selectedMarker = useMemo(
     () =>
-      controller.setFollowTarget(
-        isFollowing && fix ? { lat: fix.lat, lng: fix.lng } : null,
-      ),
-    [controller, fix, isFollowing],
+      (selectedFindId && markers.concat(dotMarkers).find(({ id }) => id === selectedFindId)) || null,
+    [dotMarkers, markers, selectedFindId],
+  );
+
+  const [fitPressCount, setFitPressCount] = useState(0);
+  const controlLayout = useControlLayout(layout, isEmbedded);
+  const controller = useCameraController(
+    {
+      layout,
+      controlRects: controlLayout.rects,
+      bounds: props.bounds,
+      fitRequestCount: fitRequestCount + fitPressCount,
+      followMode,
+      position: pickCoordinate(position),
+      selection: pickCoordinate(selectedMarker),
+    },
+    isCompassOn,
+    props.onFollowEnd,
+  );
+  const reportCenter = useLatestCallback(({ center, zoom }: MapCamera) =>
+    props.onCenterChange?.(center, getMetersPerDp(center.lat, zoom)),
   );
   useEffect(() => {
-    if (!isCompassOn) {
-      controller.setHeading(0);
-    }
-    return isCompassOn && isVisible
-      ? location.watchHeading(controller.setHeading)
-      : undefined;
-  }, [controller, isCompassOn, isVisible, location]);
+    reportCenter(controller.store.getState());
+    return controller.store.subscribe(reportCenter);
+  }, [controller, reportCenter]);
 
   const viewport = useViewport(controller.store, layout);
-  const drawnViewport = isVisible ? viewport : null;
+  const [hasImagery, setHasImagery] = useState(true);
   const [hasReadError, setHasReadError] = useState(false);
-  const handleReadError = useLatestCallback(() => setHasReadError(true));
   const layers = useDrawnLayers(
-    props.layers ?? [],
-    drawnViewport,
-    handleReadError,
+    [...(props.layers ?? []), ...getGuideLayers(position, selectedMarker, theme)],
+    isVisible ? viewport : null,
+    useLatestCallback(() => setHasReadError(true)),
   );
-  const clusters = useMemo(
-    () => clusterMarkers(markers ?? [], viewport),
-    [markers, viewport],
-  );
-  const position = useMemo(
-    () => fix && { ...fix, isStale: quality === 'waiting' },
-    [fix, quality],
-  );
-
-  const handleClusterPress = (clusterKey: string): void => {
-    const cluster = clusters.find(({ key }) => key === clusterKey);
-    if (!cluster) {
-      return;
-    }
-    const findCount = cluster.markers.length;
-    if (findCount === 1) {
-      props.onMarkerPress?.(cluster.markers[0].id);
-    } else if (
-      findCount > MAX_LISTED_FIND_COUNT &&
-      controller.store.getState().zoom < MAX_ZOOM - 1
-    ) {
-      props.onDrag?.();
-      controller.zoomInAt(cluster.coordinate);
-    } else {
-      showDialog({
-        title: t('counts.finds', { count: findCount }),
-        items: cluster.markers.map(marker => ({
-          label: getFindName(marker),
-          onPress: () => props.onMarkerPress?.(marker.id),
-        })),
-      });
-    }
-  };
+  const clusters = useClusters(controller.store, layout, { markers, dotMarkers, selectedMarker, position });
+  const presses = useMapPresses(controller, layout, clusters, props);
 
   return (
-    <MapSurfaces
-      controller={controller}
-      layout={layout}
-      mapStyle={mapStyle}
-      isVisible={isVisible}
-      overlays={{
-        layers,
-        clusters,
-        selectedFindId,
-        pin,
-        position,
-      }}
-      onGestureStart={controller.startGesture}
-      onGestureEnd={useLatestCallback(() => {
-        if (controller.endGesture()) {
-          props.onDrag?.();
-        }
-      })}
-      onPress={useLatestCallback(() => props.onPress?.())}
-      onLongPress={useLatestCallback(coordinate =>
-        props.onLongPress?.(coordinate),
-      )}
-      onClusterPress={useLatestCallback(handleClusterPress)}
-      renderCaptions={hasImagery => (
-        <MapCaptions
-          cameraStore={controller.store}
-          bottomDp={layout.padding.bottom}
-          isEmbedded={props.isEmbedded}
-          hasImagery={hasImagery}
-          hasReadError={hasReadError}
+    <>
+      {/* On Android, a map that stays mounted under another screen leaks a renderer on each return. */}
+      {isFocused && (
+        <MapSurfaces
+          controller={controller}
+          layout={layout}
+          mapStyle={props.mapStyle}
+          overlays={{ layers, clusters, pin, position }}
+          onPress={presses.handlePress}
+          onLongPress={presses.handleLongPress}
+          onImageryChange={setHasImagery}
         />
       )}
-    />
+      {props.handles && <MapHandles {...props} controller={controller} layout={layout} />}
+      {props.centerSymbol && (
+        <View style={[getAnchorStyle(getScreenCenter(layout)), styles.centerSymbol]}>
+          {props.centerSymbol}
+        </View>
+      )}
+      <MapControls
+        layout={layout}
+        controlLayout={controlLayout}
+        isEmbedded={isEmbedded}
+        notes={<MapNotes hasImagery={hasImagery} hasReadError={hasReadError} />}
+        buttons={
+          <>
+            {props.buttons}
+            {props.hasFitButton && <FitButton onPress={() => setFitPressCount(fitPressCount + 1)} />}
+          </>
+        }
+        scaleBar={<ScaleBar cameraStore={controller.store} />}
+        action={props.action}
+      />
+      {presses.chooser}
+    </>
   );
 };
 
@@ -180,4 +162,5 @@ export const MapView = ({
 
 const useStyles = createThemedStyles(theme => ({
   map: { flex: 1, overflow: 'hidden', backgroundColor: theme.mapBackground },
+  centerSymbol: { pointerEvents: 'none' },
 }));

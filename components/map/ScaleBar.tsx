@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { StoreApi } from 'zustand';
+import { getMetersPerDp } from '../../geometry/mercator';
 import { getRoundLength } from '../../models/units';
 import { createThemedStyles } from '../../stylesheets/theme';
 import { formatQuantity } from '../../translation/measurements';
 import { useUnits } from '../app/app-context';
 import { AppText } from '../generic/AppText';
-import { getMetersPerDp } from './camera';
 import type { MapCamera } from './camera';
 
 export const MAX_SCALE_LENGTH_DP = 120;

@@ -1,18 +1,21 @@
 import { clamp } from 'es-toolkit/math';
+import { getMetersPerDp, getWorldOffset, getWorldSizeDp, projectCoordinate, unprojectPoint } from '../../geometry/mercator';
+import type { Point } from '../../geometry/mercator';
 import type { Bounds, Coordinate } from '../../models';
+
+export { getMetersPerDp, getWorldOffset, getWorldSizeDp, projectCoordinate };
+export type { Point };
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 21;
-/** Shows a few dozen metres, so that a swath is visible. */
+/** Shows a few dozen meters, so that a swath is visible. */
 export const FIELD_ZOOM = 19;
+export const CAMERA_ANIMATION_MS = 250;
+/** A gloved tap slides by less. */
+export const MIN_DRAG_DISTANCE_DP = 8;
 
-const MAX_FITTED_ZOOM = 19.5;
-const FIT_MARGIN_DP = 24;
-const MAX_LATITUDE = 85.05;
-const EQUATOR_LENGTH_M = 40_075_016.686;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-export type Point = { x: number; y: number };
 
 /** Height in dp of the controls that cover each edge. */
 export type MapPadding = { top: number; bottom: number };
@@ -26,39 +29,6 @@ export type MapCamera = {
   headingDeg: number;
 };
 
-export const getWorldSizeDp = (zoom: number): number => 256 * 2 ** zoom;
-
-export const getMetersPerDp = (lat: number, zoom: number): number =>
-  (EQUATOR_LENGTH_M * Math.cos(lat * RADIANS_PER_DEGREE)) /
-  getWorldSizeDp(zoom);
-
-/** Web Mercator, with the world as the unit square. */
-export const projectCoordinate = ({ lat, lng }: Coordinate): Point => ({
-  x: lng / 360 + 0.5,
-  y:
-    0.5 -
-    Math.asinh(
-      Math.tan(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE),
-    ) /
-      (2 * Math.PI),
-});
-
-const unprojectPoint = ({ x, y }: Point): Coordinate => ({
-  lat:
-    Math.atan(Math.sinh((0.5 - clamp(y, 0, 1)) * 2 * Math.PI)) /
-    RADIANS_PER_DEGREE,
-  lng: (x - Math.floor(x) - 0.5) * 360,
-});
-
-/** The shortest offset from the projected point `origin`, also across the antimeridian. */
-export const getWorldOffset = (
-  origin: Point,
-  coordinate: Coordinate,
-): Point => {
-  const { x, y } = projectCoordinate(coordinate);
-  return { x: x - origin.x - Math.round(x - origin.x), y: y - origin.y };
-};
-
 const rotateAndScale = (
   { x, y }: Point,
   angleDeg: number,
@@ -69,7 +39,7 @@ const rotateAndScale = (
   return { x: x * cos - y * sin, y: x * sin + y * cos };
 };
 
-const getScreenCenter = ({ width, height, padding }: MapLayout): Point => ({
+export const getScreenCenter = ({ width, height, padding }: MapLayout): Point => ({
   x: width / 2,
   y: (height + padding.top - padding.bottom) / 2,
 });
@@ -166,32 +136,6 @@ export const getVisibleBounds = (
   };
 };
 
-/** A north-up camera that shows `bounds` inside the padding, or the world for null. */
-export const fitCamera = (
-  bounds: Bounds | null,
-  layout: MapLayout,
-): MapCamera => {
-  if (!bounds) {
-    return { center: { lat: 30, lng: 0 }, zoom: MIN_ZOOM, headingDeg: 0 };
-  }
-  const min = projectCoordinate({ lat: bounds.north, lng: bounds.west });
-  const max = projectCoordinate({ lat: bounds.south, lng: bounds.east });
-  const getZoom = (lengthDp: number, worldLength: number): number =>
-    Math.log2(
-      Math.max(FIT_MARGIN_DP, lengthDp - 2 * FIT_MARGIN_DP) /
-        worldLength /
-        getWorldSizeDp(0),
-    );
-  const zoom = Math.min(
-    getZoom(layout.width, max.x - min.x),
-    getZoom(
-      layout.height - layout.padding.top - layout.padding.bottom,
-      max.y - min.y,
-    ),
-  );
-  return {
-    center: unprojectPoint({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 }),
-    zoom: clamp(zoom, MIN_ZOOM, MAX_FITTED_ZOOM),
-    headingDeg: 0,
-  };
-};
+
+export const getScreenDistanceDp = (first: Point, second: Point): number =>
+  Math.hypot(first.x - second.x, first.y - second.y);

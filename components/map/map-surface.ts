@@ -1,21 +1,19 @@
 import type { Ref } from 'react';
+import type { MarkerCluster } from '../../geometry/rendering/marker-clusters';
 import type { Coordinate, MapStyle } from '../../models';
 import type { FindMarker } from '../../models/find';
 import type { MapCamera, MapLayout } from './camera';
 import type { DrawnLayer } from './layers/map-layer';
 
-export type FindCluster = {
-  key: string;
-  coordinate: Coordinate;
-  markers: FindMarker[];
-};
+/** A lifted marker is drawn above its coordinate, on a stem, because the position is there. */
+export type FindCluster = MarkerCluster<FindMarker> & { isLifted?: boolean };
 
 export type UserPosition = Coordinate & { accuracyM: number; isStale: boolean };
 
 export type MapOverlays = {
   layers: DrawnLayer[];
+  /** From the bottom up, and all beneath the position. */
   clusters: FindCluster[];
-  selectedFindId: string | null;
   pin: Coordinate | null;
   position: UserPosition | null;
 };
@@ -31,15 +29,13 @@ export type MapSurfaceProps = {
   initialCamera: MapCamera;
   mapStyle: MapStyle;
   overlays: MapOverlays;
-  /** False while another screen covers the map, or the app is in the background. */
-  isVisible: boolean;
   /** The surface draws overlays and accepts `moveCamera` from now on. */
   onReady: () => void;
   onCameraChange: (camera: MapCamera) => void;
   onGestureStart: () => void;
   /** Follows the `onCameraChange` of the gesture's final camera. */
-  onGestureEnd: () => void;
-  onPress: () => void;
+  onGestureEnd: (isPinch: boolean) => void;
+  /** Also called for a press on a marker. */
+  onPress: (coordinate: Coordinate) => void;
   onLongPress: (coordinate: Coordinate) => void;
-  onClusterPress: (clusterKey: string) => void;
 };

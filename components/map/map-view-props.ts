@@ -1,13 +1,35 @@
+import type { ReactNode } from 'react';
 import type { Bounds, Coordinate, MapStyle } from '../../models';
 import type { FindMarker } from '../../models/find';
 import type { MapPadding } from './camera';
 import type { MapLayer } from './layers/map-layer';
 
-/** Objects and arrays other than `markers` are compared by value. */
-export type MapViewProps = {
+/** `fitted` follows the position at a zoom that keeps the map's `bounds` in view. */
+export type FollowMode = 'off' | 'fitted' | 'on';
+
+export type MapPointListener = (coordinate: Coordinate, metersPerDp: number) => void;
+
+export type MapHandle = {
+  key: string;
+  coordinate: Coordinate;
+  label: string;
+  type: 'corner' | 'midpoint';
+  isSelected?: boolean;
+};
+
+export type MapHandleProps = {
+  /** Where handles crowd, the selected one is shown first, then corners, then midpoints. */
+  handles?: MapHandle[];
+  onHandlePress?: (key: string) => void;
+  onHandleDrag?: (key: string, coordinate: Coordinate) => void;
+  onHandleDragEnd?: (key: string, coordinate: Coordinate) => void;
+};
+
+/** Objects and arrays are compared by value, except the marker lists. */
+export type MapViewProps = MapHandleProps & {
   /**
-   * Fitted inside `padding`, and fitted again on a change until the user or Follow moves the
-   * camera. Bounds of one point open at field scale; null shows the world.
+   * Fitted clear of `padding` and the controls, and fitted again on a change until the user or
+   * Follow moves the camera. Bounds of one point open at field scale; null shows the world.
    */
   bounds: Bounds | null;
   /** A new value fits `bounds` again, even after the camera has been moved. */
@@ -16,17 +38,32 @@ export type MapViewProps = {
   padding?: MapPadding;
   /** From the bottom up. */
   layers?: MapLayer[];
+  /** Drawn in full where there is room, else as dots, else merged. */
   markers?: FindMarker[];
+  /** Drawn beneath `markers`, and never in full. */
+  dotMarkers?: FindMarker[];
+  /** Drawn large, and brought into view. */
   selectedFindId?: string | null;
-  /** A plain pin, for a land's centre. */
+  /** A plain pin, for a land's center. */
   pin?: Coordinate | null;
-  /** Moves the notes and the scale bar to the corners, where they cover less of a low map. */
+  /** Drawn at the camera's center. */
+  centerSymbol?: ReactNode;
+  /** Round buttons for the top right corner. */
+  buttons?: ReactNode;
+  /** Adds a button after `buttons` that fits `bounds` again. */
+  hasFitButton?: boolean;
+  /** A control for the bottom right corner. */
+  action?: ReactNode;
+  /** Moves the scale bar to the corner, where it covers less of a low map. */
   isEmbedded?: boolean;
-  isFollowing?: boolean;
+  followMode?: FollowMode;
   isCompassOn?: boolean;
-  /** Called when the user drags the map, but not when they zoom it. */
-  onDrag?: () => void;
-  onPress?: () => void;
-  onLongPress?: (coordinate: Coordinate) => void;
+  /** Called when the camera leaves the position, as after a drag but not after a zoom. */
+  onFollowEnd?: () => void;
+  /** Called at mount and on each camera change. */
+  onCenterChange?: MapPointListener;
+  /** Not called for a press that `onMarkerPress` or `onHandlePress` receives. */
+  onPress?: MapPointListener;
+  onLongPress?: MapPointListener;
   onMarkerPress?: (findId: string) => void;
 };

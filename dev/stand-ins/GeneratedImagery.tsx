@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
-import { getWorldSizeDp, projectCoordinate } from '../../components/map/camera';
 import type { MapCamera } from '../../components/map/camera';
+import { getWorldSizeDp, projectCoordinate } from '../../geometry/mercator';
 import type { MapStyle } from '../../models';
 
 const FIELD_COLORS = ['#5f7446', '#7c7b4e', '#6b8250', '#857553', '#566b43'];

@@ -55,15 +55,11 @@ export const PreviewMap = ({
       zoomCamera(camera, scale, focus, props.layout),
       false,
     );
-    props.onGestureEnd();
+    props.onGestureEnd(true);
   };
   const handleZoomRequest = useEffectEvent(zoomMap);
   useEffect(
-    () =>
-      props.isVisible
-        ? zoomRequests.subscribe(scale => handleZoomRequest(scale))
-        : undefined,
-    [props.isVisible],
+    () => zoomRequests.subscribe(scale => handleZoomRequest(scale)), []
   );
   useEffect(() => {
     if (isReady) {

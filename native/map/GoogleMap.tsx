@@ -1,16 +1,14 @@
 import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import NativeMapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import type { Camera, Details, Region } from 'react-native-maps';
-import { MAX_ZOOM, MIN_ZOOM } from '../../components/map/camera';
+import { CAMERA_ANIMATION_MS, MAX_ZOOM, MIN_ZOOM } from '../../components/map/camera';
 import type { MapCamera } from '../../components/map/camera';
 import type { MapSurfaceProps } from '../../components/map/map-surface';
 import { fromLatLng, toLatLng } from './coordinates';
 import { GoogleClusters, GooglePin, GooglePosition } from './GoogleMarkers';
 import { GoogleLayers } from './GoogleShapes';
-
-const ANIMATION_DURATION_MS = 250;
 
 /** Omits absent keys: the native side reads every key that is present. */
 const toNativeCamera = ({
@@ -30,10 +28,12 @@ export const GoogleMap = ({
   overlays,
   ...props
 }: MapSurfaceProps): ReactElement => {
+  const isDark = useColorScheme() === 'dark';
   const mapRef = useRef<NativeMapView>(null);
   const movementRef = useRef({
     count: 0,
     isGesture: false,
+    isPinch: false,
     isReadingCamera: false,
   });
   const [initialCamera] = useState(
@@ -50,7 +50,7 @@ export const GoogleMap = ({
       moveCamera: (changes, isAnimated) =>
         isAnimated
           ? mapRef.current?.animateCamera(toNativeCamera(changes), {
-              duration: ANIMATION_DURATION_MS,
+              duration: CAMERA_ANIMATION_MS,
             })
           : // `animateCamera` reads a duration of 0 as 500 ms.
             mapRef.current?.setCamera(toNativeCamera(changes)),
@@ -95,17 +95,27 @@ export const GoogleMap = ({
     await reportCamera();
     if (movementRef.current.isGesture && movementRef.current.count === count) {
       movementRef.current.isGesture = false;
-      props.onGestureEnd();
+      props.onGestureEnd(movementRef.current.isPinch);
     }
   };
 
+  // iOS ignores the default, `system`. Android reads the value only at mount, and follows the system by default.
+  const iosColorScheme = isDark ? 'dark' : 'light';
+
   return (
-    <NativeMapView
+    <View
+      style={StyleSheet.absoluteFill}
+      // Region events do not tell a drag from a pinch at the zoom limit.
+      onTouchStart={({ nativeEvent }) => {
+        movementRef.current.isPinch = nativeEvent.touches.length > 1;
+      }}
+    ><NativeMapView
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       initialCamera={initialCamera}
       mapType={props.mapStyle}
+      userInterfaceStyle={Platform.OS === 'ios' ? iosColorScheme : undefined}
       mapPadding={mapPadding}
       paddingAdjustmentBehavior="never"
       minZoomLevel={MIN_ZOOM}
@@ -114,6 +124,7 @@ export const GoogleMap = ({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      poiClickEnabled={false}
       showsCompass={false}
       showsIndoors={false}
       showsMyLocationButton={false}
@@ -123,7 +134,7 @@ export const GoogleMap = ({
       onRegionChangeComplete={handleMovementEnd}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') {
-          props.onPress();
+          props.onPress(fromLatLng(nativeEvent.coordinate));
         }
       }}
       onLongPress={({ nativeEvent }) =>
@@ -131,16 +142,9 @@ export const GoogleMap = ({
       }
     >
       <GoogleLayers layers={overlays.layers} />
-      {/* The only overlay that is updated while mounted, so it remounts after navigation. */}
-      {props.isVisible && overlays.position && (
-        <GooglePosition position={overlays.position} />
-      )}
-      <GoogleClusters
-        clusters={overlays.clusters}
-        selectedFindId={overlays.selectedFindId}
-        onClusterPress={props.onClusterPress}
-      />
-      {overlays.pin && <GooglePin {...overlays.pin} />}
-    </NativeMapView>
+      <GoogleClusters clusters={overlays.clusters} onPress={props.onPress} />
+      {overlays.position && <GooglePosition position={overlays.position} onPress={props.onPress} />}
+      {overlays.pin && <GooglePin {...overlays.pin} onPress={props.onPress} />}
+    </NativeMapView></View>
   );
 };

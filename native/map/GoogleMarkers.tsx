@@ -7,28 +7,26 @@ import type {
   MapSurfaceProps,
   UserPosition,
 } from '../../components/map/map-surface';
-import {
-  ClusterSymbol,
-  getClusterAppearance,
-  PinSymbol,
-  PositionDot,
-} from '../../components/map/MapSymbols';
-import type { ClusterAppearance } from '../../components/map/MapSymbols';
+import { PinSymbol, PositionDot } from '../../components/map/MapSymbols';
+import { ClusterSymbol, getClusterAppearance } from '../../components/map/markers/ClusterSymbol';
+import type { ClusterAppearance } from '../../components/map/markers/ClusterSymbol';
 import type { Coordinate } from '../../models';
 import { MAP_COLORS } from '../../stylesheets/theme';
 import { i18n } from '../../translation';
 import { toLatLng } from './coordinates';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-const POSITION_Z_INDEX = 4;
-const SYMBOL_Z_INDEX = 5;
+const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
+const Z_INDEXES = { dot: 1, stack: 2, count: 3, full: 4, selected: 5, position: 6, pin: 7 };
 /** Time after layout for the child's SVG icon to be drawn into the marker's bitmap. */
 const SNAPSHOT_DELAY_MS = 300;
 
-type ViewMarkerProps = Coordinate & {
+type PressProps = Pick<MapSurfaceProps, 'onPress'>;
+
+type ViewMarkerProps = Coordinate & PressProps & {
   label: string;
   zIndex: number;
-  onPress?: () => void;
+  isLifted?: boolean;
   children: ReactNode;
 };
 
@@ -38,6 +36,7 @@ const ViewMarker = ({
   lng,
   label,
   zIndex,
+  isLifted,
   onPress,
   children,
 }: ViewMarkerProps): ReactElement => {
@@ -53,12 +52,14 @@ const ViewMarker = ({
   return (
     <Marker
       coordinate={toLatLng({ lat, lng })}
-      anchor={CENTER_ANCHOR}
+      anchor={isLifted ? BOTTOM_ANCHOR : CENTER_ANCHOR}
       accessibilityLabel={label}
       zIndex={zIndex}
       tracksViewChanges={!isCaptured}
+      // On iOS a marker's press always moves the camera, so there the map receives it instead.
+      tappable={false}
       stopPropagation
-      onPress={onPress}
+      onPress={() => onPress({ lat, lng })}
     >
       <View collapsable={false} onLayout={() => setHasLayout(true)}>
         {children}
@@ -67,23 +68,21 @@ const ViewMarker = ({
   );
 };
 
-type PressProps = Pick<MapSurfaceProps, 'onClusterPress'>;
-
 const ClusterMarker = memo(
   ({
-    clusterKey,
     lat,
     lng,
-    onClusterPress,
+    onPress,
     ...appearance
-  }: ClusterAppearance & Coordinate & PressProps & { clusterKey: string }) => (
+  }: ClusterAppearance & Coordinate & PressProps) => (
     <ViewMarker
       key={JSON.stringify([lat, lng, appearance])}
       lat={lat}
       lng={lng}
       label={appearance.label}
-      zIndex={SYMBOL_Z_INDEX}
-      onPress={() => onClusterPress(clusterKey)}
+      zIndex={Z_INDEXES[appearance.variant]}
+      isLifted={appearance.isLifted}
+      onPress={onPress}
     >
       <ClusterSymbol {...appearance} />
     </ViewMarker>
@@ -93,28 +92,26 @@ const ClusterMarker = memo(
 export const GoogleClusters = memo(
   ({
     clusters,
-    selectedFindId,
-    onClusterPress,
-  }: Pick<MapOverlays, 'clusters' | 'selectedFindId'> & PressProps) =>
+    onPress,
+  }: Pick<MapOverlays, 'clusters'> & PressProps) =>
     clusters.map(cluster => (
       <ClusterMarker
         key={cluster.key}
-        {...getClusterAppearance(cluster, selectedFindId)}
-        clusterKey={cluster.key}
+        {...getClusterAppearance(cluster)}
         lat={cluster.coordinate.lat}
         lng={cluster.coordinate.lng}
-        onClusterPress={onClusterPress}
+        onPress={onPress}
       />
     )),
 );
 
-export const GooglePin = memo(({ lat, lng }: Coordinate) => (
+export const GooglePin = memo(({ lat, lng, onPress }: Coordinate & PressProps) => (
   <ViewMarker
     key={`${lat},${lng}`}
     lat={lat}
     lng={lng}
     label={i18n.t('map.pin')}
-    zIndex={SYMBOL_Z_INDEX}
+    zIndex={Z_INDEXES.pin} onPress={onPress}
   >
     <PinSymbol />
   </ViewMarker>
@@ -122,7 +119,7 @@ export const GooglePin = memo(({ lat, lng }: Coordinate) => (
 
 /** Drawn by the app, because `showsUserLocation` would start another GPS client. */
 export const GooglePosition = memo(
-  ({ position }: { position: UserPosition }) => (
+  ({ position, onPress }: { position: UserPosition } & PressProps) => (
     <>
       <Circle
         center={toLatLng(position)}
@@ -136,7 +133,7 @@ export const GooglePosition = memo(
         lat={position.lat}
         lng={position.lng}
         label={i18n.t('map.position')}
-        zIndex={POSITION_Z_INDEX}
+        zIndex={Z_INDEXES.position} onPress={onPress}
       >
         <PositionDot isStale={position.isStale} />
       </ViewMarker>

@@ -30,12 +30,11 @@ export const createFakeMap = () => {
       },
       [onCameraChange],
     );
-    const performGesture = camera => {
+    const performGesture = (camera, isPinch = false) => {
       props.onGestureStart();
       gridRef.current.moveCamera(camera, false);
-      props.onGestureEnd();
+      props.onGestureEnd(isPinch);
     };
-    if (props.isVisible) {
       Object.assign(map, {
         props: { ...props, onReady },
         camera: cameraRef.current,
@@ -48,10 +47,9 @@ export const createFakeMap = () => {
               scale,
               { x: 50, y: 50 },
               props.layout,
-            ),
+            ), true,
           ),
       });
-    }
     return (
       <GridMap {...props} ref={gridRef} onCameraChange={handleCameraChange} />
     );

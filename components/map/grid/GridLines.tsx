@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
+import { getMetersPerDp, getWorldSizeDp, projectCoordinate } from '../../../geometry/mercator';
 import { getRoundLength } from '../../../models/units';
 import { useTheme } from '../../../stylesheets/theme';
 import { useUnits } from '../../app/app-context';
-import { getMetersPerDp, getWorldSizeDp, projectCoordinate } from '../camera';
 import type { MapCamera } from '../camera';
 import { MAX_SCALE_LENGTH_DP } from '../ScaleBar';
 

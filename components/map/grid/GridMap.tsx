@@ -5,9 +5,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G } from 'react-native-svg';
 import { createStore, useStore } from 'zustand';
 import useLatestCallback from 'use-latest-callback';
+import { getMetersPerDp } from '../../../geometry/mercator';
+import type { Point } from '../../../geometry/mercator';
 import { createThemedStyles, MAP_COLORS } from '../../../stylesheets/theme';
 import {
-  getMetersPerDp,
   panCamera,
   toCoordinate,
   toScreenPoint,
@@ -15,7 +16,7 @@ import {
 } from '../camera';
 import type { MapCamera } from '../camera';
 import type { MapSurfaceProps } from '../map-surface';
-import { createGridGesture } from './grid-gesture';
+import { createGridGestures } from './grid-gesture';
 import type { GridGestureEvent } from './grid-gesture';
 import { GridLines } from './GridLines';
 import { GridMarkers } from './GridMarkers';
@@ -53,7 +54,7 @@ export const GridMap = ({
       case 'start':
         return props.onGestureStart();
       case 'end':
-        return props.onGestureEnd();
+        return props.onGestureEnd(event.isPinch);
       case 'pan':
         return cameraStore.setState(state =>
           panCamera(state, event.offset, layout),
@@ -63,19 +64,24 @@ export const GridMap = ({
           zoomCamera(state, event.scale, event.focus, layout),
         );
       case 'press':
-        return props.onPress();
+        return props.onPress(toCoordinate(event.point, camera, layout));
       case 'long-press':
         return props.onLongPress(toCoordinate(event.point, camera, layout));
     }
   });
-  const [gesture] = useState(() => createGridGesture(handleGesture));
+  const [gestures] = useState(() => createGridGestures(handleGesture));
+  const handleMarkerPress = (point: Point): void => {
+    if (!gestures.isGestureActive()) {
+      handleGesture({ type: 'press', point });
+    }
+  };
 
   const { position } = overlays;
   const center = toScreenPoint(camera.center, camera, layout);
   const positionPoint = position && toScreenPoint(position, camera, layout);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.map]}>
-      <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gestures.mapGesture}><View collapsable={false} style={[StyleSheet.absoluteFill, styles.map]}>
+      <GestureDetector gesture={gestures.tapGesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Svg
             width={layout.width}
@@ -109,9 +115,9 @@ export const GridMap = ({
         camera={camera}
         layout={layout}
         overlays={overlays}
-        onClusterPress={props.onClusterPress}
+        onPress={handleMarkerPress}
       />
-    </View>
+    </View></GestureDetector>
   );
 };
 

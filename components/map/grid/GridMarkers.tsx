@@ -1,87 +1,92 @@
-import { memo, useMemo } from 'react';
+import { memo, useMemo, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ViewStyle } from 'react-native';
-import type { Coordinate } from '../../../models';
-import { commonStyles } from '../../../stylesheets/theme';
+import useLatestCallback from 'use-latest-callback';
+import type { Point } from '../../../geometry/mercator';
+import { commonStyles, SIZES } from '../../../stylesheets/theme';
 import { Touchable } from '../../generic/Touchable';
 import { toScreenPoint } from '../camera';
 import type { MapCamera } from '../camera';
-import type { MapSurfaceProps } from '../map-surface';
-import {
-  ClusterSymbol,
-  getClusterAppearance,
-  PinSymbol,
-  PositionDot,
-  SYMBOL_SIZE_DP,
-} from '../MapSymbols';
-import type { ClusterAppearance } from '../MapSymbols';
+import type { FindCluster, MapSurfaceProps } from '../map-surface';
+import { getAnchorStyle, PinSymbol, PositionDot } from '../MapSymbols';
+import { ClusterSymbol, getClusterAppearance, LIFT_DP } from '../markers/ClusterSymbol';
+import type { ClusterAppearance } from '../markers/ClusterSymbol';
 
-type Props = Pick<MapSurfaceProps, 'layout' | 'overlays' | 'onClusterPress'> & {
-  camera: MapCamera;
+const TARGET_RADIUS_DP = SIZES.touchTarget / 2;
+const NO_OFFSET: Point = { x: 0, y: 0 };
+
+type ClusterButtonProps = ClusterAppearance & {
+  clusterKey: string;
+  /** `offset` is from the center of the button; it is zero for a keyboard or a screen reader. */
+  onPress: (clusterKey: string, offset: Point) => void;
 };
 
-type ClusterButtonProps = ClusterAppearance &
-  Pick<Props, 'onClusterPress'> & { clusterKey: string };
-
-const ClusterButton = memo(
-  ({ clusterKey, onClusterPress, ...appearance }: ClusterButtonProps) => (
+const ClusterButton = memo(({ clusterKey, onPress, ...appearance }: ClusterButtonProps) => {
+  const offsetRef = useRef(NO_OFFSET);
+  return (
     <Touchable
       aria-label={appearance.label}
-      onPress={() => onClusterPress(clusterKey)}
+      style={[commonStyles.centered, styles.target]}
+      onStartShouldSetResponderCapture={({ nativeEvent }) => {
+        offsetRef.current = {
+          x: nativeEvent.locationX - TARGET_RADIUS_DP,
+          y: nativeEvent.locationY - TARGET_RADIUS_DP,
+        };
+        return false;
+      }}
+      onPress={() => {
+        onPress(clusterKey, offsetRef.current);
+        offsetRef.current = NO_OFFSET;
+      }}
     >
-      <ClusterSymbol {...appearance} />
+      <View style={[styles.passive, appearance.isLifted && styles.lifted]}>
+        <ClusterSymbol {...appearance} />
+      </View>
     </Touchable>
-  ),
-);
-
-export const GridMarkers = ({
-  camera,
-  layout,
-  overlays,
-  onClusterPress,
-}: Props): ReactElement => {
-  const { t } = useTranslation();
-  const { clusters, selectedFindId, pin, position } = overlays;
-  const appearances = useMemo(
-    () =>
-      clusters.map(cluster => getClusterAppearance(cluster, selectedFindId)),
-    [clusters, selectedFindId],
   );
-  const getAnchorStyle = (coordinate: Coordinate): ViewStyle[] => {
+});
+
+type Props = Pick<MapSurfaceProps, 'layout' | 'overlays'> & {
+  camera: MapCamera;
+  /** Receives the pressed point, because the touch targets of dots overlap. */
+  onPress: (point: Point) => void;
+};
+
+export const GridMarkers = ({ camera, layout, overlays, onPress }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { clusters, pin, position } = overlays;
+  const appearances = useMemo(() => clusters.map(getClusterAppearance), [clusters]);
+  const getButtonCenter = ({ coordinate, isLifted }: FindCluster): Point => {
     const { x, y } = toScreenPoint(coordinate, camera, layout);
-    return [
-      styles.anchor,
-      commonStyles.centered,
-      { transform: [{ translateX: x }, { translateY: y }] },
-    ];
+    return { x, y: isLifted ? y - LIFT_DP : y };
   };
+  const handlePress = useLatestCallback((clusterKey: string, offset: Point) => {
+    const cluster = clusters.find(({ key }) => key === clusterKey);
+    if (cluster) {
+      const { x, y } = getButtonCenter(cluster);
+      onPress({ x: x + offset.x, y: y + offset.y });
+    }
+  });
   return (
     <>
-      {position && (
-        <View
-          role="img"
-          aria-label={t('map.position')}
-          style={[getAnchorStyle(position), styles.passive]}
-        >
-          <PositionDot isStale={position.isStale} />
-        </View>
-      )}
       {clusters.map((cluster, index) => (
-        <View key={cluster.key} style={getAnchorStyle(cluster.coordinate)}>
-          <ClusterButton
-            {...appearances[index]}
-            clusterKey={cluster.key}
-            onClusterPress={onClusterPress}
-          />
+        <View key={cluster.key} style={getAnchorStyle(getButtonCenter(cluster))}>
+          <ClusterButton {...appearances[index]} clusterKey={cluster.key} onPress={handlePress} />
         </View>
       ))}
+      {position && (
+        <View style={[getAnchorStyle(toScreenPoint(position, camera, layout)), styles.passive]}>
+          <View role="img" aria-label={t('map.position')}>
+            <PositionDot isStale={position.isStale} />
+          </View>
+        </View>
+      )}
       {pin && (
         <View
           role="img"
           aria-label={t('map.pin')}
-          style={[getAnchorStyle(pin), styles.passive]}
+          style={[getAnchorStyle(toScreenPoint(pin, camera, layout)), styles.passive]}
         >
           <PinSymbol />
         </View>
@@ -91,12 +96,7 @@ export const GridMarkers = ({
 };
 
 const styles = StyleSheet.create({
-  anchor: {
-    position: 'absolute',
-    left: -SYMBOL_SIZE_DP / 2,
-    top: -SYMBOL_SIZE_DP / 2,
-    width: SYMBOL_SIZE_DP,
-    height: SYMBOL_SIZE_DP,
-  },
+  target: { width: SIZES.touchTarget, height: SIZES.touchTarget },
+  lifted: { position: 'absolute', bottom: TARGET_RADIUS_DP - LIFT_DP },
   passive: { pointerEvents: 'none' },
 });

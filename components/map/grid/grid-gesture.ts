@@ -1,19 +1,37 @@
 import { Gesture } from 'react-native-gesture-handler';
-import type { ComposedGesture } from 'react-native-gesture-handler';
-import type { Point } from '../camera';
+import type { ComposedGesture, TapGesture } from 'react-native-gesture-handler';
+import type { Point } from '../../../geometry/mercator';
+import { MIN_DRAG_DISTANCE_DP } from '../camera';
 
 export type GridGestureEvent =
-  | { type: 'start' | 'end' | 'press' }
+  | { type: 'start' }
+  | { type: 'end'; isPinch: boolean }
   | { type: 'pan'; offset: Point }
   | { type: 'zoom'; scale: number; focus: Point }
-  | { type: 'long-press'; point: Point };
+  | { type: 'press' | 'long-press'; point: Point };
+
+type GridGestures = {
+  /** For the whole map, markers included. */
+  mapGesture: ComposedGesture;
+  /** For the ground beneath the markers. */
+  tapGesture: TapGesture;
+  /** True until just after a gesture, whose release can also press the marker that it began on. */
+  isGestureActive: () => boolean;
+};
 
 /** Pan and pinch share one `start` and one `end`, however their touches overlap. */
-export const createGridGesture = (
+export const createGridGestures = (
   emitEvent: (event: GridGestureEvent) => void,
-): ComposedGesture => {
+): GridGestures => {
   let activeCount = 0;
-  const handleStart = (): void => {
+  let isPinch = false;
+  let isActive = false;
+  const releaseGesture = (): void => {
+    setTimeout(() => (isActive = activeCount > 0));
+  };
+  const handleStart = ({ numberOfPointers }: { numberOfPointers: number }): void => {
+    isPinch = (activeCount > 0 && isPinch) || numberOfPointers > 1;
+    isActive = true;
     activeCount += 1;
     if (activeCount === 1) {
       emitEvent({ type: 'start' });
@@ -22,12 +40,13 @@ export const createGridGesture = (
   const handleEnd = (): void => {
     activeCount -= 1;
     if (activeCount === 0) {
-      emitEvent({ type: 'end' });
+      emitEvent({ type: 'end', isPinch });
+      releaseGesture();
     }
   };
 
   const pan = Gesture.Pan()
-    .minDistance(6)
+    .minDistance(MIN_DRAG_DISTANCE_DP)
     .averageTouches(true)
     .onStart(handleStart)
     .onChange(({ changeX, changeY }) =>
@@ -44,10 +63,16 @@ export const createGridGesture = (
       }),
     )
     .onEnd(handleEnd);
-  const longPress = Gesture.LongPress().onStart(({ x, y }) =>
-    emitEvent({ type: 'long-press', point: { x, y } }),
-  );
-  const tap = Gesture.Tap().onStart(() => emitEvent({ type: 'press' }));
+  const longPress = Gesture.LongPress()
+    .onStart(({ x, y }) => {
+      isActive = true;
+      emitEvent({ type: 'long-press', point: { x, y } });
+    })
+    .onEnd(releaseGesture);
 
-  return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, tap);
+  return {
+    mapGesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress),
+    tapGesture: Gesture.Tap().onStart(({ x, y }) => emitEvent({ type: 'press', point: { x, y } })),
+    isGestureActive: () => isActive,
+  };
 };

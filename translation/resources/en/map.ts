@@ -10,6 +10,8 @@ export const mapTexts = {
     },
     follow: 'Follow',
     compass: 'Compass',
+    fit: 'Show all the ground',
+    thousands: '{{thousands}}k',
     offline: 'Map imagery unavailable offline',
     unavailable: 'Map imagery unavailable',
     readError:
@@ -22,5 +24,7 @@ export const mapTexts = {
     legend: 'On the map',
     thisEvent: 'This event',
     otherEvents: 'Other events on this land',
+    otherEventsSince: 'Other events since {{date}}',
+    earlierFinds: 'Earlier finds',
   },
 } as const;

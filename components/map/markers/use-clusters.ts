@@ -1,0 +1,99 @@
+import { useEffect, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import type { StoreApi } from 'zustand';
+import { completeComputation, runComputation, yieldWithTimer } from '../../../geometry/computation';
+import { getMetersPerDp } from '../../../geometry/mercator';
+import { clusterMarkers, createCluster, MARKER_SIZES_DP } from '../../../geometry/rendering/marker-clusters';
+import type { ClusterInput } from '../../../geometry/rendering/marker-clusters';
+import type { Coordinate } from '../../../models';
+import type { FindMarker } from '../../../models/find';
+import { getDistanceM } from '../../../models/track-distance';
+import { coalesceCalls } from '../../../services/concurrency/coalesce-calls';
+import { useStableValue } from '../../generic/use-stable-value';
+import type { MapCamera, MapLayout } from '../camera';
+import type { FindCluster } from '../map-surface';
+import { useViewport } from '../use-viewport';
+
+/** More markers are clustered in time slices, while the previous clusters stay on the map. */
+const MAX_SYNCHRONOUS_MARKER_COUNT = 500;
+
+const useClusterComputation = (input: ClusterInput<FindMarker>): FindCluster[] => {
+  const immediateClusters = useMemo(
+    () =>
+      input.markers.length + input.dotMarkers.length <= MAX_SYNCHRONOUS_MARKER_COUNT
+        ? completeComputation(clusterMarkers(input))
+        : null,
+    [input],
+  );
+  const [deferredClusters, setDeferredClusters] = useState<FindCluster[]>([]);
+  const computeClusters = useLatestCallback(async () =>
+    setDeferredClusters(await runComputation(clusterMarkers(input), yieldWithTimer)),
+  );
+  const [scheduleComputation] = useState(() => coalesceCalls(computeClusters));
+  useEffect(() => {
+    if (!immediateClusters) {
+      scheduleComputation();
+    }
+  }, [immediateClusters, input, scheduleComputation]);
+  return immediateClusters ?? deferredClusters;
+};
+
+type Options = {
+  markers: FindMarker[];
+  dotMarkers: FindMarker[];
+  selectedMarker: FindMarker | null;
+  position: Coordinate | null;
+};
+
+/** The markers to draw in the part of the map that is inside the padding. */
+export const useClusters = (
+  cameraStore: StoreApi<MapCamera>,
+  { width, height, padding }: MapLayout,
+  { markers, dotMarkers, selectedMarker, position }: Options,
+): FindCluster[] => {
+  const innerLayout = useStableValue({
+    width,
+    height: Math.max(0, height - padding.top - padding.bottom),
+    padding: { top: 0, bottom: 0 },
+  });
+  const viewport = useViewport(cameraStore, innerLayout);
+  const mapAreaDp2 = width * innerLayout.height;
+  const unselectedClusters = useClusterComputation(
+    useMemo(
+      () => ({ markers, dotMarkers, viewport, mapAreaDp2 }),
+      [dotMarkers, mapAreaDp2, markers, viewport],
+    ),
+  );
+  const clusters = useMemo(
+    () =>
+      selectedMarker
+        ? [
+            ...unselectedClusters.filter(
+              cluster => cluster.markers.length > 1 || cluster.key !== selectedMarker.id,
+            ),
+            { ...createCluster([selectedMarker], 'selected'), key: 'selected' },
+          ]
+        : unselectedClusters,
+    [selectedMarker, unselectedClusters],
+  );
+
+  // The position is drawn above the markers, where it would hide the icon of a find just saved.
+  const liftedKeys = useStableValue(
+    clusters
+      .filter(
+        ({ variant, coordinate }) =>
+          position &&
+          (variant === 'full' || variant === 'selected') &&
+          getDistanceM(coordinate, position) / getMetersPerDp(position.lat, viewport.zoom) <
+            MARKER_SIZES_DP.full / 2,
+      )
+      .map(({ key }) => key),
+  );
+  return useMemo(
+    () =>
+      clusters.map(cluster =>
+        liftedKeys.includes(cluster.key) ? { ...cluster, isLifted: true } : cluster,
+      ),
+    [clusters, liftedKeys],
+  );
+};
