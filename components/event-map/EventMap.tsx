@@ -4,11 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { FindMarker } from '../../models/find';
 import type { EventDetail, LandDetail } from '../../models/read-models';
-import { commonStyles, createThemedStyles, FLOATING_SHADOW, SIZES, useTheme } from '../../stylesheets/theme';
+import {
+  commonStyles,
+  createThemedStyles,
+  FLOATING_SHADOW,
+  SIZES,
+  useTheme,
+} from '../../stylesheets/theme';
 import { Button } from '../generic/Button';
 import { CompassIcon, LocateFixedIcon, MapPinPlusIcon } from '../generic/icons';
 import { useAccessRequests } from '../location/use-access-requests';
-import { getEventLayers, getOtherEventLayers, getPathLayers } from '../map/layers/coverage-layers';
+import {
+  getEventLayers,
+  getOtherEventLayers,
+  getPathLayers,
+} from '../map/layers/coverage-layers';
 import { FitButton, MapButton } from '../map/MapButton';
 import { MapHeader } from '../map/MapHeader';
 import { MapStyleButton } from '../map/MapStyleButton';
@@ -34,7 +44,12 @@ type Props = {
   initialFindId: string | null;
 };
 
-export const EventMap = ({ event, land, markers, initialFindId }: Props): ReactElement => {
+export const EventMap = ({
+  event,
+  land,
+  markers,
+  initialFindId,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
@@ -43,7 +58,8 @@ export const EventMap = ({ event, land, markers, initialFindId }: Props): ReactE
   const eventId = event.id;
 
   const { padding, setHeaderHeight, setSheetHeight } = useMapPadding();
-  const hasRoomForBanner = useWindowDimensions().height - padding.bottom >= MIN_HEIGHT_WITH_BANNER_DP;
+  const hasRoomForBanner =
+    useWindowDimensions().height - padding.bottom >= MIN_HEIGHT_WITH_BANNER_DP;
   const [options, updateOptions] = useMapOptions(eventId);
   const [isSheetExpanded, setIsSheetExpanded] = useState(false);
   const [selectedFindId, selectFind] = useState(initialFindId);
@@ -73,11 +89,17 @@ export const EventMap = ({ event, land, markers, initialFindId }: Props): ReactE
   useEffect(() => {
     requestForegroundAccess();
   }, [requestForegroundAccess]);
-  useEffect(() => navigation.addListener('blur', () => setIsSheetExpanded(false)), [navigation]);
+  useEffect(
+    () => navigation.addListener('blur', () => setIsSheetExpanded(false)),
+    [navigation],
+  );
 
   const buttons = (
     <>
-      <MapStyleButton value={options.mapStyle} onChange={mapStyle => updateOptions({ mapStyle })} />
+      <MapStyleButton
+        value={options.mapStyle}
+        onChange={mapStyle => updateOptions({ mapStyle })}
+      />
       <MapButton
         label={t('map.follow')}
         icon={LocateFixedIcon}
@@ -123,7 +145,9 @@ export const EventMap = ({ event, land, markers, initialFindId }: Props): ReactE
         action={!isSheetExpanded && addFindButton}
         onFollowEnd={camera.endFollow}
         onPress={() => selectFind(null)}
-        onLongPress={position => navigation.navigate('FindForm', { eventId, position })}
+        onLongPress={position =>
+          navigation.navigate('FindForm', { eventId, position })
+        }
         onMarkerPress={findId => {
           setIsSheetExpanded(false);
           selectFind(findId);
@@ -131,7 +155,14 @@ export const EventMap = ({ event, land, markers, initialFindId }: Props): ReactE
       />
       <MapHeader
         openEventId={eventId}
-        banner={hasRoomForBanner && <RecordingNotices openEventId={eventId} bannerStyle={styles.banner} />}
+        banner={
+          hasRoomForBanner && (
+            <RecordingNotices
+              openEventId={eventId}
+              bannerStyle={styles.banner}
+            />
+          )
+        }
         onHeightChange={setHeaderHeight}
       >
         <TitleChip event={event} />
@@ -152,7 +183,9 @@ export const EventMap = ({ event, land, markers, initialFindId }: Props): ReactE
         <SheetDetails
           event={event}
           drawnPassId={drawnPass?.id ?? null}
-          onPassPress={passId => setPressedPassId(passId === pressedPassId ? null : passId)}
+          onPassPress={passId =>
+            setPressedPassId(passId === pressedPassId ? null : passId)
+          }
         >
           <MapLegend
             land={land}

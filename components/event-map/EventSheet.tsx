@@ -24,15 +24,22 @@ type Props = {
 };
 
 /** The metrics or a find's preview, above the recording controls, which an open pass always keeps. */
-export const EventSheet = ({ event, previewedFindId, ...props }: Props): ReactElement => {
+export const EventSheet = ({
+  event,
+  previewedFindId,
+  ...props
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const hasOpenPass = event.passes.some(pass => pass.endedAt === null);
   const maxPreviewHeightDp =
-    useWindowDimensions().height * MAX_PREVIEW_HEIGHT_FRACTION - (hasOpenPass ? SIZES.recordingControl : 0);
+    useWindowDimensions().height * MAX_PREVIEW_HEIGHT_FRACTION -
+    (hasOpenPass ? SIZES.recordingControl : 0);
   return (
     <MapSheet
       isExpanded={props.isExpanded}
-      handleLabel={t(props.isExpanded ? 'map.collapseSheet' : 'map.expandSheet')}
+      handleLabel={t(
+        props.isExpanded ? 'map.collapseSheet' : 'map.expandSheet',
+      )}
       details={previewedFindId === null && props.children}
       onExpandedChange={props.onExpandedChange}
       onHeightChange={props.onHeightChange}
@@ -46,11 +53,17 @@ export const EventSheet = ({ event, previewedFindId, ...props }: Props): ReactEl
           style={[styles.preview, { maxHeight: maxPreviewHeightDp }]}
           contentContainerStyle={styles.previewContent}
         >
-          <FindPreview findId={previewedFindId} onClose={props.onPreviewClose} />
+          <FindPreview
+            findId={previewedFindId}
+            onClose={props.onPreviewClose}
+          />
         </ScrollView>
       )}
       {(previewedFindId === null || hasOpenPass) && (
-        <RecordingControls event={event} onRecordingStart={props.onRecordingStart} />
+        <RecordingControls
+          event={event}
+          onRecordingStart={props.onRecordingStart}
+        />
       )}
     </MapSheet>
   );

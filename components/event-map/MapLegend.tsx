@@ -18,7 +18,13 @@ type Props = {
 };
 
 /** Names each layer that the land has, with a switch for those that can be hidden. */
-export const MapLegend = ({ land, hasOtherCoverage, hasEarlierFinds, options, onChange }: Props): ReactElement => {
+export const MapLegend = ({
+  land,
+  hasOtherCoverage,
+  hasEarlierFinds,
+  options,
+  onChange,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -30,8 +36,14 @@ export const MapLegend = ({ land, hasOtherCoverage, hasEarlierFinds, options, on
       </View>
       {hasOtherCoverage && (
         <SwitchRow
-          label={land.coveredSince === null ? t('map.otherEvents') : t('map.otherEventsSince', { date: land.coveredSince })}
-          symbol={<View style={[styles.symbol, styles.swatch, styles.otherSwatch]} />}
+          label={
+            land.coveredSince === null
+              ? t('map.otherEvents')
+              : t('map.otherEventsSince', { date: land.coveredSince })
+          }
+          symbol={
+            <View style={[styles.symbol, styles.swatch, styles.otherSwatch]} />
+          }
           value={options.isOtherCoverageShown}
           onChange={isOtherCoverageShown => onChange({ isOtherCoverageShown })}
         />

@@ -8,7 +8,10 @@ import type { PassKey, PassService } from '../../services/events/types';
 const RUN_LENGTH = 50;
 
 /** The frame of a pass's counted points, also while it is recorded; null if it has no line. */
-export const readPassBounds = async (passes: PassService, pass: PassKey): Promise<Bounds | null> => {
+export const readPassBounds = async (
+  passes: PassService,
+  pass: PassKey,
+): Promise<Bounds | null> => {
   const corners: Coordinate[] = [];
   await passes.readPoints(pass, 'counted', points =>
     Object.values(groupBy(points, point => point.segment))
@@ -16,7 +19,10 @@ export const readPassBounds = async (passes: PassService, pass: PassKey): Promis
       .forEach(run => {
         const bounds = run.length > 1 && getCoordinateBounds(run);
         if (bounds) {
-          corners.push({ lat: bounds.south, lng: bounds.west }, { lat: bounds.north, lng: bounds.east });
+          corners.push(
+            { lat: bounds.south, lng: bounds.west },
+            { lat: bounds.north, lng: bounds.east },
+          );
         }
       }),
   );

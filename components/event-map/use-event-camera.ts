@@ -32,7 +32,13 @@ export type EventCamera = {
 };
 
 /** What the Event map frames, and whether it follows the position. */
-export const useEventCamera = ({ event, land, markers, hasSelectedFind, selectedPassId }: Options): EventCamera => {
+export const useEventCamera = ({
+  event,
+  land,
+  markers,
+  hasSelectedFind,
+  selectedPassId,
+}: Options): EventCamera => {
   const { settings, location, passes } = useServices();
   const eventId = event.id;
   // The frame includes the position as it was when the map opened, or at the latest fit request.
@@ -47,23 +53,33 @@ export const useEventCamera = ({ event, land, markers, hasSelectedFind, selected
   const { data: liveTiles, refetch: refetchLiveTiles } = useServiceQuery(
     ['live-tiles', eventId],
     async ({ footprints }) =>
-      hasOpenPass ? footprints.getTileSource({ type: 'event', eventId }).listTiles() : [],
+      hasOpenPass
+        ? footprints.getTileSource({ type: 'event', eventId }).listTiles()
+        : [],
   );
   const frameInput = {
     eventBounds: useMemo(
       () => getContentBounds(event.footprintGeoJson, markers, liveTiles),
       [event.footprintGeoJson, liveTiles, markers],
     ),
-    boundaryBounds: useMemo(() => getCoordinateBounds(land.boundary ?? []), [land.boundary]),
+    boundaryBounds: useMemo(
+      () => getCoordinateBounds(land.boundary ?? []),
+      [land.boundary],
+    ),
     landBounds: useLandBounds(land),
   };
 
   useNextPosition(
     position === null,
     firstPosition => {
-      const { canFollow } = getEventFrame({ ...frameInput, position: firstPosition });
-      const defaultMode = event.status === 'recording' ? 'on' : canFollow ? 'fitted' : 'off';
-      const isDefaultApplied = settings.store.getState().followDefault && !hasSelectedFind;
+      const { canFollow } = getEventFrame({
+        ...frameInput,
+        position: firstPosition,
+      });
+      const defaultMode =
+        event.status === 'recording' ? 'on' : canFollow ? 'fitted' : 'off';
+      const isDefaultApplied =
+        settings.store.getState().followDefault && !hasSelectedFind;
       setPosition(firstPosition);
       setChosenMode(mode => mode ?? (isDefaultApplied ? defaultMode : 'off'));
     },
@@ -102,7 +118,11 @@ export const useEventCamera = ({ event, land, markers, hasSelectedFind, selected
     toggleFollow: () => chooseMode(followMode === 'off' ? 'on' : 'off'),
     endFollow: () => setChosenMode('off'),
     applyFollowDefault: () =>
-      chooseMode(followMode !== 'off' || settings.store.getState().followDefault ? 'on' : 'off'),
+      chooseMode(
+        followMode !== 'off' || settings.store.getState().followDefault
+          ? 'on'
+          : 'off',
+      ),
     fitGround: () => {
       chooseMode('off');
       setPosition(location.store.getState().latestFix);

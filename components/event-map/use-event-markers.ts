@@ -16,8 +16,9 @@ export const useEventMarkers = (
   areEarlierFindsShown: boolean,
   selectedFindId: string | null,
 ): EventMarkers => {
-  const { data: landMarkers } = useServiceQuery(['land-markers', landId], ({ finds }) =>
-    finds.listLandMarkers(landId),
+  const { data: landMarkers } = useServiceQuery(
+    ['land-markers', landId],
+    ({ finds }) => finds.listLandMarkers(landId),
   );
   const earlierMarkers = useMemo(() => {
     const ownIds = new Set(markers.map(({ id }) => id));
@@ -31,6 +32,7 @@ export const useEventMarkers = (
   return {
     hasEarlierFinds: earlierMarkers.length > 0,
     dotMarkers: areEarlierFindsShown ? earlierMarkers : selectedEarlierMarkers,
-    selectedMarker: selectedEarlierMarkers[0] ?? markers.find(isSelected) ?? null,
+    selectedMarker:
+      selectedEarlierMarkers[0] ?? markers.find(isSelected) ?? null,
   };
 };

@@ -14,10 +14,15 @@ export type MapOptions = {
 export type UpdateMapOptions = (changes: Partial<MapOptions>) => void;
 
 /** The user's changes by event id, kept in memory for as long as the services are. */
-const savedChanges = new WeakMap<Services, Record<string, Partial<MapOptions> | undefined>>();
+const savedChanges = new WeakMap<
+  Services,
+  Record<string, Partial<MapOptions> | undefined>
+>();
 
 /** An Event map's switches, which survive leaving the map and returning. */
-export const useMapOptions = (eventId: string): [MapOptions, UpdateMapOptions] => {
+export const useMapOptions = (
+  eventId: string,
+): [MapOptions, UpdateMapOptions] => {
   const services = useServices();
   const [options, setOptions] = useState<MapOptions>(() => ({
     mapStyle: services.settings.store.getState().defaultMapStyle,

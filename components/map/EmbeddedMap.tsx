@@ -10,11 +10,25 @@ type Props = Omit<MapViewProps, 'mapStyle'> & {
 };
 
 /** A map inside a screen's content, with its own style switcher before `buttons`. */
-export const EmbeddedMap = ({ style, buttons, ...mapProps }: Props): ReactElement => {
+export const EmbeddedMap = ({
+  style,
+  buttons,
+  ...mapProps
+}: Props): ReactElement => {
   const [mapStyle, setMapStyle] = useMapStyle();
   return (
     <View style={style}>
-      <MapView {...mapProps} mapStyle={mapStyle} isEmbedded buttons={<><MapStyleButton value={mapStyle} onChange={setMapStyle} />{buttons}</>} />
+      <MapView
+        {...mapProps}
+        mapStyle={mapStyle}
+        isEmbedded
+        buttons={
+          <>
+            <MapStyleButton value={mapStyle} onChange={setMapStyle} />
+            {buttons}
+          </>
+        }
+      />
     </View>
   );
 };

@@ -25,8 +25,16 @@ export const MapButton = ({ isOn, ...action }: Props): ReactElement => {
   );
 };
 
-export const FitButton = ({ onPress }: { onPress: () => void }): ReactElement => (
-  <MapButton label={useTranslation().t('map.fit')} icon={ScanIcon} onPress={onPress} />
+export const FitButton = ({
+  onPress,
+}: {
+  onPress: () => void;
+}): ReactElement => (
+  <MapButton
+    label={useTranslation().t('map.fit')}
+    icon={ScanIcon}
+    onPress={onPress}
+  />
 );
 
 const useStyles = createThemedStyles(theme => ({

@@ -40,7 +40,11 @@ export const useControlLayout = (
   const corners = [
     { size: sizes.notes, isRight: false, isBottom: false },
     { size: sizes.buttons, isRight: true, isBottom: false },
-    { size: isEmbedded ? EMPTY_SIZE : SCALE_SIZE, isRight: false, isBottom: true },
+    {
+      size: isEmbedded ? EMPTY_SIZE : SCALE_SIZE,
+      isRight: false,
+      isBottom: true,
+    },
     { size: sizes.action, isRight: true, isBottom: true },
   ];
   return {
@@ -56,11 +60,15 @@ export const useControlLayout = (
     measureControl: (name, { nativeEvent: { layout } }) => {
       // A hidden screen can report empty frames.
       if (isFocused || layout.width > 0) {
-      setSizes(current => ({
-        ...current,
-        [name]: { width: Math.round(layout.width), height: Math.round(layout.height) },
-      }));
-    }},
+        setSizes(current => ({
+          ...current,
+          [name]: {
+            width: Math.round(layout.width),
+            height: Math.round(layout.height),
+          },
+        }));
+      }
+    },
   };
 };
 
@@ -83,13 +91,23 @@ export const MapControls = ({
 }: Props): ReactElement => {
   const innerHeightDp = height - padding.top - padding.bottom;
   const maxButtonsHeightDp =
-    innerHeightDp - 2 * GAP_DP - (props.action ? sizes.action.height + INSET_DP : 0);
+    innerHeightDp -
+    2 * GAP_DP -
+    (props.action ? sizes.action.height + INSET_DP : 0);
   return (
     <View style={[styles.controls, padding]}>
-      <View style={[styles.scale, isEmbedded ? styles.embeddedScale : styles.raisedScale]}>
+      <View
+        style={[
+          styles.scale,
+          isEmbedded ? styles.embeddedScale : styles.raisedScale,
+        ]}
+      >
         {props.scaleBar}
       </View>
-      <View style={styles.notes} onLayout={event => measureControl('notes', event)}>
+      <View
+        style={styles.notes}
+        onLayout={event => measureControl('notes', event)}
+      >
         {props.notes}
       </View>
       <View
@@ -98,7 +116,10 @@ export const MapControls = ({
       >
         {maxButtonsHeightDp >= MAP_BUTTON_SIZE_DP && props.buttons}
       </View>
-      <View style={styles.action} onLayout={event => measureControl('action', event)}>
+      <View
+        style={styles.action}
+        onLayout={event => measureControl('action', event)}
+      >
         {props.action}
       </View>
     </View>
@@ -119,7 +140,12 @@ const styles = StyleSheet.create({
     paddingRight: INSET_DP,
     pointerEvents: 'box-none',
   },
-  notes: { flexShrink: 1, alignItems: 'flex-start', gap: GAP_DP, pointerEvents: 'none' },
+  notes: {
+    flexShrink: 1,
+    alignItems: 'flex-start',
+    gap: GAP_DP,
+    pointerEvents: 'none',
+  },
   // Wraps into further columns where banners or the sheet leave too little height for one.
   buttons: { flexWrap: 'wrap-reverse', gap: GAP_DP, pointerEvents: 'box-none' },
   scale: { position: 'absolute', pointerEvents: 'none' },

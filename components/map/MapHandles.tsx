@@ -5,7 +5,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import type { Point } from '../../geometry/mercator';
-import { commonStyles, FLOATING_SHADOW, MAP_COLORS, SIZES } from '../../stylesheets/theme';
+import {
+  commonStyles,
+  FLOATING_SHADOW,
+  MAP_COLORS,
+  SIZES,
+} from '../../stylesheets/theme';
 import { PlusIcon } from '../generic/icons';
 import { Touchable } from '../generic/Touchable';
 import { MIN_DRAG_DISTANCE_DP, toCoordinate } from './camera';
@@ -18,21 +23,27 @@ import { getAnchorStyle } from './MapSymbols';
 
 type DragListener = (key: string, point: Point, isFinal: boolean) => void;
 
-type HandleProps = { handle: PositionedHandle; onPress: (key: string) => void; onDrag: DragListener };
+type HandleProps = {
+  handle: PositionedHandle;
+  onPress: (key: string) => void;
+  onDrag: DragListener;
+};
 
 const Handle = memo(({ handle, onPress, onDrag }: HandleProps) => {
   const [dragPoint, setDragPoint] = useState<Point | null>(null);
   const touchRef = useRef({ x: 0, y: 0, isDrag: false });
   // Window coordinates, because the view moves with the finger.
-  const moveHandle = useLatestCallback((absoluteX: number, absoluteY: number, isFinal: boolean) => {
-    const point = {
-      x: handle.point.x + absoluteX - touchRef.current.x,
-      y: handle.point.y + absoluteY - touchRef.current.y,
-    };
-    touchRef.current.isDrag = true;
-    setDragPoint(isFinal ? null : point);
-    onDrag(handle.key, point, isFinal);
-  });
+  const moveHandle = useLatestCallback(
+    (absoluteX: number, absoluteY: number, isFinal: boolean) => {
+      const point = {
+        x: handle.point.x + absoluteX - touchRef.current.x,
+        y: handle.point.y + absoluteY - touchRef.current.y,
+      };
+      touchRef.current.isDrag = true;
+      setDragPoint(isFinal ? null : point);
+      onDrag(handle.key, point, isFinal);
+    },
+  );
   const [gesture] = useState(() =>
     Gesture.Pan()
       .minDistance(MIN_DRAG_DISTANCE_DP)
@@ -40,7 +51,9 @@ const Handle = memo(({ handle, onPress, onDrag }: HandleProps) => {
       .onBegin(({ absoluteX, absoluteY }) => {
         touchRef.current = { x: absoluteX, y: absoluteY, isDrag: false };
       })
-      .onUpdate(({ absoluteX, absoluteY }) => moveHandle(absoluteX, absoluteY, false))
+      .onUpdate(({ absoluteX, absoluteY }) =>
+        moveHandle(absoluteX, absoluteY, false),
+      )
       .onEnd(({ absoluteX, absoluteY }) => {
         moveHandle(absoluteX, absoluteY, true);
         // Deferred past the press that releasing the handle can also produce.
@@ -50,7 +63,10 @@ const Handle = memo(({ handle, onPress, onDrag }: HandleProps) => {
   const isMidpoint = handle.type === 'midpoint' && !dragPoint;
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={getAnchorStyle(dragPoint ?? handle.point)}>
+      <View
+        collapsable={false}
+        style={getAnchorStyle(dragPoint ?? handle.point)}
+      >
         <Touchable
           aria-label={handle.label}
           style={[commonStyles.centered, styles.target]}
@@ -63,7 +79,9 @@ const Handle = memo(({ handle, onPress, onDrag }: HandleProps) => {
               (handle.isSelected || dragPoint) && styles.selected,
             ]}
           >
-            {isMidpoint && <PlusIcon size={12} strokeWidth={3} color={MAP_COLORS.cluster} />}
+            {isMidpoint && (
+              <PlusIcon size={12} strokeWidth={3} color={MAP_COLORS.cluster} />
+            )}
           </View>
         </Touchable>
       </View>
@@ -71,19 +89,38 @@ const Handle = memo(({ handle, onPress, onDrag }: HandleProps) => {
   );
 });
 
-type Props = MapHandleProps & { controller: CameraController; layout: MapLayout };
+type Props = MapHandleProps & {
+  controller: CameraController;
+  layout: MapLayout;
+};
 
 /**
  * Views above the surface, because the provider's markers are dragged only after a long press.
  * They are hidden during a map gesture, in which they would lag behind the provider's map.
  */
-export const MapHandles = ({ handles, controller, layout, ...props }: Props): ReactElement[] => {
-  const isGestureActive = useStore(controller.gestureStore, gesture => gesture !== null);
-  const camera = useStore(controller.store, state => (isGestureActive ? null : state));
+export const MapHandles = ({
+  handles,
+  controller,
+  layout,
+  ...props
+}: Props): ReactElement[] => {
+  const isGestureActive = useStore(
+    controller.gestureStore,
+    gesture => gesture !== null,
+  );
+  const camera = useStore(controller.store, state =>
+    isGestureActive ? null : state,
+  );
   // The layout is frozen during a drag, so the dragged view stays mounted whatever `handles` becomes.
-  const [frozenHandles, setFrozenHandles] = useState<PositionedHandle[] | null>(null);
+  const [frozenHandles, setFrozenHandles] = useState<PositionedHandle[] | null>(
+    null,
+  );
   const shownHandles = useMemo(
-    () => frozenHandles ?? (camera && handles ? layOutHandles(handles, camera, layout).reverse() : []),
+    () =>
+      frozenHandles ??
+      (camera && handles
+        ? layOutHandles(handles, camera, layout).reverse()
+        : []),
     [camera, frozenHandles, handles, layout],
   );
   const handlePress = useLatestCallback((key: string) => {
@@ -95,7 +132,10 @@ export const MapHandles = ({ handles, controller, layout, ...props }: Props): Re
     setFrozenHandles(
       isFinal
         ? null
-        : (frozenHandles ?? shownHandles.filter(handle => handle.type === 'corner' || handle.key === key)),
+        : (frozenHandles ??
+            shownHandles.filter(
+              handle => handle.type === 'corner' || handle.key === key,
+            )),
     );
     (isFinal ? props.onHandleDragEnd : props.onHandleDrag)?.(
       key,
@@ -103,7 +143,12 @@ export const MapHandles = ({ handles, controller, layout, ...props }: Props): Re
     );
   });
   return shownHandles.map(handle => (
-    <Handle key={handle.key} handle={handle} onPress={handlePress} onDrag={handleDrag} />
+    <Handle
+      key={handle.key}
+      handle={handle}
+      onPress={handlePress}
+      onDrag={handleDrag}
+    />
   ));
 };
 
@@ -125,5 +170,9 @@ const styles = StyleSheet.create({
     backgroundColor: MAP_COLORS.markerRing,
     boxShadow: FLOATING_SHADOW,
   },
-  selected: { width: 30, height: 30, backgroundColor: MAP_COLORS.selectedMarkerRing },
+  selected: {
+    width: 30,
+    height: 30,
+    backgroundColor: MAP_COLORS.selectedMarkerRing,
+  },
 });

@@ -19,7 +19,12 @@ type Props = {
 };
 
 /** The top of a full-screen map: status bar, recording bar, Back, title and banner. */
-export const MapHeader = ({ openEventId, banner, onHeightChange, children }: Props): ReactElement => {
+export const MapHeader = ({
+  openEventId,
+  banner,
+  onHeightChange,
+  children,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -36,12 +41,18 @@ export const MapHeader = ({ openEventId, banner, onHeightChange, children }: Pro
         }
       }}
     >
-      {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
+      {isFocused && (
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      )}
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <RecordingBar openEventId={openEventId} />
       <View style={styles.content}>
         <View style={commonStyles.row}>
-          <MapButton label={t('common.back')} icon={ChevronLeftIcon} onPress={() => navigation.goBack()} />
+          <MapButton
+            label={t('common.back')}
+            icon={ChevronLeftIcon}
+            onPress={() => navigation.goBack()}
+          />
           {children}
         </View>
         {banner}
@@ -51,7 +62,13 @@ export const MapHeader = ({ openEventId, banner, onHeightChange, children }: Pro
 };
 
 const useStyles = createThemedStyles(theme => ({
-  header: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  header: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
   statusBarBackground: { backgroundColor: theme.mapLabel },
   content: { gap: 8, padding: 12, paddingBottom: 0, pointerEvents: 'box-none' },
 }));

@@ -9,10 +9,16 @@ import { AppText } from '../generic/AppText';
 type Props = { hasImagery: boolean; hasReadError: boolean };
 
 /** Says what the map cannot show. */
-export const MapNotes = ({ hasImagery, hasReadError }: Props): ReactElement[] => {
+export const MapNotes = ({
+  hasImagery,
+  hasReadError,
+}: Props): ReactElement[] => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isOnline = useStore(useServices().deviceStore, device => device.isOnline);
+  const isOnline = useStore(
+    useServices().deviceStore,
+    device => device.isOnline,
+  );
   return [
     hasReadError && t('map.readError'),
     !isOnline && t('map.offline'),

@@ -17,10 +17,7 @@ type Props = {
   onChange: (value: MapStyle) => void;
 };
 
-export const MapStyleButton = ({
-  value,
-  onChange,
-}: Props): ReactElement => {
+export const MapStyleButton = ({ value, onChange }: Props): ReactElement => {
   const { t } = useTranslation();
   const showDialog = useShowDialog();
   const openMenu = (): void => {
@@ -34,10 +31,6 @@ export const MapStyleButton = ({
     });
   };
   return (
-    <MapButton
-      label={t('map.style')}
-      icon={LayersIcon}
-      onPress={openMenu}
-    />
+    <MapButton label={t('map.style')} icon={LayersIcon} onPress={openMenu} />
   );
 };

@@ -10,7 +10,12 @@ const PROVIDER_READY_TIMEOUT_MS = 1500;
 
 type Props = Omit<
   MapSurfaceProps,
-  'ref' | 'initialCamera' | 'onReady' | 'onCameraChange' | 'onGestureStart' | 'onGestureEnd'
+  | 'ref'
+  | 'initialCamera'
+  | 'onReady'
+  | 'onCameraChange'
+  | 'onGestureStart'
+  | 'onGestureEnd'
 > & {
   controller: CameraController;
   onImageryChange: (hasImagery: boolean) => void;

@@ -18,7 +18,11 @@ export const PinSymbol = (): ReactElement => (
   </View>
 );
 
-export const PositionDot = ({ isStale }: { isStale: boolean }): ReactElement => (
+export const PositionDot = ({
+  isStale,
+}: {
+  isStale: boolean;
+}): ReactElement => (
   <View style={[styles.position, isStale && styles.stalePosition]} />
 );
 

@@ -54,7 +54,9 @@ const MeasuredMap = ({
   const position = useMapPosition();
   const selectedMarker = useMemo(
     () =>
-      (selectedFindId && markers.concat(dotMarkers).find(({ id }) => id === selectedFindId)) || null,
+      (selectedFindId &&
+        markers.concat(dotMarkers).find(({ id }) => id === selectedFindId)) ||
+      null,
     [dotMarkers, markers, selectedFindId],
   );
 
@@ -85,11 +87,19 @@ const MeasuredMap = ({
   const [hasImagery, setHasImagery] = useState(true);
   const [hasReadError, setHasReadError] = useState(false);
   const layers = useDrawnLayers(
-    [...(props.layers ?? []), ...getGuideLayers(position, selectedMarker, theme)],
+    [
+      ...(props.layers ?? []),
+      ...getGuideLayers(position, selectedMarker, theme),
+    ],
     isVisible ? viewport : null,
     useLatestCallback(() => setHasReadError(true)),
   );
-  const clusters = useClusters(controller.store, layout, { markers, dotMarkers, selectedMarker, position });
+  const clusters = useClusters(controller.store, layout, {
+    markers,
+    dotMarkers,
+    selectedMarker,
+    position,
+  });
   const presses = useMapPresses(controller, layout, clusters, props);
 
   return (
@@ -106,9 +116,13 @@ const MeasuredMap = ({
           onImageryChange={setHasImagery}
         />
       )}
-      {props.handles && <MapHandles {...props} controller={controller} layout={layout} />}
+      {props.handles && (
+        <MapHandles {...props} controller={controller} layout={layout} />
+      )}
       {props.centerSymbol && (
-        <View style={[getAnchorStyle(getScreenCenter(layout)), styles.centerSymbol]}>
+        <View
+          style={[getAnchorStyle(getScreenCenter(layout)), styles.centerSymbol]}
+        >
           {props.centerSymbol}
         </View>
       )}
@@ -120,7 +134,9 @@ const MeasuredMap = ({
         buttons={
           <>
             {props.buttons}
-            {props.hasFitButton && <FitButton onPress={() => setFitPressCount(fitPressCount + 1)} />}
+            {props.hasFitButton && (
+              <FitButton onPress={() => setFitPressCount(fitPressCount + 1)} />
+            )}
           </>
         }
         scaleBar={<ScaleBar cameraStore={controller.store} />}

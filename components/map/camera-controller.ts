@@ -42,11 +42,15 @@ export type CameraController = {
   endGesture: (isPinch: boolean) => void;
 };
 
-const getFollowTarget = ({ followMode, position }: CameraInput): Coordinate | null =>
-  followMode === 'off' ? null : position;
+const getFollowTarget = ({
+  followMode,
+  position,
+}: CameraInput): Coordinate | null => (followMode === 'off' ? null : position);
 
-const getActiveFollowMode = ({ followMode, position }: CameraInput): FollowMode =>
-  position ? followMode : 'off';
+const getActiveFollowMode = ({
+  followMode,
+  position,
+}: CameraInput): FollowMode => (position ? followMode : 'off');
 
 /** Arbitrates between fitting, Follow, the selection, Compass and the user's gestures. */
 export const createCameraController = (
@@ -54,8 +58,14 @@ export const createCameraController = (
   onFollowEnd: () => void,
 ): CameraController => {
   const store = createStore(() => fitCamera(initialInput.bounds, initialInput));
-  const gestureStore: CameraController['gestureStore'] = createStore(() => null);
-  let input: CameraInput = { ...initialInput, followMode: 'off', selection: null };
+  const gestureStore: CameraController['gestureStore'] = createStore(
+    () => null,
+  );
+  let input: CameraInput = {
+    ...initialInput,
+    followMode: 'off',
+    selection: null,
+  };
   let surface: MapSurfaceHandle | null = null;
   let headingDeg = 0;
   let isFitting = true;
@@ -87,13 +97,21 @@ export const createCameraController = (
     isShowingSelection = false;
   };
 
-  const showSelection = (camera: MapCamera, isNewSelection: boolean): MapCamera => {
+  const showSelection = (
+    camera: MapCamera,
+    isNewSelection: boolean,
+  ): MapCamera => {
     const { selection } = input;
     if (!selection || isCoordinateClear(selection, camera, input)) {
       return camera;
     }
     if (getFollowTarget(input)) {
-      const { zoom } = fitCamera(getPointBounds(selection), input, headingDeg, camera.center);
+      const { zoom } = fitCamera(
+        getPointBounds(selection),
+        input,
+        headingDeg,
+        camera.center,
+      );
       if (zoom >= MIN_SELECTION_ZOOM) {
         return { ...camera, zoom: Math.min(zoom, camera.zoom) };
       }
@@ -124,7 +142,9 @@ export const createCameraController = (
     const followTarget = getFollowTarget(input);
     const needsFraming =
       isNewFollowMode ||
-      (['layout', 'controlRects', 'fitRequestCount', 'selection'] as const).some(hasChanged) ||
+      (
+        ['layout', 'controlRects', 'fitRequestCount', 'selection'] as const
+      ).some(hasChanged) ||
       (isFitting && hasChanged('bounds'));
     if (needsFraming && !gestureStore.getState()) {
       const { center, zoom } = store.getState();
@@ -135,7 +155,11 @@ export const createCameraController = (
             zoom: isFollowStart && zoom < MIN_FOLLOW_ZOOM ? FIELD_ZOOM : zoom,
             headingDeg,
           };
-      jumpCamera(isShowingSelection ? showSelection(camera, hasChanged('selection')) : camera);
+      jumpCamera(
+        isShowingSelection
+          ? showSelection(camera, hasChanged('selection'))
+          : camera,
+      );
     } else if (followTarget && hasChanged('position')) {
       animateToTarget();
     }
@@ -167,7 +191,9 @@ export const createCameraController = (
     },
     startGesture: () => {
       stopFitting();
-      gestureStore.setState(gesture => gesture ?? { startZoom: store.getState().zoom });
+      gestureStore.setState(
+        gesture => gesture ?? { startZoom: store.getState().zoom },
+      );
     },
     endGesture: isPinch => {
       const gesture = gestureStore.getState();
@@ -180,7 +206,10 @@ export const createCameraController = (
         endFollow();
       }
       // Also applies a heading that changed during the gesture.
-      if (getFollowTarget(input) || store.getState().headingDeg !== headingDeg) {
+      if (
+        getFollowTarget(input) ||
+        store.getState().headingDeg !== headingDeg
+      ) {
         animateToTarget();
       }
     },

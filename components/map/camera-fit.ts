@@ -3,7 +3,12 @@ import { clamp } from 'es-toolkit/math';
 import { getBoundsCenter } from '../../geometry/bounds';
 import type { Point } from '../../geometry/mercator';
 import type { Bounds, Coordinate } from '../../models';
-import { getScreenCenter, MIN_ZOOM, toCoordinate, toScreenPoint } from './camera';
+import {
+  getScreenCenter,
+  MIN_ZOOM,
+  toCoordinate,
+  toScreenPoint,
+} from './camera';
 import type { MapCamera, MapLayout } from './camera';
 
 const MAX_FITTED_ZOOM = 19.5;
@@ -12,7 +17,12 @@ const FIT_MARGIN_DP = 22;
 const MIN_FIT_LENGTH_DP = 24;
 const WORLD_CENTER = { lat: 30, lng: 0 };
 
-export type ScreenRect = { left: number; top: number; right: number; bottom: number };
+export type ScreenRect = {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+};
 
 /** `controlRects` are the controls that cover the map inside the layout's padding. */
 export type FitArea = { layout: MapLayout; controlRects: ScreenRect[] };
@@ -58,7 +68,10 @@ const listClearRects = ({ layout, controlRects }: FitArea): ScreenRect[] =>
     );
 
 const containsPoint = (rect: ScreenRect, { x, y }: Point): boolean =>
-  x > rect.left - 1 && x < rect.right + 1 && y > rect.top - 1 && y < rect.bottom + 1;
+  x > rect.left - 1 &&
+  x < rect.right + 1 &&
+  y > rect.top - 1 &&
+  y < rect.bottom + 1;
 
 const getRectCenter = ({ left, top, right, bottom }: ScreenRect): Point => ({
   x: (left + right) / 2,
@@ -76,7 +89,11 @@ const getEnclosingRect = (points: Point[]): ScreenRect => ({
 });
 
 /** The largest factor by which `content` can be scaled about `origin`, or moved freely, inside `rect`. */
-const getFitScale = (content: ScreenRect, rect: ScreenRect, origin: Point | null): number => {
+const getFitScale = (
+  content: ScreenRect,
+  rect: ScreenRect,
+  origin: Point | null,
+): number => {
   const listLengths = ({ left, top, right, bottom }: ScreenRect): number[] =>
     origin
       ? [origin.x - left, origin.y - top, right - origin.x, bottom - origin.y]
@@ -113,22 +130,39 @@ export const fitCamera = (
     return { center: WORLD_CENTER, zoom: MIN_ZOOM, headingDeg };
   }
   const { layout } = area;
-  const baseCamera = { center: fixedCenter ?? getBoundsCenter(bounds), zoom: 0, headingDeg };
+  const baseCamera = {
+    center: fixedCenter ?? getBoundsCenter(bounds),
+    zoom: 0,
+    headingDeg,
+  };
   const content = getEnclosingRect(
     [bounds.south, bounds.north].flatMap(lat =>
-      [bounds.west, bounds.east].map(lng => toScreenPoint({ lat, lng }, baseCamera, layout)),
+      [bounds.west, bounds.east].map(lng =>
+        toScreenPoint({ lat, lng }, baseCamera, layout),
+      ),
     ),
   );
   const screenCenter = getScreenCenter(layout);
   const origin = fixedCenter && screenCenter;
-  const smallestRect = insetRect(getEnclosingRect([screenCenter]), -MIN_FIT_LENGTH_DP / 2);
+  const smallestRect = insetRect(
+    getEnclosingRect([screenCenter]),
+    -MIN_FIT_LENGTH_DP / 2,
+  );
   // Descending by area, which decides between rectangles that allow the same scale.
-  const rects = listClearRects(area).sort((first, second) => getRectArea(second) - getRectArea(first));
+  const rects = listClearRects(area).sort(
+    (first, second) => getRectArea(second) - getRectArea(first),
+  );
   const rect =
     maxBy([...rects, smallestRect], candidate =>
-      origin && !containsPoint(candidate, origin) ? 0 : getFitScale(content, candidate, origin),
+      origin && !containsPoint(candidate, origin)
+        ? 0
+        : getFitScale(content, candidate, origin),
     ) ?? smallestRect;
-  const zoom = clamp(Math.log2(getFitScale(content, rect, origin)), MIN_ZOOM, MAX_FITTED_ZOOM);
+  const zoom = clamp(
+    Math.log2(getFitScale(content, rect, origin)),
+    MIN_ZOOM,
+    MAX_FITTED_ZOOM,
+  );
   const [contentCenter, rectCenter] = [content, rect].map(getRectCenter);
   const center =
     fixedCenter ??

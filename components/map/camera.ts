@@ -1,6 +1,13 @@
 import { clamp } from 'es-toolkit/math';
-import { getMetersPerDp, getWorldOffset, getWorldSizeDp, projectCoordinate, unprojectPoint } from '../../geometry/mercator';
+import {
+  getMetersPerDp,
+  getWorldOffset,
+  getWorldSizeDp,
+  projectCoordinate,
+  unprojectPoint,
+} from '../../geometry/mercator';
 import type { Point } from '../../geometry/mercator';
+import type { Viewport } from '../../geometry/types';
 import type { Bounds, Coordinate } from '../../models';
 
 export { getMetersPerDp, getWorldOffset, getWorldSizeDp, projectCoordinate };
@@ -14,8 +21,8 @@ export const CAMERA_ANIMATION_MS = 250;
 /** A gloved tap slides by less. */
 export const MIN_DRAG_DISTANCE_DP = 8;
 
+const VIEWPORT_MARGIN_DP = 24;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-
 
 /** Height in dp of the controls that cover each edge. */
 export type MapPadding = { top: number; bottom: number };
@@ -39,7 +46,11 @@ const rotateAndScale = (
   return { x: x * cos - y * sin, y: x * sin + y * cos };
 };
 
-export const getScreenCenter = ({ width, height, padding }: MapLayout): Point => ({
+export const getScreenCenter = ({
+  width,
+  height,
+  padding,
+}: MapLayout): Point => ({
   x: width / 2,
   y: (height + padding.top - padding.bottom) / 2,
 });
@@ -136,6 +147,14 @@ export const getVisibleBounds = (
   };
 };
 
+/** The region that is drawn for `camera`. */
+export const getViewport = (
+  camera: MapCamera,
+  layout: MapLayout,
+): Viewport => ({
+  bounds: getVisibleBounds(camera, layout, VIEWPORT_MARGIN_DP),
+  zoom: camera.zoom,
+});
 
 export const getScreenDistanceDp = (first: Point, second: Point): number =>
   Math.hypot(first.x - second.x, first.y - second.y);

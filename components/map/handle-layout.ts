@@ -19,10 +19,16 @@ export const layOutHandles = (
   const { width, height, padding } = layout;
   let candidates = sortBy(
     handles
-      .map(handle => ({ ...handle, point: toScreenPoint(handle.coordinate, camera, layout) }))
+      .map(handle => ({
+        ...handle,
+        point: toScreenPoint(handle.coordinate, camera, layout),
+      }))
       .filter(
         ({ point: { x, y } }) =>
-          x >= 0 && x <= width && y >= padding.top && y <= height - padding.bottom,
+          x >= 0 &&
+          x <= width &&
+          y >= padding.top &&
+          y <= height - padding.bottom,
       ),
     [({ isSelected, type }) => (isSelected ? 0 : type === 'corner' ? 1 : 2)],
   );
@@ -31,7 +37,12 @@ export const layOutHandles = (
     const spacedHandles: PositionedHandle[] = [];
     for (const handle of candidates) {
       const minSpacingDp = spacingScale * MIN_SPACINGS_DP[handle.type];
-      if (spacedHandles.every(({ point }) => getScreenDistanceDp(point, handle.point) >= minSpacingDp)) {
+      if (
+        spacedHandles.every(
+          ({ point }) =>
+            getScreenDistanceDp(point, handle.point) >= minSpacingDp,
+        )
+      ) {
         spacedHandles.push(handle);
       }
     }

@@ -7,7 +7,10 @@ import type { MapLayer } from './layers/map-layer';
 /** `fitted` follows the position at a zoom that keeps the map's `bounds` in view. */
 export type FollowMode = 'off' | 'fitted' | 'on';
 
-export type MapPointListener = (coordinate: Coordinate, metersPerDp: number) => void;
+export type MapPointListener = (
+  coordinate: Coordinate,
+  metersPerDp: number,
+) => void;
 
 export type MapHandle = {
   key: string;

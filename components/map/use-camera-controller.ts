@@ -16,7 +16,9 @@ export const useCameraController = (
   const { location } = useServices();
   const isVisible = useIsVisible();
   const handleFollowEnd = useLatestCallback(() => onFollowEnd?.());
-  const [controller] = useState(() => createCameraController(input, handleFollowEnd));
+  const [controller] = useState(() =>
+    createCameraController(input, handleFollowEnd),
+  );
   useLayoutEffect(() => controller.setInput(input));
 
   useEffect(() => {

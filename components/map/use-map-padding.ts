@@ -12,7 +12,11 @@ export const useMapPadding = (): {
   setSheetHeight: (heightDp: number) => void;
 } => {
   const insets = useSafeAreaInsets();
-  const [top, setHeaderHeight] = useState(insets.top + ESTIMATED_HEADER_HEIGHT_DP);
-  const [bottom, setSheetHeight] = useState(insets.bottom + ESTIMATED_SHEET_HEIGHT_DP);
+  const [top, setHeaderHeight] = useState(
+    insets.top + ESTIMATED_HEADER_HEIGHT_DP,
+  );
+  const [bottom, setSheetHeight] = useState(
+    insets.bottom + ESTIMATED_SHEET_HEIGHT_DP,
+  );
   return { padding: { top, bottom }, setHeaderHeight, setSheetHeight };
 };

@@ -12,7 +12,8 @@ export const useMapPosition = (): UserPosition | null => {
   }
   const isStale = quality === 'waiting' || fix !== latestFix;
   return useMemo(
-    () => fix && { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, isStale },
+    () =>
+      fix && { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, isStale },
     [fix, isStale],
   );
 };

@@ -25,7 +25,11 @@ export const useMapPresses = (
   controller: CameraController,
   layout: MapLayout,
   clusters: FindCluster[],
-  { onPress, onLongPress, onMarkerPress }: Pick<MapViewProps, 'onPress' | 'onLongPress' | 'onMarkerPress'>,
+  {
+    onPress,
+    onLongPress,
+    onMarkerPress,
+  }: Pick<MapViewProps, 'onPress' | 'onLongPress' | 'onMarkerPress'>,
 ): MapPresses => {
   const showDialog = useShowDialog();
   const getScale = ({ lat }: Coordinate): number =>
@@ -34,7 +38,8 @@ export const useMapPresses = (
   const handlePress = (coordinate: Coordinate): void => {
     blockSecondTap();
     const camera = controller.store.getState();
-    const hit = onMarkerPress && findPressedCluster(clusters, coordinate, camera, layout);
+    const hit =
+      onMarkerPress && findPressedCluster(clusters, coordinate, camera, layout);
     if (!hit) {
       onPress?.(coordinate, getScale(coordinate));
     } else if (hit.findIds.length === 1) {
@@ -42,11 +47,21 @@ export const useMapPresses = (
     } else if (hit.cluster.variant === 'count' && camera.zoom < MAX_ZOOM - 1) {
       controller.zoomInAt(hit.cluster.coordinate);
     } else {
-      showDialog({title: i18n.t('counts.finds', {count: hit.cluster.markers.length}), items: hit.cluster.markers.map(marker => ({label: getFindName(marker), onPress: () => onMarkerPress(marker.id)}))});
+      showDialog({
+        title: i18n.t('counts.finds', { count: hit.cluster.markers.length }),
+        items: hit.cluster.markers.map(marker => ({
+          label: getFindName(marker),
+          onPress: () => onMarkerPress(marker.id),
+        })),
+      });
     }
   };
 
   return {
     handlePress: useLatestCallback(handlePress),
-    handleLongPress: useLatestCallback(coordinate => onLongPress?.(coordinate, getScale(coordinate))),
-chooser: null};};
+    handleLongPress: useLatestCallback(coordinate =>
+      onLongPress?.(coordinate, getScale(coordinate)),
+    ),
+    chooser: null,
+  };
+};

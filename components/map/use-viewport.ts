@@ -2,10 +2,9 @@ import { useMemo, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand';
 import { containsCoordinate } from '../../geometry/bounds';
 import type { Viewport } from '../../geometry/types';
-import { getVisibleBounds } from './camera';
+import { getViewport, getVisibleBounds } from './camera';
 import type { MapCamera, MapLayout } from './camera';
 
-const MARGIN_DP = 24;
 const ZOOM_STEP = 0.25;
 
 const coversCamera = (
@@ -26,7 +25,7 @@ export const useViewport = (
   cameraStore: StoreApi<MapCamera>,
   layout: MapLayout,
 ): Viewport => {
-  const getViewport = useMemo(() => {
+  const getSnapshot = useMemo(() => {
     let checkedCamera: MapCamera | undefined;
     let viewport: Viewport | undefined;
     return (): Viewport => {
@@ -35,14 +34,11 @@ export const useViewport = (
         !viewport ||
         (camera !== checkedCamera && !coversCamera(viewport, camera, layout))
       ) {
-        viewport = {
-          bounds: getVisibleBounds(camera, layout, MARGIN_DP),
-          zoom: camera.zoom,
-        };
+        viewport = getViewport(camera, layout);
       }
       checkedCamera = camera;
       return viewport;
     };
   }, [cameraStore, layout]);
-  return useSyncExternalStore(cameraStore.subscribe, getViewport);
+  return useSyncExternalStore(cameraStore.subscribe, getSnapshot);
 };

@@ -59,7 +59,8 @@ export const PreviewMap = ({
   };
   const handleZoomRequest = useEffectEvent(zoomMap);
   useEffect(
-    () => zoomRequests.subscribe(scale => handleZoomRequest(scale)), []
+    () => zoomRequests.subscribe(scale => handleZoomRequest(scale)),
+    [],
   );
   useEffect(() => {
     if (isReady) {

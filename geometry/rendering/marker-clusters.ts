@@ -6,7 +6,13 @@ import { groupMarkers } from './marker-groups';
 import type { MarkerGroup } from './marker-groups';
 
 /** The side of the square that each variant is drawn in. `stack` and `count` are merged markers. */
-export const MARKER_SIZES_DP = { selected: 44, full: 30, dot: 12, stack: 17, count: 24 };
+export const MARKER_SIZES_DP = {
+  selected: 44,
+  full: 30,
+  dot: 12,
+  stack: 17,
+  count: 24,
+};
 export const MAX_CLUSTER_COUNT = 150;
 export const MAX_COVERED_SHARE = 0.1;
 
@@ -53,10 +59,15 @@ export const createCluster = <Marker extends IdentifiedCoordinate>(
 };
 
 const getSmallVariant = ({ markers }: MarkerGroup<unknown>): MarkerVariant =>
-  markers.length === 1 ? 'dot' : markers.length < MIN_COUNTED_MARKER_COUNT ? 'stack' : 'count';
+  markers.length === 1
+    ? 'dot'
+    : markers.length < MIN_COUNTED_MARKER_COUNT
+      ? 'stack'
+      : 'count';
 
-export const getCoveredAreaDp2 = (clusters: { variant: MarkerVariant }[]): number =>
-  sumBy(clusters, ({ variant }) => MARKER_SIZES_DP[variant] ** 2);
+export const getCoveredAreaDp2 = (
+  clusters: { variant: MarkerVariant }[],
+): number => sumBy(clusters, ({ variant }) => MARKER_SIZES_DP[variant] ** 2);
 
 /** A group whose first marker is within `radius` of the viewport can have others inside it. */
 const cullGroups = <Marker>(
@@ -69,7 +80,8 @@ const cullGroups = <Marker>(
   const [minX, minY, maxY] = [min.x - radius, min.y - radius, max.y + radius];
   const width = max.x + radius - minX;
   return groups.filter(
-    ({ x, y }) => y >= minY && y <= maxY && x - minX - Math.floor(x - minX) <= width,
+    ({ x, y }) =>
+      y >= minY && y <= maxY && x - minX - Math.floor(x - minX) <= width,
   );
 };
 
@@ -85,11 +97,14 @@ const enlargeIsolatedMarkers = <Marker extends IdentifiedCoordinate>(
       groups.every(
         other =>
           other === group ||
-          (other.x - group.x) * (other.x - group.x) + (other.y - group.y) * (other.y - group.y) >= minSquaredDistance,
+          (other.x - group.x) * (other.x - group.x) +
+            (other.y - group.y) * (other.y - group.y) >=
+            minSquaredDistance,
       ),
   );
   const isMostlyCrowded =
-    groups.length > MAX_MIXED_MARKER_COUNT && 2 * sumBy(isIsolated, Number) < groups.length;
+    groups.length > MAX_MIXED_MARKER_COUNT &&
+    2 * sumBy(isIsolated, Number) < groups.length;
   return groups.map((group, index) =>
     createCluster(
       group.markers,
@@ -106,9 +121,13 @@ function* clusterWithinBudget<Marker extends IdentifiedCoordinate>(
   canEnlarge: boolean,
 ): Computation<MarkerCluster<Marker>[]> {
   const firstStep = Math.round(viewport.zoom / ZOOM_STEP);
-  for (let step = firstStep; ; ) {
+  for (let step = firstStep; ;) {
     const radius = MERGE_RADIUS_DP / getWorldSizeDp(step * ZOOM_STEP);
-    const groups = cullGroups(yield* groupMarkers(markers, radius), viewport, radius);
+    const groups = cullGroups(
+      yield* groupMarkers(markers, radius),
+      viewport,
+      radius,
+    );
     if (groups.length <= budget.clusterCount) {
       if (canEnlarge && step === firstStep) {
         const enlargedClusters = enlargeIsolatedMarkers(groups, viewport.zoom);
@@ -116,14 +135,20 @@ function* clusterWithinBudget<Marker extends IdentifiedCoordinate>(
           return enlargedClusters;
         }
       }
-      const clusters = groups.map(group => createCluster(group.markers, getSmallVariant(group)));
-      const maxAreaDp2 = budget.areaDp2 * (step === firstStep ? 1 : MERGED_BUDGET_SHARE);
+      const clusters = groups.map(group =>
+        createCluster(group.markers, getSmallVariant(group)),
+      );
+      const maxAreaDp2 =
+        budget.areaDp2 * (step === firstStep ? 1 : MERGED_BUDGET_SHARE);
       if (clusters.length <= 1 || getCoveredAreaDp2(clusters) <= maxAreaDp2) {
         return clusters;
       }
     }
     // One step at best halves the number of groups.
-    step -= Math.max(1, Math.floor(Math.log2(groups.length / budget.clusterCount)));
+    step -= Math.max(
+      1,
+      Math.floor(Math.log2(groups.length / budget.clusterCount)),
+    );
     yield;
   }
 }
@@ -139,7 +164,8 @@ export function* clusterMarkers<Marker extends IdentifiedCoordinate>({
   mapAreaDp2,
 }: ClusterInput<Marker>): Computation<MarkerCluster<Marker>[]> {
   const clusterCount = MAX_CLUSTER_COUNT - 1;
-  const areaDp2 = MAX_COVERED_SHARE * mapAreaDp2 - MARKER_SIZES_DP.selected ** 2;
+  const areaDp2 =
+    MAX_COVERED_SHARE * mapAreaDp2 - MARKER_SIZES_DP.selected ** 2;
   const share = dotMarkers.length > 0 ? PRIMARY_BUDGET_SHARE : 1;
   const clusters = yield* clusterWithinBudget(
     markers,

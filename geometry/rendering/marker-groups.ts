@@ -17,7 +17,8 @@ const MAX_CACHED_RADIUS_COUNT = 8;
 const markerIndexes = new WeakMap<object, MarkerIndex<Coordinate>>();
 
 /** Distant cells may share a key, which only adds distance checks. */
-const getCellKey = (column: number, row: number): number => column * 92_821 + row;
+const getCellKey = (column: number, row: number): number =>
+  column * 92_821 + row;
 
 const getUnitCost = (): number => 1;
 
@@ -30,7 +31,11 @@ function* buildGroups<Marker>(
   const groups: MarkerGroup<Marker>[] = [];
   const cells = new Map<number, MarkerGroup<Marker>[]>();
   const cellSize = 2 * radius;
-  const findGroup = (cellKey: number, x: number, y: number): MarkerGroup<Marker> | null => {
+  const findGroup = (
+    cellKey: number,
+    x: number,
+    y: number,
+  ): MarkerGroup<Marker> | null => {
     const candidates = cells.get(cellKey);
     for (let index = 0; candidates && index < candidates.length; index++) {
       const deltaX = candidates[index].x - x;
@@ -71,13 +76,15 @@ export function* groupMarkers<Marker extends Coordinate>(
   markers: Marker[],
   radius: number,
 ): Computation<MarkerGroup<Marker>[]> {
-  const markerIndex = (markerIndexes.get(markers) as MarkerIndex<Marker> | undefined) ?? {
+  const markerIndex = (markerIndexes.get(markers) as
+    MarkerIndex<Marker> | undefined) ?? {
     points: yield* mapInSteps(markers, getUnitCost, projectCoordinate),
     groupsByRadius: new Map<number, MarkerGroup<Marker>[]>(),
   };
   markerIndexes.set(markers, markerIndex);
   const { points, groupsByRadius } = markerIndex;
-  const groups = groupsByRadius.get(radius) ?? (yield* buildGroups(markers, points, radius));
+  const groups =
+    groupsByRadius.get(radius) ?? (yield* buildGroups(markers, points, radius));
   // A map iterates in insertion order, so its first key is the least recently used.
   groupsByRadius.delete(radius);
   groupsByRadius.set(radius, groups);

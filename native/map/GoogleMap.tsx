@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import NativeMapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import type { Camera, Details, Region } from 'react-native-maps';
-import { CAMERA_ANIMATION_MS, MAX_ZOOM, MIN_ZOOM } from '../../components/map/camera';
+import {
+  CAMERA_ANIMATION_MS,
+  MAX_ZOOM,
+  MIN_ZOOM,
+} from '../../components/map/camera';
 import type { MapCamera } from '../../components/map/camera';
 import type { MapSurfaceProps } from '../../components/map/map-surface';
 import { fromLatLng, toLatLng } from './coordinates';
@@ -109,42 +113,51 @@ export const GoogleMap = ({
       onTouchStart={({ nativeEvent }) => {
         movementRef.current.isPinch = nativeEvent.touches.length > 1;
       }}
-    ><NativeMapView
-      ref={mapRef}
-      provider={PROVIDER_GOOGLE}
-      style={StyleSheet.absoluteFill}
-      initialCamera={initialCamera}
-      mapType={props.mapStyle}
-      userInterfaceStyle={Platform.OS === 'ios' ? iosColorScheme : undefined}
-      mapPadding={mapPadding}
-      paddingAdjustmentBehavior="never"
-      minZoomLevel={MIN_ZOOM}
-      maxZoomLevel={MAX_ZOOM}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      poiClickEnabled={false}
-      showsCompass={false}
-      showsIndoors={false}
-      showsMyLocationButton={false}
-      onMapReady={props.onReady}
-      onRegionChangeStart={handleMovementStart}
-      onRegionChange={handleMovement}
-      onRegionChangeComplete={handleMovementEnd}
-      onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== 'marker-press') {
-          props.onPress(fromLatLng(nativeEvent.coordinate));
-        }
-      }}
-      onLongPress={({ nativeEvent }) =>
-        props.onLongPress(fromLatLng(nativeEvent.coordinate))
-      }
     >
-      <GoogleLayers layers={overlays.layers} />
-      <GoogleClusters clusters={overlays.clusters} onPress={props.onPress} />
-      {overlays.position && <GooglePosition position={overlays.position} onPress={props.onPress} />}
-      {overlays.pin && <GooglePin {...overlays.pin} onPress={props.onPress} />}
-    </NativeMapView></View>
+      <NativeMapView
+        ref={mapRef}
+        provider={PROVIDER_GOOGLE}
+        style={StyleSheet.absoluteFill}
+        initialCamera={initialCamera}
+        mapType={props.mapStyle}
+        userInterfaceStyle={Platform.OS === 'ios' ? iosColorScheme : undefined}
+        mapPadding={mapPadding}
+        paddingAdjustmentBehavior="never"
+        minZoomLevel={MIN_ZOOM}
+        maxZoomLevel={MAX_ZOOM}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        poiClickEnabled={false}
+        showsCompass={false}
+        showsIndoors={false}
+        showsMyLocationButton={false}
+        onMapReady={props.onReady}
+        onRegionChangeStart={handleMovementStart}
+        onRegionChange={handleMovement}
+        onRegionChangeComplete={handleMovementEnd}
+        onPress={({ nativeEvent }) => {
+          if (nativeEvent.action !== 'marker-press') {
+            props.onPress(fromLatLng(nativeEvent.coordinate));
+          }
+        }}
+        onLongPress={({ nativeEvent }) =>
+          props.onLongPress(fromLatLng(nativeEvent.coordinate))
+        }
+      >
+        <GoogleLayers layers={overlays.layers} />
+        <GoogleClusters clusters={overlays.clusters} onPress={props.onPress} />
+        {overlays.position && (
+          <GooglePosition
+            position={overlays.position}
+            onPress={props.onPress}
+          />
+        )}
+        {overlays.pin && (
+          <GooglePin {...overlays.pin} onPress={props.onPress} />
+        )}
+      </NativeMapView>
+    </View>
   );
 };

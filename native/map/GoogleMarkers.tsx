@@ -8,7 +8,10 @@ import type {
   UserPosition,
 } from '../../components/map/map-surface';
 import { PinSymbol, PositionDot } from '../../components/map/MapSymbols';
-import { ClusterSymbol, getClusterAppearance } from '../../components/map/markers/ClusterSymbol';
+import {
+  ClusterSymbol,
+  getClusterAppearance,
+} from '../../components/map/markers/ClusterSymbol';
 import type { ClusterAppearance } from '../../components/map/markers/ClusterSymbol';
 import type { Coordinate } from '../../models';
 import { MAP_COLORS } from '../../stylesheets/theme';
@@ -17,18 +20,27 @@ import { toLatLng } from './coordinates';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
-const Z_INDEXES = { dot: 1, stack: 2, count: 3, full: 4, selected: 5, position: 6, pin: 7 };
+const Z_INDEXES = {
+  dot: 1,
+  stack: 2,
+  count: 3,
+  full: 4,
+  selected: 5,
+  position: 6,
+  pin: 7,
+};
 /** Time after layout for the child's SVG icon to be drawn into the marker's bitmap. */
 const SNAPSHOT_DELAY_MS = 300;
 
 type PressProps = Pick<MapSurfaceProps, 'onPress'>;
 
-type ViewMarkerProps = Coordinate & PressProps & {
-  label: string;
-  zIndex: number;
-  isLifted?: boolean;
-  children: ReactNode;
-};
+type ViewMarkerProps = Coordinate &
+  PressProps & {
+    label: string;
+    zIndex: number;
+    isLifted?: boolean;
+    children: ReactNode;
+  };
 
 /** A marker whose bitmap is captured once from `children`; a new appearance needs a new key. */
 const ViewMarker = ({
@@ -90,10 +102,7 @@ const ClusterMarker = memo(
 );
 
 export const GoogleClusters = memo(
-  ({
-    clusters,
-    onPress,
-  }: Pick<MapOverlays, 'clusters'> & PressProps) =>
+  ({ clusters, onPress }: Pick<MapOverlays, 'clusters'> & PressProps) =>
     clusters.map(cluster => (
       <ClusterMarker
         key={cluster.key}
@@ -105,17 +114,20 @@ export const GoogleClusters = memo(
     )),
 );
 
-export const GooglePin = memo(({ lat, lng, onPress }: Coordinate & PressProps) => (
-  <ViewMarker
-    key={`${lat},${lng}`}
-    lat={lat}
-    lng={lng}
-    label={i18n.t('map.pin')}
-    zIndex={Z_INDEXES.pin} onPress={onPress}
-  >
-    <PinSymbol />
-  </ViewMarker>
-));
+export const GooglePin = memo(
+  ({ lat, lng, onPress }: Coordinate & PressProps) => (
+    <ViewMarker
+      key={`${lat},${lng}`}
+      lat={lat}
+      lng={lng}
+      label={i18n.t('map.pin')}
+      zIndex={Z_INDEXES.pin}
+      onPress={onPress}
+    >
+      <PinSymbol />
+    </ViewMarker>
+  ),
+);
 
 /** Drawn by the app, because `showsUserLocation` would start another GPS client. */
 export const GooglePosition = memo(
@@ -133,7 +145,8 @@ export const GooglePosition = memo(
         lat={position.lat}
         lng={position.lng}
         label={i18n.t('map.position')}
-        zIndex={Z_INDEXES.position} onPress={onPress}
+        zIndex={Z_INDEXES.position}
+        onPress={onPress}
       >
         <PositionDot isStale={position.isStale} />
       </ViewMarker>

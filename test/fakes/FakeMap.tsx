@@ -35,21 +35,17 @@ export const createFakeMap = () => {
       gridRef.current.moveCamera(camera, false);
       props.onGestureEnd(isPinch);
     };
-      Object.assign(map, {
-        props: { ...props, onReady },
-        camera: cameraRef.current,
-        dragBy: offset =>
-          performGesture(panCamera(cameraRef.current, offset, props.layout)),
-        pinchBy: scale =>
-          performGesture(
-            zoomCamera(
-              cameraRef.current,
-              scale,
-              { x: 50, y: 50 },
-              props.layout,
-            ), true,
-          ),
-      });
+    Object.assign(map, {
+      props: { ...props, onReady },
+      camera: cameraRef.current,
+      dragBy: offset =>
+        performGesture(panCamera(cameraRef.current, offset, props.layout)),
+      pinchBy: scale =>
+        performGesture(
+          zoomCamera(cameraRef.current, scale, { x: 50, y: 50 }, props.layout),
+          true,
+        ),
+    });
     return (
       <GridMap {...props} ref={gridRef} onCameraChange={handleCameraChange} />
     );

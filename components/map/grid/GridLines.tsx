@@ -1,7 +1,11 @@
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { getMetersPerDp, getWorldSizeDp, projectCoordinate } from '../../../geometry/mercator';
+import {
+  getMetersPerDp,
+  getWorldSizeDp,
+  projectCoordinate,
+} from '../../../geometry/mercator';
 import { getRoundLength } from '../../../models/units';
 import { useTheme } from '../../../stylesheets/theme';
 import { useUnits } from '../../app/app-context';

@@ -8,12 +8,7 @@ import useLatestCallback from 'use-latest-callback';
 import { getMetersPerDp } from '../../../geometry/mercator';
 import type { Point } from '../../../geometry/mercator';
 import { createThemedStyles, MAP_COLORS } from '../../../stylesheets/theme';
-import {
-  panCamera,
-  toCoordinate,
-  toScreenPoint,
-  zoomCamera,
-} from '../camera';
+import { panCamera, toCoordinate, toScreenPoint, zoomCamera } from '../camera';
 import type { MapCamera } from '../camera';
 import type { MapSurfaceProps } from '../map-surface';
 import { createGridGestures } from './grid-gesture';
@@ -80,44 +75,47 @@ export const GridMap = ({
   const center = toScreenPoint(camera.center, camera, layout);
   const positionPoint = position && toScreenPoint(position, camera, layout);
   return (
-    <GestureDetector gesture={gestures.mapGesture}><View collapsable={false} style={[StyleSheet.absoluteFill, styles.map]}>
-      <GestureDetector gesture={gestures.tapGesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <Svg
-            width={layout.width}
-            height={layout.height}
-            style={styles.drawing}
-          >
-            <G
-              transform={`translate(${center.x} ${center.y}) rotate(${-camera.headingDeg})`}
+    <GestureDetector gesture={gestures.mapGesture}>
+      <View collapsable={false} style={[StyleSheet.absoluteFill, styles.map]}>
+        <GestureDetector gesture={gestures.tapGesture}>
+          <View collapsable={false} style={StyleSheet.absoluteFill}>
+            <Svg
+              width={layout.width}
+              height={layout.height}
+              style={styles.drawing}
             >
-              {props.renderBackground?.(camera)}
-              <GridLines
-                camera={camera}
-                radiusDp={Math.ceil(Math.hypot(layout.width, layout.height))}
-              />
-              <GridShapes camera={camera} layers={overlays.layers} />
-            </G>
-            {positionPoint && (
-              <Circle
-                cx={positionPoint.x}
-                cy={positionPoint.y}
-                r={
-                  position.accuracyM / getMetersPerDp(position.lat, camera.zoom)
-                }
-                fill={MAP_COLORS.accuracyFill}
-              />
-            )}
-          </Svg>
-        </View>
-      </GestureDetector>
-      <GridMarkers
-        camera={camera}
-        layout={layout}
-        overlays={overlays}
-        onPress={handleMarkerPress}
-      />
-    </View></GestureDetector>
+              <G
+                transform={`translate(${center.x} ${center.y}) rotate(${-camera.headingDeg})`}
+              >
+                {props.renderBackground?.(camera)}
+                <GridLines
+                  camera={camera}
+                  radiusDp={Math.ceil(Math.hypot(layout.width, layout.height))}
+                />
+                <GridShapes camera={camera} layers={overlays.layers} />
+              </G>
+              {positionPoint && (
+                <Circle
+                  cx={positionPoint.x}
+                  cy={positionPoint.y}
+                  r={
+                    position.accuracyM /
+                    getMetersPerDp(position.lat, camera.zoom)
+                  }
+                  fill={MAP_COLORS.accuracyFill}
+                />
+              )}
+            </Svg>
+          </View>
+        </GestureDetector>
+        <GridMarkers
+          camera={camera}
+          layout={layout}
+          overlays={overlays}
+          onPress={handleMarkerPress}
+        />
+      </View>
+    </GestureDetector>
   );
 };
 

@@ -10,7 +10,11 @@ import { toScreenPoint } from '../camera';
 import type { MapCamera } from '../camera';
 import type { FindCluster, MapSurfaceProps } from '../map-surface';
 import { getAnchorStyle, PinSymbol, PositionDot } from '../MapSymbols';
-import { ClusterSymbol, getClusterAppearance, LIFT_DP } from '../markers/ClusterSymbol';
+import {
+  ClusterSymbol,
+  getClusterAppearance,
+  LIFT_DP,
+} from '../markers/ClusterSymbol';
 import type { ClusterAppearance } from '../markers/ClusterSymbol';
 
 const TARGET_RADIUS_DP = SIZES.touchTarget / 2;
@@ -22,30 +26,32 @@ type ClusterButtonProps = ClusterAppearance & {
   onPress: (clusterKey: string, offset: Point) => void;
 };
 
-const ClusterButton = memo(({ clusterKey, onPress, ...appearance }: ClusterButtonProps) => {
-  const offsetRef = useRef(NO_OFFSET);
-  return (
-    <Touchable
-      aria-label={appearance.label}
-      style={[commonStyles.centered, styles.target]}
-      onStartShouldSetResponderCapture={({ nativeEvent }) => {
-        offsetRef.current = {
-          x: nativeEvent.locationX - TARGET_RADIUS_DP,
-          y: nativeEvent.locationY - TARGET_RADIUS_DP,
-        };
-        return false;
-      }}
-      onPress={() => {
-        onPress(clusterKey, offsetRef.current);
-        offsetRef.current = NO_OFFSET;
-      }}
-    >
-      <View style={[styles.passive, appearance.isLifted && styles.lifted]}>
-        <ClusterSymbol {...appearance} />
-      </View>
-    </Touchable>
-  );
-});
+const ClusterButton = memo(
+  ({ clusterKey, onPress, ...appearance }: ClusterButtonProps) => {
+    const offsetRef = useRef(NO_OFFSET);
+    return (
+      <Touchable
+        aria-label={appearance.label}
+        style={[commonStyles.centered, styles.target]}
+        onStartShouldSetResponderCapture={({ nativeEvent }) => {
+          offsetRef.current = {
+            x: nativeEvent.locationX - TARGET_RADIUS_DP,
+            y: nativeEvent.locationY - TARGET_RADIUS_DP,
+          };
+          return false;
+        }}
+        onPress={() => {
+          onPress(clusterKey, offsetRef.current);
+          offsetRef.current = NO_OFFSET;
+        }}
+      >
+        <View style={[styles.passive, appearance.isLifted && styles.lifted]}>
+          <ClusterSymbol {...appearance} />
+        </View>
+      </Touchable>
+    );
+  },
+);
 
 type Props = Pick<MapSurfaceProps, 'layout' | 'overlays'> & {
   camera: MapCamera;
@@ -53,10 +59,18 @@ type Props = Pick<MapSurfaceProps, 'layout' | 'overlays'> & {
   onPress: (point: Point) => void;
 };
 
-export const GridMarkers = ({ camera, layout, overlays, onPress }: Props): ReactElement => {
+export const GridMarkers = ({
+  camera,
+  layout,
+  overlays,
+  onPress,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { clusters, pin, position } = overlays;
-  const appearances = useMemo(() => clusters.map(getClusterAppearance), [clusters]);
+  const appearances = useMemo(
+    () => clusters.map(getClusterAppearance),
+    [clusters],
+  );
   const getButtonCenter = ({ coordinate, isLifted }: FindCluster): Point => {
     const { x, y } = toScreenPoint(coordinate, camera, layout);
     return { x, y: isLifted ? y - LIFT_DP : y };
@@ -71,12 +85,24 @@ export const GridMarkers = ({ camera, layout, overlays, onPress }: Props): React
   return (
     <>
       {clusters.map((cluster, index) => (
-        <View key={cluster.key} style={getAnchorStyle(getButtonCenter(cluster))}>
-          <ClusterButton {...appearances[index]} clusterKey={cluster.key} onPress={handlePress} />
+        <View
+          key={cluster.key}
+          style={getAnchorStyle(getButtonCenter(cluster))}
+        >
+          <ClusterButton
+            {...appearances[index]}
+            clusterKey={cluster.key}
+            onPress={handlePress}
+          />
         </View>
       ))}
       {position && (
-        <View style={[getAnchorStyle(toScreenPoint(position, camera, layout)), styles.passive]}>
+        <View
+          style={[
+            getAnchorStyle(toScreenPoint(position, camera, layout)),
+            styles.passive,
+          ]}
+        >
           <View role="img" aria-label={t('map.position')}>
             <PositionDot isStale={position.isStale} />
           </View>
@@ -86,7 +112,10 @@ export const GridMarkers = ({ camera, layout, overlays, onPress }: Props): React
         <View
           role="img"
           aria-label={t('map.pin')}
-          style={[getAnchorStyle(toScreenPoint(pin, camera, layout)), styles.passive]}
+          style={[
+            getAnchorStyle(toScreenPoint(pin, camera, layout)),
+            styles.passive,
+          ]}
         >
           <PinSymbol />
         </View>

@@ -29,7 +29,11 @@ export const createGridGestures = (
   const releaseGesture = (): void => {
     setTimeout(() => (isActive = activeCount > 0));
   };
-  const handleStart = ({ numberOfPointers }: { numberOfPointers: number }): void => {
+  const handleStart = ({
+    numberOfPointers,
+  }: {
+    numberOfPointers: number;
+  }): void => {
     isPinch = (activeCount > 0 && isPinch) || numberOfPointers > 1;
     isActive = true;
     activeCount += 1;
@@ -72,7 +76,9 @@ export const createGridGestures = (
 
   return {
     mapGesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress),
-    tapGesture: Gesture.Tap().onStart(({ x, y }) => emitEvent({ type: 'press', point: { x, y } })),
+    tapGesture: Gesture.Tap().onStart(({ x, y }) =>
+      emitEvent({ type: 'press', point: { x, y } }),
+    ),
     isGestureActive: () => isActive,
   };
 };

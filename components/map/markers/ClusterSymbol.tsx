@@ -51,27 +51,61 @@ const ClusterDisc = ({
     case 'selected':
       return (
         <View style={[commonStyles.centered, styles.selected]}>
-          <MarkerDisc markerColor={markerColor} markerIcon={markerIcon} size={MARKER_SIZES_DP.selected - 6} />
+          <MarkerDisc
+            markerColor={markerColor}
+            markerIcon={markerIcon}
+            size={MARKER_SIZES_DP.selected - 6}
+          />
         </View>
       );
     case 'full':
-      return <MarkerDisc markerColor={markerColor} markerIcon={markerIcon} size={MARKER_SIZES_DP.full} />;
+      return (
+        <MarkerDisc
+          markerColor={markerColor}
+          markerIcon={markerIcon}
+          size={MARKER_SIZES_DP.full}
+        />
+      );
     case 'dot':
       return <View style={[styles.dot, { backgroundColor: markerColor }]} />;
     case 'stack':
       return (
         <View style={styles.stack}>
-          <View style={[styles.dot, styles.lowerDot, { backgroundColor: secondColor }]} />
-          <View style={[styles.dot, styles.upperDot, { backgroundColor: markerColor }]} />
+          <View
+            style={[
+              styles.dot,
+              styles.lowerDot,
+              { backgroundColor: secondColor },
+            ]}
+          />
+          <View
+            style={[
+              styles.dot,
+              styles.upperDot,
+              { backgroundColor: markerColor },
+            ]}
+          />
         </View>
       );
     case 'count':
       return (
-        <View style={[commonStyles.centered, styles.count, { borderColor: markerColor }]}>
-          <AppText variant="badge" allowFontScaling={false} style={styles.countText}>
+        <View
+          style={[
+            commonStyles.centered,
+            styles.count,
+            { borderColor: markerColor },
+          ]}
+        >
+          <AppText
+            variant="badge"
+            allowFontScaling={false}
+            style={styles.countText}
+          >
             {findCount < 1000
               ? findCount
-              : i18n.t('map.thousands', { thousands: Math.floor(findCount / 1000) })}
+              : i18n.t('map.thousands', {
+                  thousands: Math.floor(findCount / 1000),
+                })}
           </AppText>
         </View>
       );
@@ -123,7 +157,12 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     backgroundColor: MAP_COLORS.markerRing,
   },
-  countText: { color: MAP_COLORS.cluster, fontSize: 10, lineHeight: 12, letterSpacing: -0.6 },
+  countText: {
+    color: MAP_COLORS.cluster,
+    fontSize: 10,
+    lineHeight: 12,
+    letterSpacing: -0.6,
+  },
   stem: {
     width: 5,
     borderLeftWidth: 1,

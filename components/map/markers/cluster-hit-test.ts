@@ -24,7 +24,9 @@ export const findPressedCluster = (
   const pressPoint = toScreenPoint(coordinate, camera, layout);
   const candidates = clusters.map(cluster => {
     const anchor = toScreenPoint(cluster.coordinate, camera, layout);
-    const center: Point = cluster.isLifted ? { x: anchor.x, y: anchor.y - LIFT_DP } : anchor;
+    const center: Point = cluster.isLifted
+      ? { x: anchor.x, y: anchor.y - LIFT_DP }
+      : anchor;
     const distanceDp = Math.min(
       getScreenDistanceDp(pressPoint, anchor),
       getScreenDistanceDp(pressPoint, center),
@@ -35,14 +37,18 @@ export const findPressedCluster = (
   if (!nearest || nearest.distanceDp > HIT_RADIUS_DP) {
     return null;
   }
-  const getRadiusDp = ({ variant }: FindCluster): number => MARKER_SIZES_DP[variant] / 2;
+  const getRadiusDp = ({ variant }: FindCluster): number =>
+    MARKER_SIZES_DP[variant] / 2;
   const overlapping = candidates.filter(
     ({ cluster, anchor }) =>
       getScreenDistanceDp(anchor, nearest.anchor) <
-      Math.max(getRadiusDp(cluster), getRadiusDp(nearest.cluster)) - MARKER_SIZES_DP.dot / 4,
+      Math.max(getRadiusDp(cluster), getRadiusDp(nearest.cluster)) -
+        MARKER_SIZES_DP.dot / 4,
   );
   return {
     cluster: nearest.cluster,
-    findIds: uniq(overlapping.flatMap(({ cluster }) => cluster.markers.map(({ id }) => id))),
+    findIds: uniq(
+      overlapping.flatMap(({ cluster }) => cluster.markers.map(({ id }) => id)),
+    ),
   };
 };

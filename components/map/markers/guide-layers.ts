@@ -14,7 +14,13 @@ export const getGuideLayers = (
 ): MapLayer[] =>
   position && find && getDistanceM(position, find) <= MAX_GUIDE_LENGTH_M
     ? [
-        { key: 'guide-casing', style: { strokeColor: theme.mapLabel, strokeWidthDp: 4.5 } },
-        { key: 'guide', style: { strokeColor: theme.accent, strokeWidthDp: 2 } },
+        {
+          key: 'guide-casing',
+          style: { strokeColor: theme.mapLabel, strokeWidthDp: 4.5 },
+        },
+        {
+          key: 'guide',
+          style: { strokeColor: theme.accent, strokeWidthDp: 2 },
+        },
       ].map(layer => ({ ...layer, type: 'shapes', lines: [[position, find]] }))
     : [];

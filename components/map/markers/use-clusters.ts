@@ -1,9 +1,17 @@
 import { useEffect, useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import type { StoreApi } from 'zustand';
-import { completeComputation, runComputation, yieldWithTimer } from '../../../geometry/computation';
+import {
+  completeComputation,
+  runComputation,
+  yieldWithTimer,
+} from '../../../geometry/computation';
 import { getMetersPerDp } from '../../../geometry/mercator';
-import { clusterMarkers, createCluster, MARKER_SIZES_DP } from '../../../geometry/rendering/marker-clusters';
+import {
+  clusterMarkers,
+  createCluster,
+  MARKER_SIZES_DP,
+} from '../../../geometry/rendering/marker-clusters';
 import type { ClusterInput } from '../../../geometry/rendering/marker-clusters';
 import type { Coordinate } from '../../../models';
 import type { FindMarker } from '../../../models/find';
@@ -17,17 +25,22 @@ import { useViewport } from '../use-viewport';
 /** More markers are clustered in time slices, while the previous clusters stay on the map. */
 const MAX_SYNCHRONOUS_MARKER_COUNT = 500;
 
-const useClusterComputation = (input: ClusterInput<FindMarker>): FindCluster[] => {
+const useClusterComputation = (
+  input: ClusterInput<FindMarker>,
+): FindCluster[] => {
   const immediateClusters = useMemo(
     () =>
-      input.markers.length + input.dotMarkers.length <= MAX_SYNCHRONOUS_MARKER_COUNT
+      input.markers.length + input.dotMarkers.length <=
+      MAX_SYNCHRONOUS_MARKER_COUNT
         ? completeComputation(clusterMarkers(input))
         : null,
     [input],
   );
   const [deferredClusters, setDeferredClusters] = useState<FindCluster[]>([]);
   const computeClusters = useLatestCallback(async () =>
-    setDeferredClusters(await runComputation(clusterMarkers(input), yieldWithTimer)),
+    setDeferredClusters(
+      await runComputation(clusterMarkers(input), yieldWithTimer),
+    ),
   );
   const [scheduleComputation] = useState(() => coalesceCalls(computeClusters));
   useEffect(() => {
@@ -69,7 +82,8 @@ export const useClusters = (
       selectedMarker
         ? [
             ...unselectedClusters.filter(
-              cluster => cluster.markers.length > 1 || cluster.key !== selectedMarker.id,
+              cluster =>
+                cluster.markers.length > 1 || cluster.key !== selectedMarker.id,
             ),
             { ...createCluster([selectedMarker], 'selected'), key: 'selected' },
           ]
@@ -84,7 +98,8 @@ export const useClusters = (
         ({ variant, coordinate }) =>
           position &&
           (variant === 'full' || variant === 'selected') &&
-          getDistanceM(coordinate, position) / getMetersPerDp(position.lat, viewport.zoom) <
+          getDistanceM(coordinate, position) /
+            getMetersPerDp(position.lat, viewport.zoom) <
             MARKER_SIZES_DP.full / 2,
       )
       .map(({ key }) => key),
@@ -92,7 +107,9 @@ export const useClusters = (
   return useMemo(
     () =>
       clusters.map(cluster =>
-        liftedKeys.includes(cluster.key) ? { ...cluster, isLifted: true } : cluster,
+        liftedKeys.includes(cluster.key)
+          ? { ...cluster, isLifted: true }
+          : cluster,
       ),
     [clusters, liftedKeys],
   );
