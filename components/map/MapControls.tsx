@@ -1,19 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
-import type { MapLayout } from './camera';
+import type { MapLayout, MapPadding } from './camera';
 import type { ScreenRect } from './camera-fit';
 import { MAP_BUTTON_SIZE_DP } from './MapButton';
-import { MAX_SCALE_LENGTH_DP } from './ScaleBar';
+import { SCALE_CORNER_SIZE } from './ScaleBar';
 
 const INSET_DP = 12;
 const GAP_DP = 8;
-/** Keeps the provider's logo visible, as its terms require. */
-const LOGO_HEIGHT_DP = 36;
-/** The largest size, because a measured one would depend on the zoom that it helps to choose. */
-const SCALE_SIZE = { width: MAX_SCALE_LENGTH_DP, height: LOGO_HEIGHT_DP + 8 };
 
 type Size = { width: number; height: number };
 type ControlSizes = Record<'notes' | 'buttons' | 'action', Size>;
@@ -23,14 +19,11 @@ const EMPTY_SIZE: Size = { width: 0, height: 0 };
 export type ControlLayout = {
   sizes: ControlSizes;
   /** The parts of the map that the controls cover. */
-  rects: ScreenRect[];
+  listRects: (layout: MapLayout) => ScreenRect[];
   measureControl: (name: keyof ControlSizes, event: LayoutChangeEvent) => void;
 };
 
-export const useControlLayout = (
-  { width, height, padding }: MapLayout,
-  isEmbedded: boolean,
-): ControlLayout => {
+export const useControlLayout = (isEmbedded: boolean): ControlLayout => {
   const isFocused = useIsFocused();
   const [sizes, setSizes] = useState<ControlSizes>({
     notes: EMPTY_SIZE,
@@ -41,7 +34,7 @@ export const useControlLayout = (
     { size: sizes.notes, isRight: false, isBottom: false },
     { size: sizes.buttons, isRight: true, isBottom: false },
     {
-      size: isEmbedded ? EMPTY_SIZE : SCALE_SIZE,
+      size: isEmbedded ? EMPTY_SIZE : SCALE_CORNER_SIZE,
       isRight: false,
       isBottom: true,
     },
@@ -49,14 +42,15 @@ export const useControlLayout = (
   ];
   return {
     sizes,
-    rects: corners
-      .filter(({ size }) => size.width > 0 && size.height > 0)
-      .map(({ size, isRight, isBottom }) => ({
-        left: isRight ? width - INSET_DP - size.width : 0,
-        right: isRight ? width : INSET_DP + size.width,
-        top: isBottom ? height - padding.bottom - INSET_DP - size.height : 0,
-        bottom: isBottom ? height : padding.top + GAP_DP + size.height,
-      })),
+    listRects: ({ width, height, padding }) =>
+      corners
+        .filter(({ size }) => size.width > 0 && size.height > 0)
+        .map(({ size, isRight, isBottom }) => ({
+          left: isRight ? width - INSET_DP - size.width : 0,
+          right: isRight ? width : INSET_DP + size.width,
+          top: isBottom ? height - padding.bottom - INSET_DP - size.height : 0,
+          bottom: isBottom ? height : padding.top + GAP_DP + size.height,
+        })),
     measureControl: (name, { nativeEvent: { layout } }) => {
       // A hidden screen can report empty frames.
       if (isFocused || layout.width > 0) {
@@ -73,37 +67,31 @@ export const useControlLayout = (
 };
 
 type Props = {
-  layout: MapLayout;
+  padding: MapPadding;
+  /** Undefined until the map has been measured. */
+  mapHeightDp: number | undefined;
   controlLayout: ControlLayout;
-  isEmbedded: boolean;
   notes: ReactNode;
   buttons: ReactNode;
-  scaleBar: ReactNode;
   action: ReactNode;
 };
 
-/** The controls in the four corners of the area inside the padding. */
+/** The controls in the corners of the area inside the padding. */
 export const MapControls = ({
-  layout: { height, padding },
+  padding,
+  mapHeightDp,
   controlLayout: { sizes, measureControl },
-  isEmbedded,
   ...props
 }: Props): ReactElement => {
-  const innerHeightDp = height - padding.top - padding.bottom;
+  const windowHeightDp = useWindowDimensions().height;
+  const innerHeightDp =
+    (mapHeightDp ?? windowHeightDp) - padding.top - padding.bottom;
   const maxButtonsHeightDp =
     innerHeightDp -
     2 * GAP_DP -
     (props.action ? sizes.action.height + INSET_DP : 0);
   return (
     <View style={[styles.controls, padding]}>
-      <View
-        style={[
-          styles.scale,
-          isEmbedded ? styles.embeddedScale : styles.raisedScale,
-        ]}
-      >
-        {props.scaleBar}
-      </View>
       <View
         style={styles.notes}
         onLayout={event => measureControl('notes', event)}
@@ -148,8 +136,5 @@ const styles = StyleSheet.create({
   },
   // Wraps into further columns where banners or the sheet leave too little height for one.
   buttons: { flexWrap: 'wrap-reverse', gap: GAP_DP, pointerEvents: 'box-none' },
-  scale: { position: 'absolute', pointerEvents: 'none' },
-  raisedScale: { left: GAP_DP, bottom: LOGO_HEIGHT_DP },
-  embeddedScale: { right: GAP_DP, bottom: 4 },
   action: { position: 'absolute', right: INSET_DP, bottom: INSET_DP },
 });

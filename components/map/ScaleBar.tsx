@@ -12,11 +12,22 @@ import { AppText } from '../generic/AppText';
 import type { MapCamera } from './camera';
 
 export const MAX_SCALE_LENGTH_DP = 120;
+/** Keeps the provider's logo visible, as its terms require. */
+const LOGO_HEIGHT_DP = 36;
+/** With the logo. It is not measured, because it would then depend on the zoom that it helps to choose. */
+export const SCALE_CORNER_SIZE = {
+  width: MAX_SCALE_LENGTH_DP,
+  height: LOGO_HEIGHT_DP + 12,
+};
 
 export const ScaleBar = ({
   cameraStore,
+  isEmbedded,
+  bottomDp,
 }: {
   cameraStore: StoreApi<MapCamera>;
+  isEmbedded: boolean;
+  bottomDp: number;
 }): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -30,7 +41,11 @@ export const ScaleBar = ({
       accessible
       role="img"
       aria-label={t('map.scale', { length: label })}
-      style={styles.container}
+      style={[
+        styles.container,
+        isEmbedded ? styles.embedded : styles.aboveLogo,
+        { marginBottom: bottomDp },
+      ]}
     >
       <AppText variant="badge" allowFontScaling={false}>
         {label}
@@ -41,7 +56,11 @@ export const ScaleBar = ({
 };
 
 const useStyles = createThemedStyles(theme => ({
+  aboveLogo: { left: 8, bottom: LOGO_HEIGHT_DP },
+  embedded: { right: 8, bottom: 4 },
   container: {
+    position: 'absolute',
+    pointerEvents: 'none',
     alignItems: 'center',
     padding: 5,
     paddingTop: 1,

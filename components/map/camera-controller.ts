@@ -14,7 +14,6 @@ import type { FollowMode } from './map-view-props';
 const MIN_FOLLOW_ZOOM = 17.5;
 /** Follow zooms out this far, about a kilometer, to keep the selection in view. */
 const MIN_SELECTION_ZOOM = 14;
-const ZOOM_IN_STEP = 2;
 const ZOOM_TOLERANCE = 0.02;
 
 export type CameraInput = FitArea & {
@@ -34,7 +33,7 @@ export type CameraController = {
   attachSurface: (surface: MapSurfaceHandle | null) => void;
   setInput: (input: CameraInput) => void;
   setHeading: (headingDeg: number) => void;
-  zoomInAt: (center: Coordinate) => void;
+  moveTo: (center: Coordinate, zoomChange?: number) => void;
   /** Leaves the camera where it is when the bounds, the layout or the controls change. */
   stopFitting: () => void;
   startGesture: () => void;
@@ -181,12 +180,12 @@ export const createCameraController = (
         animateToTarget();
       }
     },
-    zoomInAt: center => {
+    moveTo: (center, zoomChange = 0) => {
       stopFitting();
       endFollow();
       jumpCamera({
         center,
-        zoom: Math.min(MAX_ZOOM, store.getState().zoom + ZOOM_IN_STEP),
+        zoom: Math.min(MAX_ZOOM, store.getState().zoom + zoomChange),
       });
     },
     startGesture: () => {

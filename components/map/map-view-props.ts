@@ -49,7 +49,7 @@ export type MapViewProps = MapHandleProps & {
   selectedFindId?: string | null;
   /** A plain pin, for a land's center. */
   pin?: Coordinate | null;
-  /** Drawn at the camera's center. */
+  /** Drawn at the camera's center, which a press then moves. */
   centerSymbol?: ReactNode;
   /** Round buttons for the top right corner. */
   buttons?: ReactNode;

@@ -1,17 +1,18 @@
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { getMetersPerDp } from '../../geometry/mercator';
 import type { Coordinate } from '../../models';
-import { i18n } from '../../translation';
-import { getFindName } from '../../translation/find-name';
-import { useShowDialog } from '../generic/DialogProvider';
+import { FindChooser } from '../finds/FindChooser';
 import { blockSecondTap } from '../generic/double-tap-guard';
 import { MAX_ZOOM } from './camera';
 import type { MapLayout } from './camera';
 import type { CameraController } from './camera-controller';
 import type { FindCluster } from './map-surface';
-import type { MapViewProps } from './map-view-props';
+import type { MapPointListener, MapViewProps } from './map-view-props';
 import { findPressedCluster } from './markers/cluster-hit-test';
+
+const ZOOM_IN_STEP = 2;
 
 type MapPresses = {
   handlePress: (coordinate: Coordinate) => void;
@@ -25,15 +26,21 @@ export const useMapPresses = (
   controller: CameraController,
   layout: MapLayout,
   clusters: FindCluster[],
-  {
-    onPress,
-    onLongPress,
-    onMarkerPress,
-  }: Pick<MapViewProps, 'onPress' | 'onLongPress' | 'onMarkerPress'>,
+  { centerSymbol, onPress, onLongPress, onMarkerPress }: MapViewProps,
 ): MapPresses => {
-  const showDialog = useShowDialog();
-  const getScale = ({ lat }: Coordinate): number =>
-    getMetersPerDp(lat, controller.store.getState().zoom);
+  const [listedFindIds, setListedFindIds] = useState<string[] | null>(null);
+  const reportPoint = (
+    coordinate: Coordinate,
+    listener?: MapPointListener,
+  ): void => {
+    if (centerSymbol) {
+      controller.moveTo(coordinate);
+    }
+    listener?.(
+      coordinate,
+      getMetersPerDp(coordinate.lat, controller.store.getState().zoom),
+    );
+  };
 
   const handlePress = (coordinate: Coordinate): void => {
     blockSecondTap();
@@ -41,27 +48,30 @@ export const useMapPresses = (
     const hit =
       onMarkerPress && findPressedCluster(clusters, coordinate, camera, layout);
     if (!hit) {
-      onPress?.(coordinate, getScale(coordinate));
+      reportPoint(coordinate, onPress);
     } else if (hit.findIds.length === 1) {
       onMarkerPress(hit.findIds[0]);
     } else if (hit.cluster.variant === 'count' && camera.zoom < MAX_ZOOM - 1) {
-      controller.zoomInAt(hit.cluster.coordinate);
+      controller.moveTo(hit.cluster.coordinate, ZOOM_IN_STEP);
     } else {
-      showDialog({
-        title: i18n.t('counts.finds', { count: hit.cluster.markers.length }),
-        items: hit.cluster.markers.map(marker => ({
-          label: getFindName(marker),
-          onPress: () => onMarkerPress(marker.id),
-        })),
-      });
+      setListedFindIds(hit.findIds);
     }
   };
 
   return {
     handlePress: useLatestCallback(handlePress),
     handleLongPress: useLatestCallback(coordinate =>
-      onLongPress?.(coordinate, getScale(coordinate)),
+      reportPoint(coordinate, onLongPress),
     ),
-    chooser: null,
+    chooser: listedFindIds && (
+      <FindChooser
+        findIds={listedFindIds}
+        onChoose={findId => {
+          setListedFindIds(null);
+          onMarkerPress?.(findId);
+        }}
+        onClose={() => setListedFindIds(null)}
+      />
+    ),
   };
 };
