@@ -11,6 +11,8 @@ import {
   SIZES,
   useTheme,
 } from '../../stylesheets/theme';
+import { useBoundaryLayers } from '../boundary/use-boundary-layers';
+import { useEventFinds } from '../finds/use-event-finds';
 import { Button } from '../generic/Button';
 import { CompassIcon, LocateFixedIcon, MapPinPlusIcon } from '../generic/icons';
 import { useAccessRequests } from '../location/use-access-requests';
@@ -41,15 +43,9 @@ type Props = {
   event: EventDetail;
   land: LandDetail;
   markers: FindMarker[];
-  initialFindId: string | null;
 };
 
-export const EventMap = ({
-  event,
-  land,
-  markers,
-  initialFindId,
-}: Props): ReactElement => {
+export const EventMap = ({ event, land, markers }: Props): ReactElement => {
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
@@ -62,7 +58,7 @@ export const EventMap = ({
     useWindowDimensions().height - padding.bottom >= MIN_HEIGHT_WITH_BANNER_DP;
   const [options, updateOptions] = useMapOptions(eventId);
   const [isSheetExpanded, setIsSheetExpanded] = useState(false);
-  const [selectedFindId, selectFind] = useState(initialFindId);
+  const { selectedFindId, selectFind, addFindAt } = useEventFinds();
   const { hasEarlierFinds, dotMarkers, selectedMarker } = useEventMarkers(
     land.id,
     markers,
@@ -81,6 +77,10 @@ export const EventMap = ({
     selectedPassId: selectedPass?.id ?? null,
   });
   const otherEventLayers = getOtherEventLayers(land, event, theme);
+  const boundaryLayers = useBoundaryLayers(land, {
+    event,
+    isUncoveredShown: options.isUncoveredShown,
+  });
 
   // The route of an open pass returns when the sheet closes.
   if (openPass && selectedPass && !isSheetExpanded) {
@@ -136,6 +136,7 @@ export const EventMap = ({
         layers={[
           ...(options.isOtherCoverageShown ? otherEventLayers : []),
           ...getEventLayers(event, theme),
+          ...boundaryLayers,
           ...getPathLayers(drawnPass, theme),
         ]}
         markers={markers}
@@ -144,10 +145,8 @@ export const EventMap = ({
         buttons={!isSheetExpanded && buttons}
         action={!isSheetExpanded && addFindButton}
         onFollowEnd={camera.endFollow}
-        onPress={() => selectFind(null)}
-        onLongPress={position =>
-          navigation.navigate('FindForm', { eventId, position })
-        }
+        onPress={() => selectedFindId !== null && selectFind(null)}
+        onLongPress={addFindAt}
         onMarkerPress={findId => {
           setIsSheetExpanded(false);
           selectFind(findId);
@@ -170,6 +169,7 @@ export const EventMap = ({
       <EventSheet
         event={event}
         isExpanded={isSheetExpanded}
+        isCompassOn={options.isCompassOn}
         previewedFindId={selectedMarker?.id ?? null}
         onExpandedChange={setIsSheetExpanded}
         onHeightChange={setSheetHeight}

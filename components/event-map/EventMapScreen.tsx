@@ -7,7 +7,7 @@ import { EventMap } from './EventMap';
 export const EventMapScreen = ({
   route,
 }: ScreenProps<'EventMap'>): ReactElement => {
-  const { eventId, findId } = route.params;
+  const { eventId } = route.params;
   const query = useServiceQuery(
     ['event-map', eventId],
     async ({ events, lands, finds }) => {
@@ -20,7 +20,7 @@ export const EventMapScreen = ({
     },
   );
   return query.data && !query.isError ? (
-    <EventMap {...query.data} initialFindId={findId ?? null} />
+    <EventMap key={eventId} {...query.data} />
   ) : (
     <QueryFallbackScreen query={query} />
   );

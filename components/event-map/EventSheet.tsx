@@ -1,19 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { EventDetail } from '../../models/read-models';
-import { SIZES } from '../../stylesheets/theme';
 import { FindPreview } from '../finds/FindPreview';
+import { SavedFindNotice } from '../finds/SavedFindNotice';
 import { MapSheet } from '../map/MapSheet';
 import { LiveMetrics } from '../recording/LiveMetrics';
 import { RecordingControls } from '../recording/RecordingControls';
 
-/** Of the screen, for a preview together with any recording controls. */
-const MAX_PREVIEW_HEIGHT_FRACTION = 0.52;
-
 type Props = {
   event: EventDetail;
   isExpanded: boolean;
+  isCompassOn: boolean;
   previewedFindId: string | null;
   onExpandedChange: (isExpanded: boolean) => void;
   onHeightChange: (heightDp: number) => void;
@@ -31,9 +28,6 @@ export const EventSheet = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const hasOpenPass = event.passes.some(pass => pass.endedAt === null);
-  const maxPreviewHeightDp =
-    useWindowDimensions().height * MAX_PREVIEW_HEIGHT_FRACTION -
-    (hasOpenPass ? SIZES.recordingControl : 0);
   return (
     <MapSheet
       isExpanded={props.isExpanded}
@@ -45,19 +39,17 @@ export const EventSheet = ({
       onHeightChange={props.onHeightChange}
     >
       {previewedFindId === null ? (
-        <LiveMetrics event={event} />
+        <>
+          <SavedFindNotice />
+          <LiveMetrics event={event} />
+        </>
       ) : (
-        <ScrollView
+        <FindPreview
           key={previewedFindId}
-          bounces={false}
-          style={[styles.preview, { maxHeight: maxPreviewHeightDp }]}
-          contentContainerStyle={styles.previewContent}
-        >
-          <FindPreview
-            findId={previewedFindId}
-            onClose={props.onPreviewClose}
-          />
-        </ScrollView>
+          findId={previewedFindId}
+          isCompassOn={props.isCompassOn}
+          onClose={props.onPreviewClose}
+        />
       )}
       {(previewedFindId === null || hasOpenPass) && (
         <RecordingControls
@@ -68,8 +60,3 @@ export const EventSheet = ({
     </MapSheet>
   );
 };
-
-const styles = StyleSheet.create({
-  preview: { marginHorizontal: -SIZES.screenPadding },
-  previewContent: { gap: 12, paddingHorizontal: SIZES.screenPadding },
-});

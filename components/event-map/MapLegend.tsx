@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { MARKER_COLORS } from '../../models/markers';
 import type { LandDetail } from '../../models/read-models';
 import { commonStyles, createThemedStyles } from '../../stylesheets/theme';
+import { formatCoveredSince } from '../boundary/coverage-text';
+import { UncoveredSwitch } from '../boundary/UncoveredSwitch';
 import { MarkerDisc } from '../finds/MarkerDisc';
 import { AppText, Heading } from '../generic/AppText';
 import { SwitchRow } from '../generic/SwitchRow';
@@ -39,7 +41,9 @@ export const MapLegend = ({
           label={
             land.coveredSince === null
               ? t('map.otherEvents')
-              : t('map.otherEventsSince', { date: land.coveredSince })
+              : t('map.otherEventsSince', {
+                  since: formatCoveredSince(land.coveredSince),
+                })
           }
           symbol={
             <View style={[styles.symbol, styles.swatch, styles.otherSwatch]} />
@@ -48,6 +52,11 @@ export const MapLegend = ({
           onChange={isOtherCoverageShown => onChange({ isOtherCoverageShown })}
         />
       )}
+      <UncoveredSwitch
+        land={land}
+        value={options.isUncoveredShown}
+        onChange={isUncoveredShown => onChange({ isUncoveredShown })}
+      />
       {hasEarlierFinds && (
         <SwitchRow
           label={t('map.earlierFinds')}

@@ -66,10 +66,7 @@ export const useMapPresses = (
     chooser: listedFindIds && (
       <FindChooser
         findIds={listedFindIds}
-        onChoose={findId => {
-          setListedFindIds(null);
-          onMarkerPress?.(findId);
-        }}
+        onChoose={findId => onMarkerPress?.(findId)}
         onClose={() => setListedFindIds(null)}
       />
     ),

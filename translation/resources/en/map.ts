@@ -24,7 +24,7 @@ export const mapTexts = {
     legend: 'On the map',
     thisEvent: 'This event',
     otherEvents: 'Other events on this land',
-    otherEventsSince: 'Other events since {{date}}',
+    otherEventsSince: 'Other events {{since}}',
     earlierFinds: 'Earlier finds',
   },
 } as const;
