@@ -12,6 +12,7 @@ import { LandFormScreen } from './lands/LandFormScreen';
 import { LandsScreen } from './lands/LandsScreen';
 import { FindsScreen } from './finds/FindsScreen';
 import { TrimPassScreen } from './passes/trim/TrimPassScreen';
+import { FindPositionScreen } from './finds/FindPositionScreen';
 import type { RouteParams } from './navigation';
 import { SettingsScreen } from './settings/SettingsScreen';
 import type { InitialNavigationState } from './startup/initial-navigation-state';
@@ -54,6 +55,7 @@ export const AppNavigator = ({
           // The slider starts inside the edge-swipe zone of iOS.
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="FindPosition" component={FindPositionScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
