@@ -5,6 +5,13 @@ import { Caption } from '../generic/AppText';
 import { ProgressBar } from '../generic/ProgressBar';
 import { useVisibleStore } from '../app/live-state';
 
+/** True while the areas of `eventId` and its passes are incomplete. */
+export const useIsRebuilding = (eventId: string): boolean =>
+  useVisibleStore(
+    useServices().footprints.store,
+    state => typeof state.rebuildProgress[eventId] === 'number',
+  );
+
 /** Renders nothing unless the footprint of `eventId` is being rebuilt, or cannot be. */
 export const RebuildProgress = ({
   eventId,

@@ -43,6 +43,7 @@ export const useChoosers = (): Choosers => {
     title: string,
     loadContent: () => Promise<{ message: string; items: MenuItem[] }>,
   ): Promise<void> => {
+    showDialog({ title, isBusy: true });
     try {
       const content = await loadContent();
       showDialog({ title, dismissLabel: t('common.cancel'), ...content });

@@ -18,6 +18,8 @@ type DialogOptions = {
   title: string;
   message?: string;
   items?: MenuItem[];
+  /** Shows activity until another dialog replaces this one. */
+  isBusy?: boolean;
   confirmLabel?: string;
   /** Runs after `confirmLabel` is pressed, while the dialog shows activity. It must not reject. */
   confirmAction?: () => Promise<void>;
@@ -31,7 +33,7 @@ type DialogOptions = {
 type ShowDialog = (options: DialogOptions) => Promise<boolean>;
 
 type DialogRequest = DialogOptions &
-  Pick<DialogProps, 'isBusy' | 'offsetDp'> & {
+  Pick<DialogProps, 'offsetDp'> & {
     id: number;
     resolve: (isConfirmed: boolean) => void;
   };

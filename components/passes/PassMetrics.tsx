@@ -5,6 +5,7 @@ import type { RoundedPass } from '../../models/pass-rounding';
 import { commonStyles, useTheme } from '../../stylesheets/theme';
 import { formatArea, formatDuration } from '../../translation/measurements';
 import { useUnits } from '../app/app-context';
+import { useIsRebuilding } from '../events/RebuildProgress';
 import { AppText, Caption } from '../generic/AppText';
 import { PauseIcon, ScissorsIcon } from '../generic/icons';
 import type { IconComponent } from '../generic/icons';
@@ -27,6 +28,7 @@ const Note = ({
 export const PassMetrics = ({ pass }: { pass: RoundedPass }): ReactElement => {
   const { t } = useTranslation();
   const units = useUnits();
+  const isRebuilding = useIsRebuilding(pass.eventId);
   const { duration, distance } = formatPassLength(pass, units);
   return (
     <View style={styles.metrics}>
@@ -45,7 +47,9 @@ export const PassMetrics = ({ pass }: { pass: RoundedPass }): ReactElement => {
         </View>
         <Caption maxFontSizeMultiplier={1.3} style={styles.area}>
           <AppText variant="value" maxFontSizeMultiplier={1.3}>
-            {`+${formatArea(pass.addedAreaM2, units)}`}
+            {isRebuilding
+              ? t('common.pendingValue')
+              : `+${formatArea(pass.addedAreaM2, units)}`}
           </AppText>
           {`\n${t('passes.addedAreaScope')}`}
         </Caption>

@@ -7,6 +7,7 @@ import { commonStyles, createThemedStyles } from '../../stylesheets/theme';
 import { formatDate, formatNumber } from '../../translation/locale-formats';
 import { formatArea } from '../../translation/measurements';
 import { useUnits } from '../app/app-context';
+import { useIsRebuilding } from '../events/RebuildProgress';
 import { AppText, Caption } from '../generic/AppText';
 import { useIsNarrow } from '../generic/use-is-narrow';
 import { FootprintThumbnail } from '../map/FootprintThumbnail';
@@ -21,6 +22,7 @@ export const SummaryHeader = ({
   const styles = useStyles();
   const units = useUnits();
   const isNarrow = useIsNarrow();
+  const isRebuilding = useIsRebuilding(event.id);
   const date = parseCalendarDate(event.date);
   const count = event.passCount;
   return (
@@ -62,7 +64,9 @@ export const SummaryHeader = ({
         </View>
         <View>
           <AppText variant="metric" maxFontSizeMultiplier={1.2}>
-            {formatArea(event.coveredAreaM2, units)}
+            {isRebuilding
+              ? t('common.pendingValue')
+              : formatArea(event.coveredAreaM2, units)}
           </AppText>
           <Caption>{t('summary.coveredArea')}</Caption>
         </View>

@@ -202,7 +202,7 @@ describe('another pass', () => {
 
     await pressButton('Record');
     await pressButton('Pause it and record here');
-    await findButton('Pause');
+    await screen.findByRole('button', { name: 'Pause', disabled: false });
     expect(await app.services.events.getEvent(firstId)).toMatchObject({
       status: 'paused',
     });
@@ -242,7 +242,7 @@ describe('navigation', () => {
     await pressButton('Back');
     await pressButton('Settings');
     await pressButton('Recording · Morning pass');
-    expect(await findButton('Pause')).toBeOnTheScreen();
+    expect(await findButton('Pause')).toBeEnabled();
   });
 
   test('the screens of a deleted land close', async () => {

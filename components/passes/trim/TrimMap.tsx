@@ -79,7 +79,8 @@ export const TrimMap = memo(({ track, split, activeEdge, markers }: Props) => {
           },
         },
       ]}
-      markers={markers}
+      dotMarkers={markers}
+      hasFitButton
       pin={endpoints?.[activeEdge]}
       style={styles.map}
     />

@@ -11,6 +11,7 @@ export const commonTexts = {
     move: 'Move',
     movedTo: 'Moved to “{{name}}”',
     openSettings: 'Open settings',
+    pendingValue: '…',
     percentDone: '{{percent, number}}% done',
     retry: 'Retry',
     save: 'Save',
