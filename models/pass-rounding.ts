@@ -32,7 +32,7 @@ const createCumulativeRounder = (
 export const roundPassMetrics = (
   passes: MeasuredPass[],
   units: UnitSystem,
-  nowMs = Date.now(),
+  nowMs: number,
 ): RoundedPass[] => {
   const roundDistance = createCumulativeRounder(
     LENGTH_SCALES[units].smallUnitSize,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const MAX_NAME_LENGTH = 60;
+export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 1000;
 export const MIN_SWATH_M = 0.3;
 export const MAX_SWATH_M = 10;

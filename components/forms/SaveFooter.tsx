@@ -8,6 +8,8 @@ import { Button } from '../generic/Button';
 import type { SaveControls } from './use-entity-form';
 
 export type SaveFooterProps = SaveControls & {
+  /** Defaults to Save. */
+  saveLabel?: string;
   /** Disables Save, and is shown above it. */
   saveDisabledReason?: string;
 };
@@ -15,6 +17,7 @@ export type SaveFooterProps = SaveControls & {
 export const SaveFooter = ({
   saveForm,
   saveError,
+  saveLabel,
   saveDisabledReason,
 }: SaveFooterProps): ReactElement => {
   const { t } = useTranslation();
@@ -27,7 +30,7 @@ export const SaveFooter = ({
         </Caption>
       )}
       <Button
-        label={t('common.save')}
+        label={saveLabel ?? t('common.save')}
         disabled={saveDisabledReason !== undefined}
         onPress={() => saveForm()}
         style={styles.save}
