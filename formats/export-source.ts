@@ -35,8 +35,8 @@ export type ExportLocale = {
   decimalSeparator: string;
 };
 
-/** A closed ring in consecutive parts, so that a ring of any length is written in short tasks. */
-export type StreamedRing = Iterable<Position[]>;
+/** Returns a closed ring in consecutive parts, so that a ring of any length is written in short tasks. */
+export type StreamedRing = () => Iterable<Position[]>;
 
 /** A counterclockwise outer ring, followed by its clockwise holes. */
 export type StreamedPolygon = StreamedRing[];

@@ -56,10 +56,10 @@ export const createGeometryWriter = (
 
   const writePolygon = async (rings: StreamedPolygon): Promise<void> => {
     let prefix = syntax.polygon.start;
-    for (const [index, ring] of rings.entries()) {
+    for (const [index, getParts] of rings.entries()) {
       const { start, end } = index === 0 ? syntax.outerRing : syntax.hole;
       prefix += index === 0 ? start : separator + start;
-      for (const positions of ring) {
+      for (const positions of getParts()) {
         await writeText(prefix + formatPositions(positions));
         prefix = separator;
       }
@@ -127,7 +127,7 @@ export const createGeometryWriter = (
       writePolygons(
         feature,
         source.boundary
-          ? toBoundaryRings(source.boundary).map(ring => [[ring]])
+          ? toBoundaryRings(source.boundary).map(ring => [() => [ring]])
           : [],
       ),
   };

@@ -4,6 +4,10 @@ import { ImportError } from './import-error';
 const MAX_DEPTH = 32;
 /** In characters. It bounds the memory of a captured element, and of any text, comment or tag. */
 const MAX_ELEMENT_LENGTH = 2_000_000;
+/** A tag, after any white space and a byte order mark of any encoding. */
+const DOCUMENT_START = /^[\s\0\ufffd]*(<|$)/;
+const BARE_AMPERSAND = /&[#\w]*[^#\w;]/;
+const MAX_CHECKED_LENGTH = 10_000;
 /** Results of decoding another encoding as UTF-8. */
 const UNDECODED_CHARACTERS = ['\ufffd', '<\0'];
 
@@ -64,8 +68,28 @@ export const createXmlReader = (handlers: XmlHandlers): XmlReader => {
   const openElements: XmlElement[] = [];
   let parsedLength = 0;
   let releasedLength = 0;
+  let lastTag = { position: 0, line: 1 };
+  /** The text from `pendingPosition`, which is at or before the end of the last tag. */
+  let pendingText = '';
+  let pendingPosition = 0;
+
+  /** saxes reads a bare `&` up to the next `;`, and would report a distant line and another cause. */
+  const checkPendingText = (): void => {
+    pendingText = pendingText.slice(lastTag.position - pendingPosition);
+    pendingPosition = lastTag.position;
+    const [text] = pendingText.slice(0, MAX_CHECKED_LENGTH).split(/<[!?]/);
+    const index = text.search(BARE_AMPERSAND);
+    if (index >= 0) {
+      throw new ImportError({
+        code: 'malformed',
+        line: lastTag.line + text.slice(0, index).split(/\r\n?|\n/).length - 1,
+        cause: 'unescaped &',
+      });
+    }
+  };
 
   parser.on('error', ({ message }) => {
+    checkPendingText();
     throw new ImportError({
       code: 'malformed',
       line: parser.line,
@@ -74,6 +98,7 @@ export const createXmlReader = (handlers: XmlHandlers): XmlReader => {
   });
 
   parser.on('opentag', tag => {
+    lastTag = { position: parser.position, line: parser.line };
     const name = tag.name.slice(tag.name.indexOf(':') + 1);
     if (paths.length + openElements.length >= MAX_DEPTH) {
       throw new ImportError({ code: 'depth-limit', limit: MAX_DEPTH });
@@ -110,6 +135,7 @@ export const createXmlReader = (handlers: XmlHandlers): XmlReader => {
   parser.on('cdata', appendText);
 
   parser.on('closetag', () => {
+    lastTag = { position: parser.position, line: parser.line };
     const element = openElements.pop();
     if (!element) {
       handlers.onEndTag[paths.pop() ?? '']?.();
@@ -122,11 +148,16 @@ export const createXmlReader = (handlers: XmlHandlers): XmlReader => {
 
   return {
     parseText: text => {
+      if (parsedLength === 0 && !DOCUMENT_START.test(text)) {
+        throw new ImportError({ code: 'not-gpx' });
+      }
       if (UNDECODED_CHARACTERS.some(characters => text.includes(characters))) {
         throw new ImportError({ code: 'not-utf-8' });
       }
       parsedLength += text.length;
+      pendingText += text;
       parser.write(text);
+      checkPendingText();
       if (parsedLength - releasedLength > MAX_ELEMENT_LENGTH) {
         throw new ImportError({
           code: 'element-limit',

@@ -1,8 +1,10 @@
 import { parseArgs } from 'node:util';
 import { MAX_SWATH_M, MIN_SWATH_M, swathSchema } from '../../models/validation';
-import { replayFile } from './replay-file';
+import { replayFile, replayGpxFile } from './replay-file';
+import { readBoundaryFile } from './replay-land';
 
-const USAGE = 'Usage: npm run replay -- [--swath M] [--geometry] FILE...';
+const USAGE =
+  'Usage: npm run replay -- [--swath M] [--geometry] [--boundary FILE] [--export DIRECTORY] FILE...';
 
 const runCli = async (): Promise<void> => {
   const { values, positionals: filePaths } = parseArgs({
@@ -10,6 +12,8 @@ const runCli = async (): Promise<void> => {
     options: {
       swath: { type: 'string', default: '1.5' },
       geometry: { type: 'boolean', default: false },
+      boundary: { type: 'string' },
+      export: { type: 'string' },
     },
   });
   const swathM = Number(values.swath);
@@ -21,8 +25,16 @@ const runCli = async (): Promise<void> => {
   if (filePaths.length === 0) {
     throw new Error(USAGE);
   }
+  const options = {
+    exportDirectory: values.export,
+    boundary:
+      values.boundary === undefined
+        ? undefined
+        : await readBoundaryFile(values.boundary),
+  };
   for (const filePath of filePaths) {
-    const { metrics, geometry } = await replayFile(filePath, swathM);
+    const replay = /\.gpx$/i.test(filePath) ? replayGpxFile : replayFile;
+    const { metrics, geometry } = await replay(filePath, swathM, options);
     console.log(
       JSON.stringify(values.geometry ? { ...metrics, ...geometry } : metrics),
     );

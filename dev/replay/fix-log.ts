@@ -9,6 +9,7 @@ const COMMANDS = [
   'finish',
   'reopen',
   'relaunch',
+  'delete-first-pass',
 ] as const;
 const FIX_COLUMNS = [
   'timestamp',
@@ -23,6 +24,7 @@ export type FixLogCommand = (typeof COMMANDS)[number];
 
 export type FixLogRow = { receivedAtMs: number } & (
   | { type: 'command'; command: FixLogCommand }
+  | { type: 'trim'; endedAtMs: number }
   | { type: 'fix'; fix: LocationFix }
 );
 
@@ -48,21 +50,31 @@ const numberSchema = z
   )
   .transform(Number);
 
+const emptyFixShape = Object.fromEntries(
+  FIX_COLUMNS.map(column => [
+    column,
+    z.literal('', 'expected no value in a command row'),
+  ]),
+);
+
 const commandRowSchema = z
   .object({
     receivedAt: timeSchema,
-    command: z.enum(COMMANDS, `expected one of ${COMMANDS.join(', ')}`),
-    ...Object.fromEntries(
-      FIX_COLUMNS.map(column => [
-        column,
-        z.literal('', 'expected no value in a command row'),
-      ]),
-    ),
+    command: z.enum(COMMANDS, `expected one of ${COMMANDS.join(', ')}, trim`),
+    ...emptyFixShape,
   })
   .transform(({ receivedAt, command }): FixLogRow => ({
     type: 'command',
     receivedAtMs: receivedAt,
     command,
+  }));
+
+const trimRowSchema = z
+  .object({ receivedAt: timeSchema, ...emptyFixShape, timestamp: timeSchema })
+  .transform(({ receivedAt, timestamp }): FixLogRow => ({
+    type: 'trim',
+    receivedAtMs: receivedAt,
+    endedAtMs: timestamp,
   }));
 
 const fixRowSchema = z
@@ -79,6 +91,11 @@ const fixRowSchema = z
     receivedAtMs: receivedAt,
     fix: { ...fix, timestampMs: timestamp, headingDeg: null },
   }));
+
+const ROW_SCHEMAS = new Map<string, z.ZodType<FixLogRow>>([
+  ['', fixRowSchema],
+  ['trim', trimRowSchema],
+]);
 
 const createSyntaxError = (
   lineNumber: number,
@@ -136,7 +153,7 @@ const parseRow = (
     header.map((column, index) => [column, cells[index]]),
   );
   const result = (
-    values.command === '' ? fixRowSchema : commandRowSchema
+    ROW_SCHEMAS.get(values.command) ?? commandRowSchema
   ).safeParse(values);
   if (result.success) {
     return result.data;

@@ -1,10 +1,14 @@
 import { sumBy } from 'es-toolkit/math';
 import type { MultiLineString, MultiPolygon } from 'geojson';
 import { getActiveDurationS, getDurationS } from '../../models/pass-duration';
-import type { EventOverview } from '../../models/read-models';
+import type { EventOverview, LandDetail } from '../../models/read-models';
 import { splitIntoLines } from '../../models/track-point';
 import type { Database } from '../../services/dependencies';
-import { readEventOverview } from '../../services/storage/event-queries';
+import {
+  readEventIds,
+  readEventOverview,
+} from '../../services/storage/event-queries';
+import { readLandDetail } from '../../services/storage/land-queries';
 import { readPasses } from '../../services/storage/pass-queries';
 import {
   readPointRange,
@@ -12,6 +16,7 @@ import {
 } from '../../services/storage/point-queries';
 import { requireEntity } from '../../services/storage/sql';
 import { createTileReader } from '../../services/storage/tile-queries';
+import type { TileOwner } from '../../services/storage/tile-queries';
 import type { ReplayedEvent } from './replay-fix-log';
 
 type ReplayResult = {
@@ -28,9 +33,34 @@ type ReplayResult = {
   geometry: { track: MultiLineString; footprint: MultiPolygon };
 };
 
+type SummedMetric =
+  'pointCount' | 'distanceM' | 'durationS' | 'activeDurationS';
+
+type LandResult = Pick<ReplayResult, 'geometry'> & {
+  metrics: Record<SummedMetric, number> &
+    Pick<
+      LandDetail,
+      'eventCount' | 'passCount' | 'findCount' | 'coveredAreaM2'
+    >;
+};
+
+const readFootprint = async (
+  database: Database,
+  owner: TileOwner,
+): Promise<MultiPolygon> => {
+  const reader = createTileReader(database, owner);
+  const tiles = await reader.readTiles(await reader.listTiles());
+  return {
+    type: 'MultiPolygon',
+    coordinates: tiles.flatMap(
+      tile => (JSON.parse(tile.geoJson) as MultiPolygon).coordinates,
+    ),
+  };
+};
+
 export const readReplayResult = async (
   database: Database,
-  { eventId, endTimeMs }: Omit<ReplayedEvent, 'landId'>,
+  { eventId, endTimeMs }: ReplayedEvent,
 ): Promise<ReplayResult> => {
   const event = requireEntity(
     await readEventOverview(database, eventId),
@@ -51,8 +81,6 @@ export const readReplayResult = async (
   const lines = tracks
     .flatMap(splitIntoLines)
     .map(line => line.map(({ lat, lng }) => [lng, lat]));
-  const reader = createTileReader(database, { type: 'event', id: eventId });
-  const tiles = await reader.readTiles(await reader.listTiles());
 
   return {
     metrics: {
@@ -67,12 +95,47 @@ export const readReplayResult = async (
     },
     geometry: {
       track: { type: 'MultiLineString', coordinates: lines },
-      footprint: {
-        type: 'MultiPolygon',
-        coordinates: tiles.flatMap(
-          tile => (JSON.parse(tile.geoJson) as MultiPolygon).coordinates,
+      footprint: await readFootprint(database, { type: 'event', id: eventId }),
+    },
+  };
+};
+
+/** Every event of the land is finished. */
+export const readLandResult = async (
+  database: Database,
+  landId: string,
+): Promise<LandResult> => {
+  const { eventCount, passCount, findCount, coveredAreaM2 } = requireEntity(
+    await readLandDetail(database, landId),
+    'landId',
+    landId,
+  );
+  const results = await Promise.all(
+    (await readEventIds(database, landId)).map(eventId =>
+      readReplayResult(database, { eventId, endTimeMs: Date.now() }),
+    ),
+  );
+  const sumMetric = (name: SummedMetric): number =>
+    sumBy(results, result => result.metrics[name]);
+  return {
+    metrics: {
+      eventCount,
+      passCount,
+      pointCount: sumMetric('pointCount'),
+      findCount,
+      distanceM: sumMetric('distanceM'),
+      coveredAreaM2,
+      durationS: sumMetric('durationS'),
+      activeDurationS: sumMetric('activeDurationS'),
+    },
+    geometry: {
+      track: {
+        type: 'MultiLineString',
+        coordinates: results.flatMap(
+          result => result.geometry.track.coordinates,
         ),
       },
+      footprint: await readFootprint(database, { type: 'land', id: landId }),
     },
   };
 };

@@ -1,0 +1,84 @@
+import { asyncNoop, noop } from 'es-toolkit/function';
+import {
+  assertWithinLimit,
+  canExceedPointLimit,
+  createPointLimitCheck,
+} from '../../formats/gpx/gpx-limits';
+import { createGpxScanner } from '../../formats/gpx/gpx-scanner';
+import type { GpxContents, PointListener } from '../../formats/gpx/gpx-scanner';
+import type { Computation } from '../../geometry/types';
+import type { FileDependencies, TaskOptions } from '../files/file-dependencies';
+import { readTextSlices } from '../files/text-files';
+import type { ServiceContext } from '../service-context';
+import { createCancellableRunner } from './cancellable-runner';
+
+const BYTES_PER_MB = 1e6;
+/** Characters that Hermes parses in a few milliseconds. */
+const STEP_LENGTH = 4096;
+
+type ScanOptions = TaskOptions & {
+  onPoint?: PointListener;
+  /** Awaited after each slice of the file. */
+  onSliceEnd?: () => Promise<void>;
+};
+
+export type GpxFile = {
+  name: string;
+  /** Parses the whole file, at each call. */
+  scanFile: (options: ScanOptions) => Promise<GpxContents>;
+};
+
+function* parseInSteps(
+  text: string,
+  parseText: (text: string) => void,
+): Computation<void> {
+  for (let offset = 0; offset < text.length; offset += STEP_LENGTH) {
+    parseText(text.slice(offset, offset + STEP_LENGTH));
+    yield;
+  }
+}
+
+/** Copies the file that the user picks to `path`, unless it is too large. Null on cancellation. */
+export const pickFile = async (
+  context: ServiceContext,
+  { fileSystem, dialogs }: FileDependencies,
+  path: string,
+  { signal, onProgress }: TaskOptions,
+): Promise<GpxFile | null> => {
+  const pickedFile = await dialogs.pickFile(path, file => {
+    assertWithinLimit('size', (file.sizeBytes ?? 0) / BYTES_PER_MB);
+    onProgress?.(0);
+  });
+  if (!pickedFile) {
+    return null;
+  }
+  const sizeBytes = (await fileSystem.getSizeBytes(path)) ?? 0;
+  assertWithinLimit('size', sizeBytes / BYTES_PER_MB);
+  if (canExceedPointLimit(sizeBytes)) {
+    await readTextSlices(fileSystem, path, createPointLimitCheck(), { signal });
+  }
+  return {
+    name: pickedFile.name,
+    scanFile: async ({
+      onPoint = noop,
+      onSliceEnd = asyncNoop,
+      ...options
+    }) => {
+      const { parseText, endDocument, contents } = createGpxScanner(onPoint);
+      await readTextSlices(
+        fileSystem,
+        path,
+        async text => {
+          await createCancellableRunner(
+            context,
+            options.signal,
+          )(parseInSteps(text, parseText));
+          await onSliceEnd();
+        },
+        options,
+      );
+      endDocument();
+      return contents;
+    },
+  };
+};
