@@ -13,6 +13,7 @@ import { LandsScreen } from './lands/LandsScreen';
 import { FindsScreen } from './finds/FindsScreen';
 import { TrimPassScreen } from './passes/trim/TrimPassScreen';
 import { FindPositionScreen } from './finds/FindPositionScreen';
+import { GpxImportScreen } from './exchange/GpxImportScreen';
 import type { RouteParams } from './navigation';
 import { SettingsScreen } from './settings/SettingsScreen';
 import type { InitialNavigationState } from './startup/initial-navigation-state';
@@ -56,6 +57,7 @@ export const AppNavigator = ({
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="FindPosition" component={FindPositionScreen} />
+        <Stack.Screen name="GpxImport" component={GpxImportScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
