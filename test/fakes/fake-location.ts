@@ -48,7 +48,7 @@ export const createFakeLocation = () => {
   };
 
   const createSource = ({
-    guardCall,
+    guardTimedCall,
     addListener,
   }: FakeProcess): LocationSource => {
     const startWatch = (
@@ -69,7 +69,7 @@ export const createFakeLocation = () => {
         }
         return startWatch(foregroundListeners, listener);
       },
-      startBackgroundTracking: guardCall(async listener => {
+      startBackgroundTracking: guardTimedCall(async listener => {
         if (controls.isTrackingHung) {
           await waitForever();
         }
@@ -80,7 +80,7 @@ export const createFakeLocation = () => {
         isTrackingEnabled = true;
         startWatch(backgroundListeners, listener);
       }),
-      stopBackgroundTracking: guardCall(async () => {
+      stopBackgroundTracking: guardTimedCall(async () => {
         if (controls.isTrackingHung) {
           await waitForever();
         }
@@ -90,7 +90,7 @@ export const createFakeLocation = () => {
         }
         controls.endBackgroundTracking();
       }),
-      isBackgroundTrackingActive: guardCall(() => backgroundListeners.size > 0),
+      isBackgroundTrackingActive: async () => backgroundListeners.size > 0,
     };
   };
 

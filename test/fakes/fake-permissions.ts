@@ -29,7 +29,7 @@ export const createFakePermissions = () => {
       location[permission] === 'requestable'
         ? answers[permission]
         : location[permission];
-    // As on Android, a check after a refusal reports `requestable` again.
+    // As on Android, a check after a denial reports `requestable` again.
     if (answer !== 'denied') {
       Object.assign(location, { [permission]: answer });
     }
@@ -37,7 +37,7 @@ export const createFakePermissions = () => {
   };
 
   const createClient = ({ guardCall }: FakeProcess): PermissionClient => ({
-    checkLocation: guardCall(() => ({ ...controls.location })),
+    checkLocation: async () => ({ ...controls.location }),
     requestForegroundLocation: guardCall(() => requestLocation('foreground')),
     requestBackgroundLocation: guardCall(() => requestLocation('background')),
     requestPhotoSource: guardCall(source => controls.photoSources[source]),

@@ -28,6 +28,13 @@ export const createFakeProcess = () => {
           }
         }
       },
+    /** Wraps a call that the app times out. A kill cancels no timer, so the call must settle. */
+    guardTimedCall:
+      <Arguments extends unknown[], Result>(
+        run: (...args: Arguments) => Promise<Result>,
+      ) =>
+      async (...args: Arguments): Promise<Result | undefined> =>
+        isAlive ? run(...args) : undefined,
     /** Adds `listener` to `listeners` until it unsubscribes or the process is killed. */
     addListener: <Listener>(listeners: Set<Listener>, listener: Listener) => {
       const removeListener = () => {
