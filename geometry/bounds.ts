@@ -1,4 +1,4 @@
-import { distance, earthRadius } from '@turf/turf';
+import { earthRadius } from '@turf/turf';
 import type { Bounds, Coordinate } from '../models';
 
 /** Along a meridian. */
@@ -66,22 +66,6 @@ export const containsCoordinate = (
   );
 };
 
-/** 0 inside `bounds`. */
-export const getDistanceToBoundsM = (
-  coordinate: Coordinate,
-  bounds: Bounds,
-): number => {
-  const lng = unwrapToBounds(coordinate.lng, bounds);
-  return distance(
-    [lng, coordinate.lat],
-    [
-      clampValue(lng, bounds.west, bounds.east),
-      clampValue(coordinate.lat, bounds.south, bounds.north),
-    ],
-    { units: 'meters' },
-  );
-};
-
 export const getPointBounds = (point: Coordinate | null): Bounds | null =>
   point && getCoordinateBounds([point]);
 
@@ -124,3 +108,10 @@ export const getBoundsGapM = (first: Bounds, second: Bounds): number => {
     first.south,
   );
 };
+
+/** 0 inside `bounds`. */
+export const getDistanceToBoundsM = (
+  { lat, lng }: Coordinate,
+  bounds: Bounds,
+): number =>
+  getBoundsGapM({ west: lng, south: lat, east: lng, north: lat }, bounds);

@@ -5,6 +5,7 @@ import {
   getBoundsGapM,
   getCoordinateBounds,
   getDiagonalM,
+  getDistanceToBoundsM,
   getPointBounds,
   METERS_PER_DEGREE,
   unionBounds,
@@ -144,8 +145,8 @@ export const extendFrame = (frame: Bounds, context: Bounds | null): Bounds => {
     : frame;
 };
 
-/** The position is at a land within this distance of the land's frame. */
-const AT_LAND_DISTANCE_M = 200;
+/** A position beyond this distance from a frame does not affect it. */
+const NEARBY_DISTANCE_M = 200;
 /** Follow starts by itself within this distance of the frame. */
 const AUTO_FOLLOW_DISTANCE_M = 25;
 
@@ -168,17 +169,17 @@ export const getEventFrame = ({
   const bounds = eventBounds
     ? extendFrame(eventBounds, boundaryBounds)
     : (landBounds ?? positionBounds);
-  if (!bounds || !positionBounds) {
+  if (!bounds || !position || !positionBounds) {
     return { bounds, canFollow: false };
   }
-  const distanceM = getBoundsGapM(bounds, positionBounds);
-  return !eventBounds && distanceM <= AT_LAND_DISTANCE_M
-    ? { bounds: unionBounds(bounds, positionBounds), canFollow: true }
-    : {
-        bounds:
-          distanceM <= AT_LAND_DISTANCE_M
-            ? extendFrame(bounds, positionBounds)
-            : bounds,
+  const distanceM = getDistanceToBoundsM(position, bounds);
+  if (distanceM > NEARBY_DISTANCE_M) {
+    return { bounds, canFollow: false };
+  }
+  return eventBounds
+    ? {
+        bounds: extendFrame(bounds, positionBounds),
         canFollow: distanceM <= AUTO_FOLLOW_DISTANCE_M,
-      };
+      }
+    : { bounds: unionBounds(bounds, positionBounds), canFollow: true };
 };

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { getMetersPerDp } from '../../geometry/mercator';
@@ -43,12 +44,12 @@ export const MapContent = ({
   markers = NO_MARKERS,
   dotMarkers = NO_MARKERS,
   selectedFindId,
-  pin = null,
   followMode = 'off',
   isCompassOn = false,
   isEmbedded = false,
   ...props
 }: Props): ReactElement => {
+  const { t } = useTranslation();
   const theme = useTheme();
   const isFocused = useIsFocused();
   const isVisible = useIsVisible();
@@ -97,6 +98,13 @@ export const MapContent = ({
     selectedMarker,
     position,
   });
+  const pin = props.pin
+    ? {
+        lat: props.pin.lat,
+        lng: props.pin.lng,
+        label: props.pinLabel ?? t('map.pin'),
+      }
+    : null;
   const presses = useMapPresses(controller, layout, clusters, props);
 
   return (

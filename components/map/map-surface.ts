@@ -8,13 +8,15 @@ import type { DrawnLayer } from './layers/map-layer';
 /** A lifted marker is drawn above its coordinate, on a stem, because the position is there. */
 export type FindCluster = MarkerCluster<FindMarker> & { isLifted?: boolean };
 
+export type MapPin = Coordinate & { label: string };
+
 export type UserPosition = Coordinate & { accuracyM: number; isStale: boolean };
 
 export type MapOverlays = {
   layers: DrawnLayer[];
   /** From the bottom up, and all beneath the position. */
   clusters: FindCluster[];
-  pin: Coordinate | null;
+  pin: MapPin | null;
   position: UserPosition | null;
 };
 

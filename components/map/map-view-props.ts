@@ -47,8 +47,9 @@ export type MapViewProps = MapHandleProps & {
   dotMarkers?: FindMarker[];
   /** Drawn large, and brought into view. */
   selectedFindId?: string | null;
-  /** A plain pin, for a land's center. */
   pin?: Coordinate | null;
+  /** The pin's accessible name. The default is that of a land's center. */
+  pinLabel?: string;
   /** Drawn at the camera's center, which a press then moves. */
   centerSymbol?: ReactNode;
   /** Round buttons for the top right corner. */

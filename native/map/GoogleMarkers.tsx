@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Circle, Marker } from 'react-native-maps';
 import type {
   MapOverlays,
+  MapPin,
   MapSurfaceProps,
   UserPosition,
 } from '../../components/map/map-surface';
@@ -88,7 +89,7 @@ const ClusterMarker = memo(
     ...appearance
   }: ClusterAppearance & Coordinate & PressProps) => (
     <ViewMarker
-      key={JSON.stringify([lat, lng, appearance])}
+      key={JSON.stringify(appearance)}
       lat={lat}
       lng={lng}
       label={appearance.label}
@@ -115,12 +116,11 @@ export const GoogleClusters = memo(
 );
 
 export const GooglePin = memo(
-  ({ lat, lng, onPress }: Coordinate & PressProps) => (
+  ({ lat, lng, label, onPress }: MapPin & PressProps) => (
     <ViewMarker
-      key={`${lat},${lng}`}
       lat={lat}
       lng={lng}
-      label={i18n.t('map.pin')}
+      label={label}
       zIndex={Z_INDEXES.pin}
       onPress={onPress}
     >

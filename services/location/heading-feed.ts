@@ -1,5 +1,7 @@
+import { memoize } from 'es-toolkit/function';
 import type { StoreApi } from 'zustand/vanilla';
-import { smoothHeading } from '../../models/heading';
+import type { ReceivedFix } from '../../models/gps-quality';
+import { getDeclinationDeg, smoothHeading } from '../../models/heading';
 import type { HeadingSource, Unsubscribe } from '../dependencies';
 import type { DeviceState } from '../service-context';
 import type { LocationService, LocationState } from './types';
@@ -14,10 +16,23 @@ export const createHeadingFeed = (
   let hasMagnetometer = false;
   let smoothedDeg: number | null = null;
 
+  // Cached for cells of about 10 km, because the sensor reports many times a second.
+  const getLocalDeclinationDeg = memoize(
+    (fix: ReceivedFix) => getDeclinationDeg(fix, fix.receivedAtMs),
+    { getCacheKey: ({ lat, lng }) => `${lat.toFixed(1)},${lng.toFixed(1)}` },
+  );
+
   const publishHeading = (measuredDeg: number): void => {
     const headingDeg = smoothHeading(smoothedDeg, measuredDeg);
     smoothedDeg = headingDeg;
     watches.forEach(watch => watch.onHeading(headingDeg));
+  };
+
+  const publishMagneticHeading = (magneticDeg: number): void => {
+    const { latestFix } = locationStore.getState();
+    const declinationDeg = latestFix ? getLocalDeclinationDeg(latestFix) : 0;
+    hasMagnetometer = true;
+    publishHeading((magneticDeg + declinationDeg + 360) % 360);
   };
 
   const updateCompass = (): void => {
@@ -29,10 +44,7 @@ export const createHeadingFeed = (
       access !== 'undetermined' &&
       access !== 'denied';
     if (needsCompass) {
-      stopCompass ??= headingSource.watchHeading(headingDeg => {
-        hasMagnetometer = true;
-        publishHeading(headingDeg);
-      });
+      stopCompass ??= headingSource.watchHeading(publishMagneticHeading);
     } else {
       stopCompass?.();
       stopCompass = null;

@@ -4,6 +4,8 @@ import {
   getBoundsCenter,
   getCoordinateBounds,
   getDistanceToBoundsM,
+  getPointBounds,
+  unionBounds,
 } from '../../geometry/bounds';
 
 const ANTIMERIDIAN_BOUNDS = { west: 179, south: -17, east: 183, north: -15 };
@@ -54,4 +56,11 @@ it('measures the distance to the nearest corner across the antimeridian', () => 
     500,
     0,
   );
+});
+
+it('unites bounds across the antimeridian in either order', () => {
+  const west = getPointBounds({ lat: -17, lng: 179 });
+  const east = getPointBounds({ lat: -15, lng: -177 });
+  expect(unionBounds(west, east)).toEqual(ANTIMERIDIAN_BOUNDS);
+  expect(unionBounds(east, west)).toEqual(ANTIMERIDIAN_BOUNDS);
 });

@@ -40,10 +40,13 @@ it('runs the sensor only during a watch', () => {
 it('starts again directly after a stop, even if the first start failed', async () => {
   const { start, watchHeading } = loadSource();
   const onHeading = jest.fn();
-  start.mockRejectedValueOnce(new Error('failed_start'));
+  const error = new Error('failed_start');
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  start.mockRejectedValueOnce(error);
   watchHeading(jest.fn())();
   watchHeading(onHeading);
   await flushPromises();
   emitHeading(45);
   expect(onHeading.mock.calls).toEqual([[45]]);
+  expect(warn).toHaveBeenCalledWith('Failed to start the compass', error);
 });

@@ -111,7 +111,7 @@ export const GridMarkers = ({
       {pin && (
         <View
           role="img"
-          aria-label={t('map.pin')}
+          aria-label={pin.label}
           style={[
             getAnchorStyle(toScreenPoint(pin, camera, layout)),
             styles.passive,
