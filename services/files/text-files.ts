@@ -44,12 +44,12 @@ export const readTextSlices = async (
 export type WriteText = (text: string) => Promise<void>;
 
 /** Creates a UTF-8 file from the text that `produceText` writes, which is buffered into slices. */
-export const writeTextFile = async (
+export const writeTextFile = async <Result>(
   fileSystem: FileSystem,
   path: string,
-  produceText: (writeText: WriteText) => Promise<void>,
+  produceText: (writeText: WriteText) => Promise<Result>,
   signal?: AbortSignal,
-): Promise<void> => {
+): Promise<Result> => {
   let bufferedTexts: string[] = [];
   let bufferedLength = 0;
 
@@ -60,7 +60,7 @@ export const writeTextFile = async (
     await appendBytes(fileSystem, path, bytes, signal);
   };
 
-  await produceText(async text => {
+  const result = await produceText(async text => {
     bufferedTexts.push(text);
     bufferedLength += text.length;
     if (bufferedLength >= SLICE_BYTES) {
@@ -68,4 +68,5 @@ export const writeTextFile = async (
     }
   });
   await flushText();
+  return result;
 };
