@@ -1,12 +1,15 @@
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 import { MAP_STYLES, UNIT_SYSTEMS } from '../../models';
-import type { UnitSystem } from '../../models';
+import type { Settings, UnitSystem } from '../../models';
 import { createSwathEntry, swathEntrySchema } from '../../models/swath-entry';
 import { settingsSchema } from '../../models/settings';
 import { version } from '../../package.json';
 import { decimalSeparator } from '../../translation/locale-formats';
 import { getSwathUnitLabel } from '../../translation/measurements';
+import { BackupSection } from '../backup/BackupSection';
 import { ChoiceField } from '../forms/ChoiceField';
 import { Field } from '../forms/Field';
 import { FormScreen } from '../forms/FormScreen';
@@ -22,23 +25,23 @@ const settingsFormSchema = settingsSchema.extend({
   defaultSwathM: swathEntrySchema,
 });
 
+const toFormValues = (settings: Settings): z.input<typeof settingsFormSchema> => ({
+  ...settings,
+  defaultSwathM: createSwathEntry(settings.defaultSwathM, settings.units, decimalSeparator),
+});
+
 export const SettingsScreen = (): ReactElement => {
   const { t } = useTranslation();
   const { settings, location } = useServices();
-  const saved = settings.store.getState();
   const { form, updateValues, ...saveControls } = useEntityForm({
     schema: settingsFormSchema,
-    initialValues: {
-      ...saved,
-      defaultSwathM: createSwathEntry(
-        saved.defaultSwathM,
-        saved.units,
-        decimalSeparator,
-      ),
-    },
+    initialValues: toFormValues(settings.store.getState()),
     saveValues: output => settings.updateSettings(output),
   });
   const values = form.watch();
+
+  // A restore changes the settings while the form is open.
+  useEffect(() => settings.store.subscribe(saved => form.reset(toFormValues(saved))), [form, settings]);
 
   const changeUnits = (units: UnitSystem): void => {
     const swathM = swathEntrySchema.safeParse(values.defaultSwathM).data;
@@ -97,6 +100,7 @@ export const SettingsScreen = (): ReactElement => {
         variant="outline"
         onPress={location.openDeviceSettings}
       />
+      <BackupSection />
       <Field label={t('settings.about')}>
         <AppText variant="strong">{t('settings.version', { version })}</AppText>
         <Caption>{t('settings.storage')}</Caption>

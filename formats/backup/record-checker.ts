@@ -3,8 +3,6 @@ import { BackupError } from './backup-error';
 import { createZeroCounts, RECORDS_FILE_NAME } from './version-1';
 import type { BackupRecord, RecordCounts, RecordType } from './version-1';
 
-const MIN_CORNER_COUNT = 3;
-
 /** The types that may directly precede each type. A land may follow any. */
 const PREDECESSORS: Partial<Record<RecordType, (RecordType | null)[]>> = {
   event: ['land', 'event', 'pass', 'points', 'find'],
@@ -49,7 +47,6 @@ export const createRecordChecker = (): RecordChecker => {
         return {
           id: addUniqueKey(type, value.id),
           centerLng: (value.centerLat === null) === (value.centerLng === null),
-          boundary: (value.boundary?.length ?? Infinity) >= MIN_CORNER_COUNT,
         };
       case 'event':
         counts.events += 1;

@@ -105,9 +105,7 @@ export const createBackupService = (
     return (await confirmRestore({
       createdAt,
       counts,
-      missingPhotoCount,
-      isAppEmpty,
-    }))
+      missingPhotoCount }, isAppEmpty))
       ? applyBackup(backup, isAppEmpty, options)
       : null;
   };

@@ -11,7 +11,7 @@ export const settingsTexts = {
     about: 'About',
     version: 'Swathmap {{version}}',
     storage:
-      'Your lands, events, finds and photos exist only on this phone. They are not backed up to the cloud, and deleting the app deletes them.',
+      'Your lands, events, finds and photos are kept only on this phone. They aren’t in your phone’s cloud backup, and deleting the app deletes them. They leave it only in a backup, an export or a find that you choose to save or share.',
     privacy:
       'There is no account, and we collect nothing. Map imagery comes from Google Maps, which receives the area you view, device and user identifiers, and usage and diagnostic data.',
   },

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { CancellationError } from '../../services/files/cancellation';
+import type { TaskOptions } from '../../services/files/file-dependencies';
+import { ProgressContext } from '../generic/ProgressDialog';
+import { useRequiredContext } from '../generic/use-required-context';
+
+/** Resolves null if the user cancels. `startStep` replaces the title and resets the progress. */
+type RunTask = <Result>(
+  title: string,
+  run: (options: Required<TaskOptions>, startStep: (title: string) => void) => Promise<Result>,
+) => Promise<Result | null>;
+
+/**
+ * Runs a task behind a progress dialog with Cancel. The dialog opens at the first `onProgress`, so a
+ * file chooser can come first, and it stays open if the calling component unmounts.
+ */
+export const useProgressTask = (): RunTask => {
+  const { t } = useTranslation();
+  const setProgressProps = useRequiredContext(ProgressContext);
+
+  return async (initialTitle, run) => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    let title = initialTitle;
+    let shownPercent: number | null = null;
+
+    const cancelTask = (): void => {
+      setProgressProps({ title: t('backup.cancelling'), progress: null });
+      controller.abort();
+    };
+    const onProgress = (fraction: number): void => {
+      const percent = Math.floor(fraction * 100);
+      if (percent !== shownPercent && !signal.aborted) {
+        shownPercent = percent;
+        setProgressProps({
+          title,
+          // The system copies a picked or saved file without reporting progress.
+          progress: percent > 0 && percent < 100 ? fraction : null,
+          onCancel: percent < 100 ? cancelTask : undefined,
+        });
+      }
+    };
+    const startStep = (stepTitle: string): void => {
+      title = stepTitle;
+      shownPercent = null;
+      onProgress(0);
+    };
+
+    try {
+      return await run({ signal, onProgress }, startStep);
+    } catch (error) {
+      if (error instanceof CancellationError) {
+        return null;
+      }
+      throw error;
+    } finally {
+      setProgressProps(null);
+    }
+  };
+};
