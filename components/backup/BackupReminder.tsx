@@ -12,7 +12,10 @@ export const BackupReminder = (): ReactElement | null => {
   const { t } = useTranslation();
   const { backup, recording } = useServices();
   const status = useBackupStatus();
-  const isRecording = useStore(recording.store, state => state.activeRecording !== null);
+  const isRecording = useStore(
+    recording.store,
+    state => state.activeRecording !== null,
+  );
   const saveBackup = useSaveBackup();
   const reportFailure = useReportFailure();
   if (!status?.isReminderDue || isRecording) {
@@ -21,10 +24,24 @@ export const BackupReminder = (): ReactElement | null => {
   return (
     <Banner
       title={t('backup.reminderTitle')}
-      message={status.lastBackupAt === null ? t('backup.reminderFirst') : t('backup.reminderSince', { date: formatDate(new Date(status.lastBackupAt)) })}
+      message={
+        status.lastBackupAt === null
+          ? t('backup.reminderFirst')
+          : t('backup.reminderSince', {
+              date: formatDate(new Date(status.lastBackupAt)),
+            })
+      }
       action={{ label: t('backup.backUpNow'), onPress: saveBackup }}
       onDismiss={() =>
-        backup.dismissReminder().catch(error => reportFailure({ title: t('backup.dismissFailedTitle'), description: 'dismiss the backup reminder' }, error))
+        backup.dismissReminder().catch(error =>
+          reportFailure(
+            {
+              title: t('backup.dismissFailedTitle'),
+              description: 'dismiss the backup reminder',
+            },
+            error,
+          ),
+        )
       }
       style={styles.banner}
     />

@@ -6,7 +6,11 @@ import { Field } from '../forms/Field';
 import { AppText } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { ArchiveIcon, ArchiveRestoreIcon } from '../generic/icons';
-import { useBackupStatus, useRestoreBackup, useSaveBackup } from './backup-hooks';
+import {
+  useBackupStatus,
+  useRestoreBackup,
+  useSaveBackup,
+} from './backup-hooks';
 
 export const BackupSection = (): ReactElement => {
   const { t } = useTranslation();
@@ -17,12 +21,28 @@ export const BackupSection = (): ReactElement => {
     <Field label={t('backup.title')} hint={t('backup.hint')}>
       {status && (
         <AppText>
-          {status.lastBackupAt === null ? t('backup.noBackup') : t('backup.lastBackup', { time: formatDate(new Date(status.lastBackupAt), 'dateAndTime') })}
+          {status.lastBackupAt === null
+            ? t('backup.noBackup')
+            : t('backup.lastBackup', {
+                time: formatDate(new Date(status.lastBackupAt), 'dateAndTime'),
+              })}
         </AppText>
       )}
       <View style={styles.buttons}>
-        <Button label={t('backup.backUp')} icon={ArchiveIcon} variant="outline" style={styles.button} onPress={saveBackup} />
-        <Button label={t('restore.restore')} icon={ArchiveRestoreIcon} variant="outline" style={styles.button} onPress={restoreBackup} />
+        <Button
+          label={t('backup.backUp')}
+          icon={ArchiveIcon}
+          variant="outline"
+          style={styles.button}
+          onPress={saveBackup}
+        />
+        <Button
+          label={t('restore.restore')}
+          icon={ArchiveRestoreIcon}
+          variant="outline"
+          style={styles.button}
+          onPress={restoreBackup}
+        />
       </View>
     </Field>
   );

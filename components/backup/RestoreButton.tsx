@@ -6,5 +6,12 @@ import { useRestoreBackup } from './backup-hooks';
 
 export const RestoreButton = (): ReactElement => {
   const { t } = useTranslation();
-  return <Button label={t('restore.fromBackup')} icon={ArchiveRestoreIcon} variant="outline" onPress={useRestoreBackup()} />;
+  return (
+    <Button
+      label={t('restore.fromBackup')}
+      icon={ArchiveRestoreIcon}
+      variant="outline"
+      onPress={useRestoreBackup()}
+    />
+  );
 };

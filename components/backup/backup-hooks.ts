@@ -5,7 +5,13 @@ import { useServices } from '../app/app-context';
 import { useServiceQuery } from '../app/queries';
 import { useShowDialog } from '../generic/DialogProvider';
 import { useSingleFlight } from '../generic/use-single-flight';
-import { describeFailure, describePickedBackup, describeRestoreResult, describeSavedBackup, joinParagraphs } from './backup-messages';
+import {
+  describeFailure,
+  describePickedBackup,
+  describeRestoreResult,
+  describeSavedBackup,
+  joinParagraphs,
+} from './backup-messages';
 import { useProgressTask } from './use-progress-task';
 
 export const useBackupStatus = (): BackupStatus | undefined =>
@@ -24,11 +30,17 @@ export const useSaveBackup = (): (() => Promise<void>) => {
         return backup.saveBackup(options);
       });
       if (contents) {
-        showDialog({ title: t('backup.savedTitle'), message: describeSavedBackup(contents) });
+        showDialog({
+          title: t('backup.savedTitle'),
+          message: describeSavedBackup(contents),
+        });
       }
     } catch (error) {
       logError('save a backup', error);
-      showDialog({ title: t('backup.failedTitle'), message: t('backup.failed', { advice: describeFailure(error) }) });
+      showDialog({
+        title: t('backup.failedTitle'),
+        message: t('backup.failed', { advice: describeFailure(error) }),
+      });
     }
   });
 };
@@ -42,30 +54,40 @@ export const useRestoreBackup = (): (() => Promise<void>) => {
   return useSingleFlight(async () => {
     let isConfirmed = false;
     try {
-      const result = await runTask(t('restore.checking'), (options, startStep) =>
-        backup.restoreBackup({
-          ...options,
-          confirmRestore: async (contents, isAppEmpty) => {
-            isConfirmed = await showDialog({
-              title: t('restore.confirmTitle'),
-              message: describePickedBackup(contents, isAppEmpty),
-              confirmLabel: t('restore.restore'),
-            });
-            startStep(t(isConfirmed ? 'restore.progress' : 'backup.cancelling'));
-            return isConfirmed;
-          },
-        }),
+      const result = await runTask(
+        t('restore.checking'),
+        (options, startStep) =>
+          backup.restoreBackup({
+            ...options,
+            confirmRestore: async (contents, isAppEmpty) => {
+              isConfirmed = await showDialog({
+                title: t('restore.confirmTitle'),
+                message: describePickedBackup(contents, isAppEmpty),
+                confirmLabel: t('restore.restore'),
+              });
+              startStep(
+                t(isConfirmed ? 'restore.progress' : 'backup.cancelling'),
+              );
+              return isConfirmed;
+            },
+          }),
       );
       if (result) {
         showDialog(describeRestoreResult(result));
       } else if (isConfirmed) {
-        showDialog({ title: t('restore.stoppedTitle'), message: t('restore.stopped') });
+        showDialog({
+          title: t('restore.stoppedTitle'),
+          message: t('restore.stopped'),
+        });
       }
     } catch (error) {
       logError('restore a backup', error);
       showDialog({
         title: t(isConfirmed ? 'restore.stoppedTitle' : 'restore.failedTitle'),
-        message: joinParagraphs(describeFailure(error), t(isConfirmed ? 'restore.stopped' : 'restore.unchanged')),
+        message: joinParagraphs(
+          describeFailure(error),
+          t(isConfirmed ? 'restore.stopped' : 'restore.unchanged'),
+        ),
       });
     }
   });

@@ -1,24 +1,37 @@
 import { compact } from 'es-toolkit/array';
 import { BackupError } from '../../formats/backup/backup-error';
 import { MAX_PHOTO_COUNT } from '../../models/find';
-import type { BackupContents, RestoreResult } from '../../services/backup/types';
+import type {
+  BackupContents,
+  RestoreResult,
+} from '../../services/backup/types';
 import { i18n } from '../../translation';
 import { formatDate } from '../../translation/locale-formats';
 import { getFailureAdvice } from '../forms/failure-messages';
 
 type DialogTexts = { title: string; message: string };
 
-const joinSentences = (...sentences: (string | false)[]): string => compact(sentences).join(' ');
-export const joinParagraphs = (...paragraphs: (string | false)[]): string => compact(paragraphs).join('\n\n');
+const joinSentences = (...sentences: (string | false)[]): string =>
+  compact(sentences).join(' ');
+export const joinParagraphs = (...paragraphs: (string | false)[]): string =>
+  compact(paragraphs).join('\n\n');
 
 /** "1 land, 2 events and 3 finds"; empty if every count is 0. */
-const formatCounts = ({ lands, ...counts }: RestoreResult['addedCounts']): string => {
+const formatCounts = ({
+  lands,
+  ...counts
+}: RestoreResult['addedCounts']): string => {
   const items = compact([
     lands > 0 && i18n.t('backup.lands', { count: lands }),
-    ...(['events', 'passes', 'finds', 'photos'] as const).map(name => counts[name] > 0 && i18n.t(`counts.${name}`, { count: counts[name] })),
+    ...(['events', 'passes', 'finds', 'photos'] as const).map(
+      name =>
+        counts[name] > 0 && i18n.t(`counts.${name}`, { count: counts[name] }),
+    ),
   ]);
   const last = items.pop() ?? '';
-  return items.length === 0 ? last : i18n.t('backup.list', { first: items.join(', '), last });
+  return items.length === 0
+    ? last
+    : i18n.t('backup.list', { first: items.join(', '), last });
 };
 
 const formatSize = (sizeBytes: number): string =>
@@ -26,25 +39,52 @@ const formatSize = (sizeBytes: number): string =>
     ? i18n.t('backup.megabytes', { size: Math.ceil(sizeBytes / 1e6) })
     : i18n.t('backup.gigabytes', { size: Math.ceil(sizeBytes / 1e8) / 10 });
 
-const describeContents = ({ counts, missingPhotoCount }: BackupContents): string =>
+const describeContents = ({
+  counts,
+  missingPhotoCount,
+}: BackupContents): string =>
   counts.lands === 0
     ? i18n.t('backup.onlySettings')
-    : i18n.t('backup.contents', { list: formatCounts({ ...counts, photos: counts.photos - missingPhotoCount }) });
+    : i18n.t('backup.contents', {
+        list: formatCounts({
+          ...counts,
+          photos: counts.photos - missingPhotoCount,
+        }),
+      });
 
 export const describeSavedBackup = (contents: BackupContents): string =>
   joinParagraphs(
-    joinSentences(describeContents(contents), contents.counts.finds > 0 && i18n.t('backup.privacy')),
-    contents.missingPhotoCount > 0 && i18n.t('backup.unreadPhotos', { count: contents.missingPhotoCount }),
+    joinSentences(
+      describeContents(contents),
+      contents.counts.finds > 0 && i18n.t('backup.privacy'),
+    ),
+    contents.missingPhotoCount > 0 &&
+      i18n.t('backup.unreadPhotos', { count: contents.missingPhotoCount }),
   );
 
-export const describePickedBackup = (contents: BackupContents, isAppEmpty: boolean): string =>
+export const describePickedBackup = (
+  contents: BackupContents,
+  isAppEmpty: boolean,
+): string =>
   joinParagraphs(
-    joinSentences(i18n.t('restore.createdAt', { time: formatDate(new Date(contents.createdAt), 'dateAndTime') }), describeContents(contents)),
-    contents.missingPhotoCount > 0 && i18n.t('restore.missingPhotos', { count: contents.missingPhotoCount }),
+    joinSentences(
+      i18n.t('restore.createdAt', {
+        time: formatDate(new Date(contents.createdAt), 'dateAndTime'),
+      }),
+      describeContents(contents),
+    ),
+    contents.missingPhotoCount > 0 &&
+      i18n.t('restore.missingPhotos', { count: contents.missingPhotoCount }),
     !isAppEmpty && i18n.t('restore.mergeRule'),
   );
 
-export const describeRestoreResult = ({ addedCounts, missingPhotoCount, excessPhotoCount, duplicateNumberCount, areSettingsRestored }: RestoreResult): DialogTexts => {
+export const describeRestoreResult = ({
+  addedCounts,
+  missingPhotoCount,
+  excessPhotoCount,
+  duplicateNumberCount,
+  areSettingsRestored,
+}: RestoreResult): DialogTexts => {
   const list = formatCounts(addedCounts);
   const changes = joinSentences(
     list !== '' && i18n.t('restore.added', { list }),
@@ -52,13 +92,21 @@ export const describeRestoreResult = ({ addedCounts, missingPhotoCount, excessPh
     addedCounts.passes > 0 && i18n.t('restore.redrawing'),
   );
   return {
-    title: i18n.t(changes === '' ? 'restore.nothingAddedTitle' : 'restore.doneTitle'),
+    title: i18n.t(
+      changes === '' ? 'restore.nothingAddedTitle' : 'restore.doneTitle',
+    ),
     message:
       joinParagraphs(
         changes,
-        missingPhotoCount > 0 && i18n.t('restore.missingPhotos', { count: missingPhotoCount }),
-        excessPhotoCount > 0 && i18n.t('restore.excessPhotos', { count: excessPhotoCount, maxCount: MAX_PHOTO_COUNT }),
-        duplicateNumberCount > 0 && i18n.t('restore.duplicateNumbers', { count: duplicateNumberCount }),
+        missingPhotoCount > 0 &&
+          i18n.t('restore.missingPhotos', { count: missingPhotoCount }),
+        excessPhotoCount > 0 &&
+          i18n.t('restore.excessPhotos', {
+            count: excessPhotoCount,
+            maxCount: MAX_PHOTO_COUNT,
+          }),
+        duplicateNumberCount > 0 &&
+          i18n.t('restore.duplicateNumbers', { count: duplicateNumberCount }),
       ) || i18n.t('restore.nothingAdded'),
   };
 };
@@ -75,7 +123,9 @@ export const describeFailure = (error: unknown): string => {
     case 'invalid-record':
       return i18n.t('restore.failures.invalid-record', failure);
     case 'insufficient-space':
-      return i18n.t('restore.failures.insufficient-space', { size: formatSize(failure.missingBytes) });
+      return i18n.t('restore.failures.insufficient-space', {
+        size: formatSize(failure.missingBytes),
+      });
     default:
       return i18n.t(`restore.failures.${failure.code}`);
   }

@@ -7,7 +7,10 @@ import { useRequiredContext } from '../generic/use-required-context';
 /** Resolves null if the user cancels. `startStep` replaces the title and resets the progress. */
 type RunTask = <Result>(
   title: string,
-  run: (options: Required<TaskOptions>, startStep: (title: string) => void) => Promise<Result>,
+  run: (
+    options: Required<TaskOptions>,
+    startStep: (title: string) => void,
+  ) => Promise<Result>,
 ) => Promise<Result | null>;
 
 /**

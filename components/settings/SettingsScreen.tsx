@@ -25,9 +25,15 @@ const settingsFormSchema = settingsSchema.extend({
   defaultSwathM: swathEntrySchema,
 });
 
-const toFormValues = (settings: Settings): z.input<typeof settingsFormSchema> => ({
+const toFormValues = (
+  settings: Settings,
+): z.input<typeof settingsFormSchema> => ({
   ...settings,
-  defaultSwathM: createSwathEntry(settings.defaultSwathM, settings.units, decimalSeparator),
+  defaultSwathM: createSwathEntry(
+    settings.defaultSwathM,
+    settings.units,
+    decimalSeparator,
+  ),
 });
 
 export const SettingsScreen = (): ReactElement => {
@@ -41,7 +47,10 @@ export const SettingsScreen = (): ReactElement => {
   const values = form.watch();
 
   // A restore changes the settings while the form is open.
-  useEffect(() => settings.store.subscribe(saved => form.reset(toFormValues(saved))), [form, settings]);
+  useEffect(
+    () => settings.store.subscribe(saved => form.reset(toFormValues(saved))),
+    [form, settings],
+  );
 
   const changeUnits = (units: UnitSystem): void => {
     const swathM = swathEntrySchema.safeParse(values.defaultSwathM).data;

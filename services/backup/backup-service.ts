@@ -102,10 +102,14 @@ export const createBackupService = (
       missingPhotoCount,
     } = backup;
     const isAppEmpty = (await countLands(database)) === 0;
-    return (await confirmRestore({
-      createdAt,
-      counts,
-      missingPhotoCount }, isAppEmpty))
+    return (await confirmRestore(
+      {
+        createdAt,
+        counts,
+        missingPhotoCount,
+      },
+      isAppEmpty,
+    ))
       ? applyBackup(backup, isAppEmpty, options)
       : null;
   };

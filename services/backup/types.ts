@@ -13,7 +13,8 @@ export type BackupContents = {
 export type RestoreOptions = TaskOptions & {
   /** Called once the whole file is valid. Progress then starts again from 0. */
   confirmRestore: (
-    contents: BackupContents, isAppEmpty: boolean,
+    contents: BackupContents,
+    isAppEmpty: boolean,
   ) => Promise<boolean>;
 };
 

@@ -14,7 +14,8 @@ export const backupTexts = {
     onlySettings: 'It holds only settings.',
     privacy: 'Anyone with the file can see your exact find spots.',
     unreadPhotos_one: '1 photo is no longer on this phone, and was left out.',
-    unreadPhotos_other: '{{count, number}} photos are no longer on this phone, and were left out.',
+    unreadPhotos_other:
+      '{{count, number}} photos are no longer on this phone, and were left out.',
     lands_one: '{{count, number}} land',
     lands_other: '{{count, number}} lands',
     list: '{{first}} and {{last}}',
@@ -33,32 +34,47 @@ export const backupTexts = {
     progress: 'Restoring…',
     confirmTitle: 'Restore this backup?',
     createdAt: 'Made on {{time}}.',
-    mergeRule: 'Whatever this phone lacks will be added, including anything you have deleted since. Nothing here will be changed or removed.',
+    mergeRule:
+      'Whatever this phone lacks will be added, including anything you have deleted since. Nothing here will be changed or removed.',
     doneTitle: 'Backup restored',
     added: 'Added {{list}}.',
     settingsRestored: 'Your settings are restored.',
     redrawing: 'Covered ground can take a while to appear.',
     nothingAddedTitle: 'Nothing to add',
     nothingAdded: 'This phone already has everything in this backup.',
-    missingPhotos_one: '1 photo is missing from the file, and can’t be restored.',
-    missingPhotos_other: '{{count, number}} photos are missing from the file, and can’t be restored.',
-    excessPhotos_one: '1 photo was left out, because its find already has {{maxCount}}.',
-    excessPhotos_other: '{{count, number}} photos were left out, because a find can have only {{maxCount}}.',
-    duplicateNumbers_one: 'Finds keep their numbers, so 1 find shares its number with another on this phone.',
-    duplicateNumbers_other: 'Finds keep their numbers, so {{count, number}} finds share theirs with others on this phone.',
+    missingPhotos_one:
+      '1 photo is missing from the file, and can’t be restored.',
+    missingPhotos_other:
+      '{{count, number}} photos are missing from the file, and can’t be restored.',
+    excessPhotos_one:
+      '1 photo was left out, because its find already has {{maxCount}}.',
+    excessPhotos_other:
+      '{{count, number}} photos were left out, because a find can have only {{maxCount}}.',
+    duplicateNumbers_one:
+      'Finds keep their numbers, so 1 find shares its number with another on this phone.',
+    duplicateNumbers_other:
+      'Finds keep their numbers, so {{count, number}} finds share theirs with others on this phone.',
     stoppedTitle: 'Restore not finished',
-    stopped: 'What has been added so far is safe. Restore the same file again to add the rest.',
+    stopped:
+      'What has been added so far is safe. Restore the same file again to add the rest.',
     failedTitle: 'Couldn’t restore',
     unchanged: 'Nothing has been changed.',
     failures: {
-      foreign: 'This file isn’t a Swathmap backup. Choose a zip file that you saved with Back up.',
-      truncated: 'This file is incomplete. Copy or download it again, or choose another backup.',
-      damaged: 'This file is damaged. Copy or download it again, or choose another backup.',
+      foreign:
+        'This file isn’t a Swathmap backup. Choose a zip file that you saved with Back up.',
+      truncated:
+        'This file is incomplete. Copy or download it again, or choose another backup.',
+      damaged:
+        'This file is damaged. Copy or download it again, or choose another backup.',
       encrypted: 'This file has a password. Choose a copy without one.',
-      newer: 'This backup was made by a newer version of Swathmap. Update the app to restore it.',
-      'unsafe-path': 'This file isn’t safe to open, because it would write outside its own folder, to “{{name}}”.',
-      'invalid-record': 'This backup has an invalid record: {{field}}, on line {{lineNumber, number}} of {{fileName}}. Choose another backup.',
-      'insufficient-space': 'Your phone doesn’t have enough free storage. Free at least {{size}}, then try again.',
+      newer:
+        'This backup was made by a newer version of Swathmap. Update the app to restore it.',
+      'unsafe-path':
+        'This file isn’t safe to open, because it would write outside its own folder, to “{{name}}”.',
+      'invalid-record':
+        'This backup has an invalid record: {{field}}, on line {{lineNumber, number}} of {{fileName}}. Choose another backup.',
+      'insufficient-space':
+        'Your phone doesn’t have enough free storage. Free at least {{size}}, then try again.',
     },
   },
 } as const;

@@ -1,0 +1,252 @@
+import { toTimestamp } from '../../../models/timestamp';
+import { expectConsistentStorage } from '../storage-invariants';
+import {
+  createTestApp,
+  EVENT_INPUT,
+  LAND_INPUT,
+  matchLineArea,
+} from '../test-app';
+import type { TestApp } from '../test-app';
+import {
+  createEmptyApp,
+  readUserData,
+  restoreBackup,
+  saveBackup,
+  unzipFiles,
+  ZERO_COUNTS,
+  zipFiles,
+} from './support';
+
+let app: TestApp;
+beforeEach(async () => {
+  app = await createTestApp();
+});
+
+const readFindNumbers = async ({ device }: TestApp) =>
+  (
+    await device.storage.queryRows(
+      'SELECT findNumber FROM finds ORDER BY rowid',
+    )
+  ).map(row => row.findNumber);
+
+test('declining the confirmation, which has the contents, changes nothing', async () => {
+  await app.recordLine([0, 0], [10, 0]);
+  await app.saveFindWithPhotos(2);
+  const target = await createEmptyApp();
+  const expectedData = await readUserData(target);
+  const confirmRestore = jest.fn(async () => false);
+
+  expect(
+    await restoreBackup(target, await saveBackup(app), { confirmRestore }),
+  ).toBeNull();
+  expect(confirmRestore).toHaveBeenCalledWith(
+    {
+      createdAt: toTimestamp(app.device.clock.getTimeMs()),
+      counts: {
+        lands: 1,
+        events: 1,
+        passes: 1,
+        points: await app.countRows('track_points'),
+        finds: 1,
+        photos: 2,
+      },
+      missingPhotoCount: 0,
+    },
+    true,
+  );
+  expect(await readUserData(target)).toEqual(expectedData);
+  expect(target.device.storage.files.listTemporaryPaths()).toEqual([]);
+});
+
+test('keeps every edit, trim, move and setting made since the backup', async () => {
+  await app.recordLine([0, 0], [20, 0]);
+  const { findId, photos } = await app.saveFindWithPhotos(1);
+  const archive = await saveBackup(app);
+  const otherLandId = await app.lands.createLand(LAND_INPUT);
+  const [pass] = (await app.getEvent()).passes;
+  await app.settings.updateSettings({ units: 'imperial' });
+  await app.lands.updateLand(app.landId, { ...LAND_INPUT, name: 'Renamed' });
+  await app.events.updateEvent(app.eventId, { ...EVENT_INPUT, swathM: 3 });
+  await app.finds.saveFind(app.createDraft({ findId, photos, type: 'relic' }));
+  await app.passes.trimPass(pass, {
+    startedAt: pass.startedAt,
+    endedAt: toTimestamp(Date.parse(pass.startedAt) + 4000),
+  });
+  await app.passes.movePass(
+    pass,
+    await app.events.createEvent(otherLandId, EVENT_INPUT),
+  );
+  const expectedData = await readUserData(app);
+
+  expect(await restoreBackup(app, archive)).toMatchObject({
+    addedCounts: ZERO_COUNTS,
+    areSettingsRestored: false,
+  });
+  expect(await readUserData(app)).toEqual(expectedData);
+});
+
+test('adds a deleted pass, find and photo to an event that has moved to another land', async () => {
+  await app.recordLine([0, 0], [20, 0]);
+  await app.recordLine([20, 5], [0, 5]);
+  const keptFind = await app.saveFindWithPhotos(2);
+  const deletedFind = await app.saveFindWithPhotos(1);
+  const archive = await saveBackup(app);
+  await app.events.moveEvent(
+    app.eventId,
+    await app.lands.createLand(LAND_INPUT),
+  );
+  const expectedData = await readUserData(app);
+  await app.passes.deletePass((await app.getEvent()).passes[0]);
+  await app.finds.saveFind(
+    app.createDraft({ ...keptFind, photos: keptFind.photos.slice(0, 1) }),
+  );
+  await app.finds.deleteFind(deletedFind.findId);
+
+  expect((await restoreBackup(app, archive))?.addedCounts).toEqual({
+    ...ZERO_COUNTS,
+    passes: 1,
+    finds: 1,
+    photos: 2,
+  });
+  expect(await readUserData(app)).toEqual(expectedData);
+  await expectConsistentStorage(app);
+});
+
+test('adds a deleted pass to the event that is recording, which continues', async () => {
+  await app.recordLine([0, 10], [20, 10]);
+  const archive = await saveBackup(app);
+  await app.passes.deletePass((await app.getEvent()).passes[0]);
+  await app.recording.recordEvent(app.eventId);
+  await app.device.walkLine([0, 0], [10, 0]);
+  await restoreBackup(app, archive);
+  await app.device.walkLine([10, 0], [20, 0]);
+  await app.recording.stopEvent(app.eventId);
+
+  await expectConsistentStorage(app);
+  expect(await app.getEvent()).toMatchObject({
+    passCount: 2,
+    distanceM: expect.closeTo(40, 0),
+  });
+});
+
+test('never gives a find more than ten photos', async () => {
+  const { findId } = await app.saveFindWithPhotos(3);
+  const archive = await saveBackup(app);
+  await app.saveFindWithPhotos(9, { findId });
+
+  expect(await restoreBackup(app, archive)).toMatchObject({
+    addedCounts: { photos: 1 },
+    excessPhotoCount: 2,
+  });
+  expect(await app.countRows('photos')).toBe(10);
+  await expectConsistentStorage(app);
+});
+
+test('replaces the lost file of a stored photo', async () => {
+  await app.saveFindWithPhotos(1);
+  const archive = await saveBackup(app);
+  const expectedData = await readUserData(app);
+  app.device.storage.photoFiles.clear();
+  await restoreBackup(app, archive);
+  expect(await readUserData(app)).toEqual(expectedData);
+});
+
+test('reports a photo that the file lacks, and a complete file adds it later', async () => {
+  const { photos } = await app.saveFindWithPhotos(2);
+  const archive = await saveBackup(app);
+  const files = await unzipFiles(archive);
+  delete files[photos[1].localUri];
+  const target = await createEmptyApp();
+
+  expect(await restoreBackup(target, await zipFiles(files))).toMatchObject({
+    addedCounts: { finds: 1, photos: 1 },
+    missingPhotoCount: 1,
+  });
+  await expectConsistentStorage(target);
+  await restoreBackup(target, archive);
+  expect(await readUserData(target)).toEqual(await readUserData(app));
+});
+
+test('finds keep their numbers, and new ones continue above the highest ever assigned', async () => {
+  await app.finds.saveFind(app.createDraft());
+  await app.finds.saveFind(app.createDraft());
+  await app.finds.deleteFind(await app.finds.saveFind(app.createDraft()));
+  const target = await createTestApp();
+  await target.finds.saveFind(target.createDraft());
+
+  expect(await restoreBackup(target, await saveBackup(app))).toMatchObject({
+    duplicateNumberCount: 1,
+  });
+  await target.finds.saveFind(target.createDraft());
+  expect(await readFindNumbers(target)).toEqual([1, 1, 2, 4]);
+});
+
+describe('after a backup that held the first 20 m of a 40 m pass', () => {
+  let target: TestApp;
+  let olderArchive: Buffer;
+  let newerArchive: Buffer;
+  beforeEach(async () => {
+    await app.recording.recordEvent(app.eventId);
+    await app.device.walkLine([0, 0], [20, 0]);
+    olderArchive = await saveBackup(app);
+    await app.device.walkLine([20, 0], [40, 0]);
+    newerArchive = await saveBackup(app);
+    target = await createEmptyApp();
+    target.device.clock.setTimeMs(app.device.clock.getTimeMs());
+    await restoreBackup(target, olderArchive);
+  });
+
+  const expectLineLength = async (eventId: string, lengthM: number) => {
+    await expectConsistentStorage(target);
+    expect(await target.getEvent(eventId)).toMatchObject({
+      passCount: 1,
+      coveredAreaM2: matchLineArea(lengthM),
+    });
+  };
+
+  test('the newer backup completes the pass, and the older one does not shorten it', async () => {
+    await restoreBackup(target, newerArchive);
+    await restoreBackup(target, olderArchive);
+    await expectLineLength(app.eventId, 40);
+    expect((await target.getEvent(app.eventId)).durationS).toBe(
+      (await app.getEvent()).durationS,
+    );
+  });
+
+  test('a pass that has moved to a finished event is completed there, and stays closed', async () => {
+    const eventId = await target.events.createEvent(app.landId, EVENT_INPUT);
+    await target.passes.movePass(
+      (await target.getEvent(app.eventId)).passes[0],
+      eventId,
+    );
+    await target.recording.finishEvent(eventId);
+    await restoreBackup(target, newerArchive);
+    await expectLineLength(eventId, 40);
+    expect(await target.getEvent(eventId)).toMatchObject({
+      status: 'finished',
+      passes: [{ endedAt: expect.any(String) }],
+    });
+  });
+
+  test('a trim made on this phone survives the completion', async () => {
+    const [pass] = (await target.getEvent(app.eventId)).passes;
+    await target.passes.trimPass(pass, {
+      startedAt: pass.startedAt,
+      endedAt: toTimestamp(Date.parse(pass.startedAt) + 8000),
+    });
+    const { distanceM } = await target.getEvent(app.eventId);
+    await restoreBackup(target, newerArchive);
+    await expectLineLength(app.eventId, distanceM);
+    expect(await target.countRows('track_points')).toBe(
+      await app.countRows('track_points'),
+    );
+  });
+
+  test('a pass that this phone has continued keeps its own points', async () => {
+    await target.recordLine([20, 0], [25, 0], app.eventId);
+    const expectedData = await readUserData(target);
+    await restoreBackup(target, newerArchive);
+    expect(await readUserData(target)).toEqual(expectedData);
+    expect(await target.countRows('staged_points')).toBe(0);
+  });
+});
