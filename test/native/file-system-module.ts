@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 const containerDirectories = [];
 
@@ -11,17 +12,23 @@ afterEach(() => {
 });
 
 /** The native module of react-native-fs over a real directory, whose path needs URI encoding. */
-export const createFileSystemModule = () => {
+export const createFileSystemModule = (platform = 'ios') => {
   const containerDirectory = fs.mkdtempSync(
     path.join(os.tmpdir(), 'swathmap é '),
   );
   containerDirectories.push(containerDirectory);
   const documentDirectory = path.join(containerDirectory, 'Documents');
   const temporaryDirectory = path.join(containerDirectory, 'tmp');
+  const cacheDirectory = path.join(containerDirectory, 'Caches');
   fs.mkdirSync(temporaryDirectory);
+  fs.mkdirSync(cacheDirectory);
+  // Android opens a stream through `Uri.parse("file://" + path)`.
+  const resolveStreamPath = filePath =>
+    platform === 'android' ? fileURLToPath(`file://${filePath}`) : filePath;
 
   return {
     documentDirectory,
+    cacheDirectory,
     listTemporaryFiles: () => fs.readdirSync(temporaryDirectory).sort(),
     createTemporaryFile: (fileName, content = '') => {
       const filePath = path.join(temporaryDirectory, fileName);
@@ -31,6 +38,22 @@ export const createFileSystemModule = () => {
     RNFSManager: {
       RNFSDocumentDirectoryPath: documentDirectory,
       RNFSTemporaryDirectoryPath: temporaryDirectory,
+      RNFSCachesDirectoryPath: cacheDirectory,
+      getFSInfo: async () => ({ totalSpace: 64e9, freeSpace: 5e9 }),
+      stat: filePath => fs.promises.stat(filePath),
+      read: async (filePath, length, position) =>
+        fs
+          .readFileSync(resolveStreamPath(filePath))
+          .toString('base64', position, position + length),
+      writeFile: (filePath, base64) =>
+        fs.promises.writeFile(resolveStreamPath(filePath), base64, 'base64'),
+      appendFile: (filePath, base64) =>
+        fs.promises.appendFile(resolveStreamPath(filePath), base64, 'base64'),
+      copyFile: (sourcePath, targetPath) =>
+        fs.promises.copyFile(
+          resolveStreamPath(sourcePath),
+          resolveStreamPath(targetPath),
+        ),
       mkdir: jest.fn(directory =>
         fs.promises.mkdir(directory, { recursive: true }),
       ),
