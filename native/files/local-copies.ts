@@ -1,7 +1,7 @@
 import { keepLocalCopy } from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
 import { deletePath } from './delete-path';
-import { toFilePath } from '../../services/files/paths';
+import { getParentDirectory, toFilePath } from '../../services/files/paths';
 
 /** `keepLocalCopy` writes to a new cache directory with a random name. This name identifies it. */
 const LOCAL_COPY_NAME = 'swathmap-picked-file';
@@ -27,7 +27,9 @@ export const copyPickedFile = async (
     if (copy.status === 'error') {
       throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
     }
-    await RNFS.moveFile(toFilePath(copy.localUri), targetPath);
+    const copyPath = toFilePath(copy.localUri);
+    await RNFS.moveFile(copyPath, targetPath);
+    await deletePath(getParentDirectory(copyPath));
   } finally {
     await deleteLocalCopies();
   }
