@@ -91,7 +91,10 @@ export const createFakeFiles = (storage: StorageControls) => {
         }
         const pickedFile = { name: file.name, sizeBytes: file.bytes.length };
         await onPicked?.(pickedFile);
-        await fileSystem.appendBytes(targetPath, file.bytes);
+        await fileSystem.appendBase64(
+          targetPath,
+          file.bytes.toString('base64'),
+        );
         return pickedFile;
       },
       saveFile: async (path, mimeType) => {

@@ -1,11 +1,16 @@
 import { emitNativeEvent, flushPromises } from '../native-modules';
 import { loadFileAdapters } from './file-modules';
 
-const emitProgress = (fractions: number[]) => fractions.forEach(progress => emitNativeEvent('zipArchiveProgressEvent', { progress }));
+const emitProgress = (fractions: number[]) =>
+  fractions.forEach(progress =>
+    emitNativeEvent('zipArchiveProgressEvent', { progress }),
+  );
 
 it('derives zip progress from the number of events, whose values Android reports as 1', async () => {
   const { archiver, RNZipArchive } = await loadFileAdapters('android');
-  RNZipArchive.zipFiles.mockImplementation(async () => emitProgress([0, 1, 1, 1]));
+  RNZipArchive.zipFiles.mockImplementation(async () =>
+    emitProgress([0, 1, 1, 1]),
+  );
   const onProgress = jest.fn();
   await archiver.createArchive(['/a', '/b'], '/c.zip', { onProgress });
   emitProgress([0.3]);
@@ -17,10 +22,14 @@ it('derives zip progress from the number of events, whose values Android reports
 it('after an abort, rejects only when the native worker has stopped', async () => {
   const { archiver, RNZipArchive } = await loadFileAdapters('ios');
   let rejectUnzip;
-  RNZipArchive.unzip.mockReturnValue(new Promise((_resolve, reject) => (rejectUnzip = reject)));
+  RNZipArchive.unzip.mockReturnValue(
+    new Promise((_resolve, reject) => (rejectUnzip = reject)),
+  );
   const controller = new AbortController();
   const onRejected = jest.fn();
-  archiver.extractArchive('/c.zip', '/output', { signal: controller.signal }).catch(onRejected);
+  archiver
+    .extractArchive('/c.zip', '/output', { signal: controller.signal })
+    .catch(onRejected);
   await flushPromises();
   controller.abort();
   await flushPromises();
@@ -34,8 +43,20 @@ it('after an abort, rejects only when the native worker has stopped', async () =
 
 it('lists uncompressed sizes, and passes on a failed extraction', async () => {
   const { archiver, RNZipArchive } = await loadFileAdapters('ios');
-  RNZipArchive.listContents.mockResolvedValue([{ path: 'a', size: 9, compressedSize: 4, isDirectory: false, isEncrypted: true }]);
+  RNZipArchive.listContents.mockResolvedValue([
+    {
+      path: 'a',
+      size: 9,
+      compressedSize: 4,
+      isDirectory: false,
+      isEncrypted: true,
+    },
+  ]);
   RNZipArchive.unzip.mockRejectedValue(new Error('failed to read zip entry'));
-  expect(await archiver.listEntries('/c.zip')).toEqual([{ path: 'a', sizeBytes: 9, isEncrypted: true }]);
-  await expect(archiver.extractArchive('/c.zip', '/output', {})).rejects.toThrow('failed to read');
+  expect(await archiver.listEntries('/c.zip')).toEqual([
+    { path: 'a', sizeBytes: 9, isEncrypted: true },
+  ]);
+  await expect(
+    archiver.extractArchive('/c.zip', '/output', {}),
+  ).rejects.toThrow('failed to read');
 });

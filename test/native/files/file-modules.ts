@@ -11,7 +11,12 @@ export const loadFileAdapters = async (platform: 'android' | 'ios') => {
   const disk = createFileSystemModule(platform);
   const modules = {
     RNFSManager: disk.RNFSManager,
-    RNZipArchive: { zipFiles: jest.fn(), unzip: jest.fn(), listContents: jest.fn(), cancel: jest.fn() },
+    RNZipArchive: {
+      zipFiles: jest.fn(),
+      unzip: jest.fn(),
+      listContents: jest.fn(),
+      cancel: jest.fn(),
+    },
     RNDocumentPicker: {
       pick: jest.fn(),
       keepLocalCopy: jest.fn(),
@@ -25,7 +30,8 @@ export const loadFileAdapters = async (platform: 'android' | 'ios') => {
     },
   };
   installNativeModules(platform, modules);
-  const createNativeFiles: () => FileDependencies = require('../../../native/files').createNativeFiles;
+  const createNativeFiles: () => FileDependencies =
+    require('../../../native/files').createNativeFiles;
   const files = createNativeFiles();
   await files.fileSystem.createDirectory(files.fileSystem.temporaryDirectory);
 
@@ -36,7 +42,17 @@ export const loadFileAdapters = async (platform: 'android' | 'ios') => {
     fs.writeFileSync(path.join(directory, fileName), content);
     return pathToFileURL(path.join(directory, fileName)).href;
   };
-  const listCachePaths = (): string[] => fs.readdirSync(disk.cacheDirectory).map(name => path.join(disk.cacheDirectory, name));
+  const listCachePaths = (): string[] =>
+    fs
+      .readdirSync(disk.cacheDirectory)
+      .map(name => path.join(disk.cacheDirectory, name));
 
-  return { ...files, ...modules, disk, createNativeFiles, writeLocalCopy, listCachePaths };
+  return {
+    ...files,
+    ...modules,
+    disk,
+    createNativeFiles,
+    writeLocalCopy,
+    listCachePaths,
+  };
 };

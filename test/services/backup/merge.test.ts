@@ -46,7 +46,7 @@ test('declining the confirmation, which has the contents, changes nothing', asyn
         lands: 1,
         events: 1,
         passes: 1,
-        points: await app.countRows('track_points'),
+        points: await app.countPoints(),
         finds: 1,
         photos: 2,
       },
@@ -238,7 +238,7 @@ describe('after a backup that held the first 20 m of a 40 m pass', () => {
     await restoreBackup(target, newerArchive);
     await expectLineLength(app.eventId, distanceM);
     expect(await target.countRows('track_points')).toBe(
-      await app.countRows('track_points'),
+      await app.countPoints(),
     );
   });
 

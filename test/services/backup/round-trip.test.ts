@@ -126,7 +126,7 @@ const createLand = async (
   const landId = await app.lands.createLand({ ...input, center: null });
   await app.lands.setCoveredSince(landId, coveredSince);
   if (hasBoundary) {
-    await app.boundaries.saveBoundary(landId, [
+    await app.boundaries.setBoundary(landId, [
       toCoordinate([0, 0]),
       toCoordinate([20, 0]),
       toCoordinate([0, 20]),
