@@ -6,6 +6,7 @@ import type {
   FileDependencies,
   FileSystem,
 } from '../../services/files/file-dependencies';
+import { createMemoryDiscardFlag } from './memory-discard-flag';
 import { createZipArchiver } from './zip-archiver';
 
 export type NodeFileOptions = {
@@ -80,6 +81,7 @@ export const createNodeFiles = ({
   return {
     fileSystem,
     archiver: createZipArchiver(fileSystem),
+    discardFlag: createMemoryDiscardFlag(),
     dialogs: {
       pickFile: async (targetPath, onPicked) => {
         const pickedPath = getPickedPath?.();

@@ -8,7 +8,12 @@ import type {
 } from '../../services/files/file-dependencies';
 import { getBaseName, getParentDirectory } from '../../services/files/paths';
 
-const ZIP_OPTIONS = { useWebWorkers: false, checkSignature: true };
+const ZIP_OPTIONS = {
+  useWebWorkers: false,
+  checkSignature: true,
+  // The native library also lists unsafe paths, and rejects them only on extraction.
+  filenameValidation: 'tolerant',
+} as const;
 
 class PathReader extends Reader<string> {
   private readonly fileSystem: FileSystem;

@@ -1,5 +1,6 @@
 import type { FileDependencies } from '../../services/files/file-dependencies';
 import { archiver } from './archiver';
+import { discardFlag } from './discard-flag';
 import { fileDialogs } from './file-dialogs';
 import { createFileSystem } from './file-system';
 
@@ -7,4 +8,5 @@ export const createNativeFiles = (): FileDependencies => ({
   fileSystem: createFileSystem(),
   archiver,
   dialogs: fileDialogs,
+  discardFlag,
 });

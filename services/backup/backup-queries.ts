@@ -1,4 +1,4 @@
-import type { Photo, TrackPoint } from '../../models';
+import type { Photo } from '../../models';
 import type { Database, SqlStatement } from '../dependencies';
 import { formatPlaceholders, queryFirstRow } from '../storage/sql';
 
@@ -74,13 +74,3 @@ export const readPassEventId = async (
       [passId],
     )
   )?.eventId;
-
-export const readLastPoint = (
-  database: Database,
-  passId: string,
-): Promise<Pick<TrackPoint, 'id' | 'sequence'> | null> =>
-  queryFirstRow(
-    database,
-    'SELECT id, sequence FROM track_points WHERE passId = ? ORDER BY sequence DESC LIMIT 1',
-    [passId],
-  );

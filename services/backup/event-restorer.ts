@@ -3,7 +3,8 @@ import type { PointRow, RecordValue } from '../../formats/backup/version-1';
 import type { MeasuredPass, SearchEvent } from '../../models';
 import { EMPTY_PASS_MEASUREMENTS } from '../../models/pass';
 import { closePausedPass } from '../../models/pass-order';
-import { readLastPoint, readPassEventId } from './backup-queries';
+import { readPointRange } from '../storage/point-queries';
+import { readPassEventId } from './backup-queries';
 import type { RestoreContext } from './restore-context';
 
 type StagedPass = {
@@ -36,13 +37,6 @@ export const createEventRestorer = async (
     pass: MeasuredPass,
     eventId: string,
   ): Promise<StagedPass | null> => {
-    const lastPoint = await readLastPoint(database, pass.id);
-    if (
-      (backup.lastSequenceByPassId.get(pass.id) ?? 0) <=
-      (lastPoint?.sequence ?? 0)
-    ) {
-      return null;
-    }
     const { status, passes } = await eventStore.requireEvent(eventId);
     const storedPass = passes.find(({ id }) => id === pass.id);
     if (
@@ -51,6 +45,20 @@ export const createEventRestorer = async (
     ) {
       return null;
     }
+    const { firstSequence, pointCount } = await readPointRange(
+      database,
+      'track_points',
+      pass.id,
+      null,
+    );
+    const lastSequence = firstSequence + pointCount - 1;
+    if ((backup.lastSequenceByPassId.get(pass.id) ?? 0) <= lastSequence) {
+      return null;
+    }
+    const [lastPoint] = await eventStore.readPoints(pass.id, {
+      firstSequence: lastSequence,
+      pointCount: 1,
+    });
     return {
       pass: {
         ...(storedPass.endedAt === null ? pass : closePausedPass(pass)),

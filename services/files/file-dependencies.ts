@@ -78,8 +78,15 @@ export type FileDialogs = {
   shareContent: (content: SharedContent) => Promise<void>;
 };
 
+/** Records that the stored find draft was discarded. Once cleared, it can be set on a full disk. */
+export type DiscardFlag = {
+  readValue: () => Promise<boolean>;
+  writeValue: (isSet: boolean) => Promise<void>;
+};
+
 export type FileDependencies = {
   fileSystem: FileSystem;
   archiver: Archiver;
   dialogs: FileDialogs;
+  discardFlag: DiscardFlag;
 };

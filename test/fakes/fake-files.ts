@@ -1,4 +1,5 @@
 import { mapValues } from 'es-toolkit/object';
+import { createMemoryDiscardFlag } from '../../dev/files/memory-discard-flag';
 import {
   createMemoryFileSystem,
   takeTemporaryFile,
@@ -30,6 +31,7 @@ const createLazyArchiver = (fileSystem: FileSystem): Archiver => {
 /** Temporary files, which outlive a process, and the user's responses to the file dialogs. */
 export const createFakeFiles = (storage: StorageControls) => {
   const chunksByPath = new Map<string, Uint8Array[]>();
+  const discardFlag = createMemoryDiscardFlag();
   const controls = {
     /** The files of the next picks. With none, the user cancels. */
     queuedPicks: [] as FakeFile[],
@@ -115,6 +117,7 @@ export const createFakeFiles = (storage: StorageControls) => {
       fileSystem,
       archiver: createLazyArchiver(fileSystem),
       dialogs: guardMethods(dialogs),
+      discardFlag: guardMethods(discardFlag),
     };
   };
 

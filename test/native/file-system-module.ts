@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 const containerDirectories = [];
 
-afterEach(() => {
+afterAll(() => {
   containerDirectories
     .splice(0)
     .forEach(directory => fs.rmSync(directory, { recursive: true }));

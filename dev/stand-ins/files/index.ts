@@ -9,6 +9,7 @@ import { selectFiles } from './file-input';
 import { temporaryFiles } from './temporary-files';
 
 const SHARED_TEXT_FILE_NAME = 'shared-text.txt';
+const DISCARD_FLAG_KEY = 'swathmap-draft-discarded';
 
 const downloadFile = (
   fileName: string,
@@ -49,6 +50,11 @@ export const createBrowserFiles = (): FileDependencies => {
   return {
     fileSystem,
     archiver: createZipArchiver(fileSystem),
+    discardFlag: {
+      readValue: async () => localStorage.getItem(DISCARD_FLAG_KEY) === 'true',
+      writeValue: async isSet =>
+        localStorage.setItem(DISCARD_FLAG_KEY, String(isSet)),
+    },
     dialogs: {
       pickFile: async (targetPath, onPicked) => {
         const [file] = await selectFiles();

@@ -48,3 +48,14 @@ it('deletes the files of an earlier process, and no other cache content', async 
     fileSystem.temporaryDirectory,
   ]);
 });
+
+it('sets the discard flag without creating a file', async () => {
+  const { discardFlag, RNFSManager } = await loadFileAdapters('android');
+  expect(await discardFlag.readValue()).toBe(false);
+  for (const isSet of [false, true, false]) {
+    RNFSManager.mkdir.mockClear();
+    await discardFlag.writeValue(isSet);
+    expect(await discardFlag.readValue()).toBe(isSet);
+    expect(RNFSManager.mkdir).toHaveBeenCalledTimes(isSet ? 0 : 1);
+  }
+});
