@@ -18,8 +18,10 @@ export const completeComputation = <Result>(
   return step.value;
 };
 
+/** `assertNeeded` is called after each yield, and throws in order to abandon `computation`. */
 export type ComputationRunner = <Result>(
   computation: Computation<Result>,
+  assertNeeded?: () => void,
 ) => Promise<Result>;
 
 /** Consecutive computations share the runner's time slice, so many short ones also yield. */
@@ -27,13 +29,14 @@ export const createComputationRunner = (
   yieldToEventLoop: () => Promise<void>,
 ): ComputationRunner => {
   let sliceStartMs = Date.now();
-  return async computation => {
+  return async (computation, assertNeeded) => {
     let step = computation.next();
     while (!step.done) {
       // The absolute value ends the slice when the device clock is set back.
       if (Math.abs(Date.now() - sliceStartMs) >= TIME_SLICE_MS) {
         await yieldToEventLoop();
         sliceStartMs = Date.now();
+        assertNeeded?.();
       }
       step = computation.next();
     }

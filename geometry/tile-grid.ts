@@ -1,6 +1,6 @@
 import { earthRadius } from '@turf/turf';
 import type { Coordinate } from '../models';
-import { normalizeLongitude } from './bounds';
+import { normalizeLongitude, unwrapLongitude } from './bounds';
 import type { TileIndex } from './types';
 
 /** Integer grid units east of 180° W and north of the South Pole. A unit is about 1.2 mm. */
@@ -25,6 +25,10 @@ export const UNITS_PER_METER = WORLD_SIZE / (2 * Math.PI * earthRadius);
 
 export const getTileKey = ({ x, y }: TileIndex): string => `${x}:${y}`;
 
+export const indexTiles = <Tile extends TileIndex>(
+  tiles: Tile[],
+): Map<string, Tile> => new Map(tiles.map(tile => [getTileKey(tile), tile]));
+
 export const toGridPoint = (lng: number, lat: number): GridPoint => ({
   x: Math.round((lng + 180) * UNITS_PER_DEGREE),
   y: Math.round((lat + 90) * UNITS_PER_DEGREE),
@@ -34,6 +38,15 @@ export const toCoordinate = ({ x, y }: GridPoint): Coordinate => ({
   lat: y / UNITS_PER_DEGREE - 90,
   lng: normalizeLongitude(x / UNITS_PER_DEGREE - 180),
 });
+
+/** The x of consecutive points is continuous across the antimeridian. */
+export const toGridPath = (
+  coordinates: Coordinate[],
+  referenceLng: number = coordinates[0].lng,
+): GridPoint[] =>
+  coordinates.map(({ lat, lng }) =>
+    toGridPoint(unwrapLongitude(lng, referenceLng), lat),
+  );
 
 /** The multiple of `WORLD_SIZE` that brings `x` nearest to `referenceX`. */
 export const getWrapOffset = (x: number, referenceX: number): number =>

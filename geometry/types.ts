@@ -35,8 +35,5 @@ export type Viewport = {
 
 export type RenderPolygon = { outer: Coordinate[]; holes: Coordinate[][] };
 
-/** Merged, simplified tiles, for drawing only. Immutable: new content has a new `key`. */
-export type RenderChunk = { key: string; polygons: RenderPolygon[] };
-
 /** A computation that yields wherever it may be suspended. Each step takes a few milliseconds on Hermes. */
 export type Computation<Result> = Generator<void, Result, void>;

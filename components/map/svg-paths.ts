@@ -1,16 +1,15 @@
 import type { Coordinate } from '../../models';
-import { getWorldOffset, projectCoordinate } from './camera';
-import type { Point } from './camera';
+import { getWorldOffset, projectCoordinate } from '../../geometry/mercator';
+import type { Point } from '../../geometry/mercator';
+import type { Shape } from '../../geometry/rendering/shapes';
 
-/** Width of the world in path units; one unit is under 2 cm. */
-export const WORLD_SIZE_UNITS = 2 ** 31;
+/** Width of the world in path units; one unit is under 5 mm. */
+export const WORLD_SIZE_UNITS = 2 ** 33;
 
 /** Path commands relative to `start`, so they stay valid when the drawing's origin moves. */
-export type RelativePath = { start: Point; commands: string };
+type RelativePath = { start: Point; commands: string };
 
-export const createRelativePath = (
-  lines: Coordinate[][],
-): RelativePath | null => {
+const createRelativePath = (lines: Coordinate[][]): RelativePath | null => {
   if (!lines[0]?.length) {
     return null;
   }
@@ -38,13 +37,25 @@ export const createRelativePath = (
   return { start, commands: commands.join('') };
 };
 
+const pathsByShape = new WeakMap<Shape, RelativePath | null>();
+
+const getRelativePath = (shape: Shape): RelativePath | null => {
+  const path =
+    pathsByShape.get(shape) ??
+    createRelativePath(
+      'polygons' in shape
+        ? shape.polygons.flatMap(({ outer, holes }) => [outer, ...holes])
+        : [shape.coordinates],
+    );
+  pathsByShape.set(shape, path);
+  return path;
+};
+
 /** SVG path data with `origin`, in path units, at (0, 0). Native SVG has only 32-bit floats. */
-export const joinRelativePaths = (
-  paths: (RelativePath | null)[],
-  origin: Point,
-): string =>
-  paths
-    .map(path => {
+export const getPathData = (shapes: Shape[], origin: Point): string =>
+  shapes
+    .map(shape => {
+      const path = getRelativePath(shape);
       if (!path) {
         return '';
       }

@@ -1,36 +1,32 @@
-import { sumBy } from 'es-toolkit/math';
-import { area, bboxClip, earthRadius, multiPolygon } from '@turf/turf';
-import type { Position } from 'geojson';
-import type { RenderBudget } from '../../geometry/rendering/chunk-drawing';
+import type { MapLayout } from '../../components/map/camera';
+import { getWorldSizeDp } from '../../geometry/mercator';
 import { parseMultiPolygon } from '../../geometry/multi-polygon';
-import { countVertices } from '../../geometry/rings';
 import type {
   FootprintTile,
-  RenderChunk,
   RenderPolygon,
   Viewport,
 } from '../../geometry/types';
-import type { Bounds, Coordinate } from '../../models';
+import type { Coordinate } from '../../models';
 
-type ScreenSize = { widthDp: number; heightDp: number };
+export { getMetersPerDp } from '../../geometry/mercator';
 
-const PHONE_SCREEN: ScreenSize = { widthDp: 390, heightDp: 844 };
-/** The bounding box of `PHONE_SCREEN` at a heading of 45°. */
-export const ROTATED_SCREEN: ScreenSize = { widthDp: 873, heightDp: 873 };
+export const createLayout = (width: number, height: number): MapLayout => ({
+  width,
+  height,
+  padding: { top: 0, bottom: 0 },
+});
 
-export const getMetersPerDp = (lat: number, zoom: number): number =>
-  (2 * Math.PI * earthRadius * Math.cos((lat * Math.PI) / 180)) /
-  (256 * 2 ** zoom);
+export const PHONE_LAYOUT = createLayout(390, 844);
 
+/** Exactly what a north-up phone screen shows, without the app's margin. */
 export const createViewport = (
   { lat, lng }: Coordinate,
   zoom: number,
-  { widthDp, heightDp }: ScreenSize = PHONE_SCREEN,
 ): Viewport => {
-  const degreesPerDp = 360 / (256 * 2 ** zoom);
-  const halfWidth = (widthDp / 2) * degreesPerDp;
+  const degreesPerDp = 360 / getWorldSizeDp(zoom);
+  const halfWidth = (PHONE_LAYOUT.width / 2) * degreesPerDp;
   const halfHeight =
-    (heightDp / 2) * degreesPerDp * Math.cos((lat * Math.PI) / 180);
+    (PHONE_LAYOUT.height / 2) * degreesPerDp * Math.cos((lat * Math.PI) / 180);
   return {
     zoom,
     bounds: {
@@ -42,33 +38,12 @@ export const createViewport = (
   };
 };
 
-export const getPolygons = (chunks: RenderChunk[]): RenderPolygon[] =>
-  chunks.flatMap(chunk => chunk.polygons);
-
-export const getRenderCost = (chunks: RenderChunk[]): RenderBudget => {
-  const polygons = getPolygons(chunks);
-  return {
-    polygonCount: polygons.length,
-    vertexCount: sumBy(
-      polygons,
-      ({ outer, holes }) => outer.length + countVertices(holes),
-    ),
-  };
-};
-
-/** The coordinates of a GeoJSON MultiPolygon. */
-export const toPositions = (polygons: RenderPolygon[]): Position[][][] =>
-  polygons.map(({ outer, holes }) =>
-    [outer, ...holes].map(ring =>
-      [...ring, ring[0]].map(({ lat, lng }) => [lng, lat]),
-    ),
-  );
-
-export const getTilePositions = (tiles: FootprintTile[]): Position[][][] =>
-  tiles.flatMap(tile => parseMultiPolygon(tile.geoJson));
-
-export const getAreaInBoundsM2 = (
-  positions: Position[][][],
-  { west, south, east, north }: Bounds,
-): number =>
-  area(bboxClip(multiPolygon(positions), [west, south, east, north]));
+export const getTilePolygons = (tiles: FootprintTile[]): RenderPolygon[] =>
+  tiles
+    .flatMap(tile => parseMultiPolygon(tile.geoJson))
+    .map(rings => {
+      const [outer, ...holes] = rings.map(ring =>
+        ring.map(([lng, lat]) => ({ lat, lng })),
+      );
+      return { outer, holes };
+    });

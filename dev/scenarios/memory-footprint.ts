@@ -4,7 +4,7 @@ import {
   bufferLines,
   mergeBuffer,
 } from '../../geometry/footprint/footprint-tiles';
-import { getTileKey } from '../../geometry/tile-grid';
+import { getTileKey, indexTiles } from '../../geometry/tile-grid';
 import type {
   Computation,
   FootprintTile,
@@ -21,8 +21,6 @@ export type MemoryFootprint = {
   replaceTiles: (tiles: FootprintTile[]) => void;
   getTiles: () => FootprintTile[];
   getAreaM2: () => number;
-  /** The longest `geoJson` that was ever stored. */
-  getMaxByteCount: () => number;
 };
 
 /** Batches of `batchSize` new points, each preceded by the last point of the previous batch. */
@@ -37,18 +35,16 @@ export const splitIntoBatches = <Point>(
     ),
   );
 
-export const createMemoryFootprint = (): MemoryFootprint => {
-  const tilesByKey = new Map<string, FootprintTile>();
+export const createMemoryFootprint = (
+  initialTiles: FootprintTile[] = [],
+): MemoryFootprint => {
+  const tilesByKey = indexTiles(initialTiles);
   const listeners = new Set<(change: TileChange) => void>();
-  let maxByteCount = 0;
   const getTiles = (): FootprintTile[] => Array.from(tilesByKey.values());
   const findTiles = (indexes: TileIndex[]): FootprintTile[] =>
     indexes.flatMap(index => tilesByKey.get(getTileKey(index)) ?? []);
   const storeTiles = (tiles: FootprintTile[], change: TileChange): void => {
-    tiles.forEach(tile => {
-      tilesByKey.set(getTileKey(tile), tile);
-      maxByteCount = Math.max(maxByteCount, tile.geoJson.length);
-    });
+    tiles.forEach(tile => tilesByKey.set(getTileKey(tile), tile));
     listeners.forEach(listener => listener(change));
   };
   return {
@@ -71,7 +67,6 @@ export const createMemoryFootprint = (): MemoryFootprint => {
     },
     getTiles,
     getAreaM2: () => sumBy(getTiles(), tile => tile.areaM2),
-    getMaxByteCount: () => maxByteCount,
   };
 };
 

@@ -1,7 +1,8 @@
 import { area } from '@turf/turf';
 import type { Position } from 'geojson';
 import type { Coordinate } from '../../models';
-import { bufferPiece, findTouchedTiles, splitLine } from './path-chunks';
+import { createComputationRunner } from '../computation';
+import { bufferChunk, findTouchedTiles, splitLine } from './path-chunks';
 import {
   EXACT_DECIMAL_COUNT,
   parseRings,
@@ -22,18 +23,24 @@ import {
   getCellRect,
   getTileKey,
   getWrapOffset,
+  indexTiles,
   intersectsRect,
 } from '../tile-grid';
-import type { Computation, FootprintTile, TileIndex } from '../types';
+import type {
+  Computation,
+  FootprintTile,
+  TileIndex,
+  TileReader,
+} from '../types';
 
 /** A part of a line that is short enough to buffer in one step. */
-type LinePiece = { positions: Position[]; tileKeys: string[] };
+type PathChunk = { positions: Position[]; tileKeys: string[] };
 
 /** The ground that some lines cover. `mergeBuffer` computes its polygons, in suspendable steps. */
 export type SwathBuffer = {
   /** Every tile that the buffer touches, and possibly some that it only approaches. */
   tileIndexes: TileIndex[];
-  pieces: LinePiece[];
+  chunks: PathChunk[];
   swathM: number;
 };
 
@@ -53,12 +60,12 @@ export const bufferLines = (
     );
   }
   const tileIndexes = new Map<string, TileIndex>();
-  const pieces = lines.flatMap(splitLine).map(positions => {
+  const chunks = lines.flatMap(splitLine).map(positions => {
     const touchedTiles = findTouchedTiles(positions, swathM);
     touchedTiles.forEach((tileIndex, key) => tileIndexes.set(key, tileIndex));
     return { positions, tileKeys: Array.from(touchedTiles.keys()) };
   });
-  return { tileIndexes: Array.from(tileIndexes.values()), pieces, swathM };
+  return { tileIndexes: Array.from(tileIndexes.values()), chunks, swathM };
 };
 
 /** A tile above `MAX_TILE_BYTE_COUNT` has hundreds of holes, and loses the smallest of them. */
@@ -129,14 +136,12 @@ export function* mergeBuffer(
   const regionsByTile = new Map<string, Ring[][]>(
     buffer.tileIndexes.map(tileIndex => [getTileKey(tileIndex), []]),
   );
-  for (const piece of buffer.pieces) {
-    const rings = bufferPiece(piece.positions, buffer.swathM);
-    piece.tileKeys.forEach(key => regionsByTile.get(key)?.push(rings));
+  for (const chunk of buffer.chunks) {
+    const rings = bufferChunk(chunk.positions, buffer.swathM);
+    chunk.tileKeys.forEach(key => regionsByTile.get(key)?.push(rings));
     yield;
   }
-  const tilesByKey = new Map(
-    existingTiles.map(tile => [getTileKey(tile), tile]),
-  );
+  const tilesByKey = indexTiles(existingTiles);
   const changedTiles: FootprintTile[] = [];
   for (const tileIndex of buffer.tileIndexes) {
     const key = getTileKey(tileIndex);
@@ -198,3 +203,37 @@ export function* subtractTile(
     ),
   );
 }
+
+/** The ground of `reader` that `subtracted` does not cover. A listed `areaM2` is a lower bound, and a tile can be empty. */
+export const createDifferenceReader = (
+  reader: TileReader,
+  subtracted: TileReader,
+  yieldToEventLoop: () => Promise<void>,
+): TileReader => ({
+  listTiles: async () => {
+    const subtractedByKey = indexTiles(await subtracted.listTiles());
+    return (await reader.listTiles()).map(tile => {
+      const subtractedAreaM2 = subtractedByKey.get(getTileKey(tile))?.areaM2;
+      return subtractedAreaM2
+        ? {
+            x: tile.x,
+            y: tile.y,
+            areaM2: Math.max(0, tile.areaM2 - subtractedAreaM2),
+          }
+        : tile;
+    });
+  },
+  readTiles: async indexes => {
+    const tiles = await reader.readTiles(indexes);
+    const subtractedByKey = indexTiles(await subtracted.readTiles(tiles));
+    const run = createComputationRunner(yieldToEventLoop);
+    const differences: FootprintTile[] = [];
+    for (const tile of tiles) {
+      const subtractedTile = subtractedByKey.get(getTileKey(tile));
+      differences.push(
+        subtractedTile ? await run(subtractTile(tile, subtractedTile)) : tile,
+      );
+    }
+    return differences;
+  },
+});

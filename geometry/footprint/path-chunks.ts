@@ -15,10 +15,10 @@ import {
 } from '../tile-grid';
 import type { TileIndex } from '../types';
 
-/** Odd, so that a straight piece has no point at its center. */
-const MAX_PIECE_EDGE_COUNT = 23;
+/** Odd, so that a straight chunk has no point at its center. */
+const MAX_CHUNK_EDGE_COUNT = 23;
 /** The time of `turf.buffer` grows with self-intersections: ten points of GPS drift take 50 ms. */
-const MAX_PIECE_TURN_RAD = 3.5;
+const MAX_CHUNK_TURN_RAD = 3.5;
 const CENTER_SNAP_DEG = 1e-6;
 const TILE_COLUMN_COUNT = 2 ** ROOT_LEVEL;
 
@@ -26,22 +26,22 @@ const TILE_COLUMN_COUNT = 2 ** ROOT_LEVEL;
  * The projection in `turf.buffer` moves a point within about 7 cm of a line's center onto the
  * center. Separating the last edge moves the center away.
  */
-const avoidCenterPoint = (piece: Position[]): Position[][] => {
-  const [lng, lat] = center(lineString(piece)).geometry.coordinates;
-  const hasCenterPoint = piece.some(
+const avoidCenterPoint = (chunk: Position[]): Position[][] => {
+  const [lng, lat] = center(lineString(chunk)).geometry.coordinates;
+  const hasCenterPoint = chunk.some(
     position =>
       Math.abs(position[0] - lng) < CENTER_SNAP_DEG &&
       Math.abs(position[1] - lat) < CENTER_SNAP_DEG,
   );
-  return hasCenterPoint && piece.length > 2
-    ? [...avoidCenterPoint(piece.slice(0, -1)), piece.slice(-2)]
-    : [piece];
+  return hasCenterPoint && chunk.length > 2
+    ? [...avoidCenterPoint(chunk.slice(0, -1)), chunk.slice(-2)]
+    : [chunk];
 };
 
-/** Pieces that `bufferPiece` handles in one step. Each has continuous longitudes. */
+/** Chunks that `bufferChunk` handles in one step. Each has continuous longitudes. */
 export const splitLine = (line: Coordinate[]): Position[][] => {
-  const pieces: Position[][] = [];
-  let piece: Position[] = [];
+  const chunks: Position[][] = [];
+  let chunk: Position[] = [];
   let turnRad = Infinity;
   let previousHeadingRad = 0;
   line.slice(1).forEach((end, index) => {
@@ -53,14 +53,14 @@ export const splitLine = (line: Coordinate[]): Position[][] => {
     );
     turnRad += Math.acos(Math.cos(headingRad - previousHeadingRad));
     previousHeadingRad = headingRad;
-    if (turnRad > MAX_PIECE_TURN_RAD || piece.length > MAX_PIECE_EDGE_COUNT) {
-      piece = [[start.lng, start.lat]];
-      pieces.push(piece);
+    if (turnRad > MAX_CHUNK_TURN_RAD || chunk.length > MAX_CHUNK_EDGE_COUNT) {
+      chunk = [[start.lng, start.lat]];
+      chunks.push(chunk);
       turnRad = 0;
     }
-    piece.push([unwrapLongitude(end.lng, piece[0][0]), end.lat]);
+    chunk.push([unwrapLongitude(end.lng, chunk[0][0]), end.lat]);
   });
-  return pieces.flatMap(avoidCenterPoint);
+  return chunks.flatMap(avoidCenterPoint);
 };
 
 export const findTouchedTiles = (
@@ -117,7 +117,7 @@ export const findTouchedTiles = (
   return tileIndexes;
 };
 
-export const bufferPiece = (positions: Position[], swathM: number): Ring[] => {
+export const bufferChunk = (positions: Position[], swathM: number): Ring[] => {
   const geometry = buffer(lineString(positions), swathM / 2, {
     units: 'meters',
     steps: swathM > 2 ? 8 : 4,

@@ -1,219 +1,136 @@
-import { shallow } from 'zustand/vanilla/shallow';
-import { createChunkCache } from './chunk-cache';
-import { drawChunks } from './chunk-drawing';
-import type { RenderBudget } from './chunk-drawing';
-import {
-  createRootNode,
-  findSelectedNodes,
-  insertTile,
-  selectChunks,
-} from './chunk-tree';
-import type { ChunkNode, ChunkSelection } from './chunk-tree';
-import {
-  createComputationRunner,
-  mapInSteps,
-  yieldWithTimer,
-} from '../computation';
-import type { ComputationRunner } from '../computation';
-import { parseOutline } from './outline';
-import { createOverlayKey, createOverlayStore } from './overlay-store';
-import { getTileKey } from '../tile-grid';
-import type {
-  FootprintTile,
-  RenderChunk,
-  TileChange,
-  TileIndex,
-  TileSource,
-  Viewport,
-} from '../types';
-import { isRectVisible } from './viewport';
+import { sumBy } from 'es-toolkit/math';
+import { mapInSteps } from '../computation';
+import { groupRings, toRenderPolygons } from '../rings';
+import { getTileKey, TILE_SIZE, UNITS_PER_METER } from '../tile-grid';
+import type { Computation, TileChange, TileSource } from '../types';
+import { buildBlur } from './blur';
+import { createChunkLoader } from './chunk-loader';
+import { createCoverageGrid, sampleCell } from './coverage-grid';
+import { parseOutlineChunks } from './outline-format';
+import { createBandChunks } from './shapes';
+import type { DrawRequest, LayerSource, RenderChunk } from './shapes';
+import { findNodes } from './tile-tree';
+import type { TileNode } from './tile-tree';
+import { getCellLevel, MAX_TOLERANCE_DP, roundTolerance } from './viewport';
+
+/** Where gaps between lanes can be seen. `MAX_TOLERANCE_DP` would cover up to 6% of their area. */
+const FINE_TOLERANCE_DP = 0.3;
+const MIN_FINE_SWATH_DP = 3;
+const MIN_VISIBLE_SWATH_DP = 1 / 3;
+const MIN_BLUR_CELL_DP = 1.5;
+/** A blur has no cell smaller than a tile, so it is a choice only while tiles are this small. */
+const MAX_BLUR_TILE_DP = 6.3;
+/** The most tiles that are read in order to draw a swath narrower than 1 dp. */
+const MAX_NARROW_SWATH_TILE_COUNT = 600;
+/** A blur covers whole blocks of 2^5 × 2^5 cells, so that a small pan leaves it unchanged. */
+const BLUR_BLOCK_LEVEL_COUNT = 5;
 
 type FootprintLayerOptions = {
   tileSource: TileSource;
-  /** Drawn until the first chunks are ready. */
+  /** A footprint that `tileSource` subtracts as it reads, and whose updates it does not report. */
+  subtractedSource?: TileSource;
   outlineGeoJson: string | null;
   /** The narrowest swath in `tileSource`. */
   swathM: number;
-  /** The chunks stay as they were. The next change of selection or tiles retries. */
-  onError: (error: unknown) => void;
-  yieldToEventLoop?: () => Promise<void>;
-  /** This layer's fraction of `MAP_BUDGET`; the shares of one map's layers add up to 1. */
-  budgetShare?: number;
 };
 
-export type FootprintLayer = {
-  /** Null suspends all work and reads until the next viewport. */
-  setViewport: (viewport: Viewport | null) => void;
-  /** The array and each chunk keep their identity until their content changes. */
-  getChunks: () => RenderChunk[];
-  subscribe: (listener: () => void) => () => void;
-  /** Releases the cache and the subscription to `tileSource`. A later viewport starts again. */
-  dispose: () => void;
-};
+function* buildBlurChunks(
+  blocks: TileNode[],
+  level: number,
+  unitsPerDp: number,
+): Computation<RenderChunk[]> {
+  const cellSize = TILE_SIZE * 2 ** level;
+  const samples = yield* mapInSteps(
+    blocks,
+    block => block.tileCount,
+    block => findNodes(block, level).map(node => sampleCell(node, cellSize)),
+  );
+  const grid = yield* createCoverageGrid(samples.flat(), level);
+  const bands = [];
+  for (const { share, rings } of yield* buildBlur(grid, unitsPerDp)) {
+    const polygons = yield* toRenderPolygons(yield* groupRings(rings));
+    bands.push({ share, polygons });
+  }
+  return createBandChunks(bands);
+}
 
-export const MAP_BUDGET: RenderBudget = {
-  polygonCount: 250,
-  vertexCount: 20_000,
-};
-/** In the units of `mapInSteps`. */
-const INSERT_COST = 5;
+/** At most a third of the swath, so that the two sides of a track never cross. */
+const getTolerance = (
+  { view, isReduced }: DrawRequest,
+  swathDp: number,
+): number =>
+  roundTolerance(
+    view.unitsPerDp *
+      (swathDp >= MIN_FINE_SWATH_DP
+        ? FINE_TOLERANCE_DP
+        : Math.min(MAX_TOLERANCE_DP, swathDp / 3)),
+    isReduced ? 4 : 1,
+  );
 
-/** Unwinds a refresh whose result is no longer needed. */
-class RefreshCancelledError extends Error {}
-
+/** Draws the true shape wherever the swath is at least 1 dp wide, and may draw a blur elsewhere. */
 export const createFootprintLayer = ({
   tileSource,
+  subtractedSource,
   outlineGeoJson,
   swathM,
-  onError,
-  yieldToEventLoop = yieldWithTimer,
-  budgetShare = 1,
-}: FootprintLayerOptions): FootprintLayer => {
-  const budget = {
-    polygonCount: MAP_BUDGET.polygonCount * budgetShare,
-    vertexCount: MAP_BUDGET.vertexCount * budgetShare,
-  };
-  const store = createOverlayStore<RenderChunk>(
-    outlineGeoJson
-      ? [
-          {
-            key: createOverlayKey('outline'),
-            polygons: parseOutline(outlineGeoJson),
-          },
-        ]
-      : [],
-  );
-  /** Changes wait here for the next refresh, so that the tree is constant during one. */
-  const changedIndexes = new Map<string, TileIndex>();
-  let cache = createChunkCache(swathM);
-  let root: ChunkNode | null = null;
-  let resetCount = 0;
-  let selection: ChunkSelection | null = null;
-  let unsubscribe: (() => void) | null = null;
-  let isStale = false;
-  let isRefreshing = false;
+}: FootprintLayerOptions): LayerSource => {
+  let loader = createChunkLoader(tileSource);
+  let blur: { root: TileNode; key: string; chunks: RenderChunk[] } | null =
+    null;
 
-  const resetTree = (): void => {
-    resetCount++;
-    root = null;
-    cache = createChunkCache(swathM);
-    changedIndexes.clear();
-  };
-
-  const updateTree = async (
-    run: ComputationRunner,
-    assertCurrent: () => void,
-  ): Promise<ChunkNode> => {
-    const tree = root ?? createRootNode();
-    if (!root) {
-      const tileIndexes = await tileSource.listTiles();
-      assertCurrent();
-      await run(
-        mapInSteps(
-          tileIndexes,
-          () => INSERT_COST,
-          tileIndex => insertTile(tree, tileIndex).length,
-        ),
-      );
-      assertCurrent();
-      root = tree;
-    }
-    await run(
-      mapInSteps(
-        Array.from(changedIndexes),
-        () => INSERT_COST,
-        ([key, tileIndex]) => {
-          changedIndexes.delete(key);
-          insertTile(tree, tileIndex).forEach(cache.invalidateNode);
-        },
-      ),
+  const drawChunks = async (request: DrawRequest): Promise<RenderChunk[]> => {
+    const { view, isReduced, run } = request;
+    const { tiles, loadChunks } = loader;
+    const { root } = tiles;
+    await tiles.updateTree(run);
+    const swathDp = (swathM * UNITS_PER_METER) / view.unitsPerDp;
+    const level = Math.max(
+      0,
+      Math.ceil(getCellLevel(view, MIN_BLUR_CELL_DP * (isReduced ? 2 : 1))),
     );
-    assertCurrent();
-    return tree;
-  };
-
-  const refreshChunks = async (target: ChunkSelection): Promise<void> => {
-    const initialResetCount = resetCount;
-    // A refresh survives a pan, because a continuous gesture would otherwise never publish.
-    const assertCurrent = (): void => {
-      if (
-        resetCount !== initialResetCount ||
-        selection?.level !== target.level ||
-        !isRectVisible(target, selection)
-      ) {
-        throw new RefreshCancelledError();
-      }
-    };
-    const run = createComputationRunner(async () => {
-      await yieldToEventLoop();
-      assertCurrent();
-    });
-    const readTiles = async (
-      indexes: TileIndex[],
-    ): Promise<FootprintTile[]> => {
-      assertCurrent();
-      const tiles =
-        indexes.length > 0 ? await tileSource.readTiles(indexes) : [];
-      assertCurrent();
-      return tiles;
-    };
-    const nodes = findSelectedNodes(
-      await updateTree(run, assertCurrent),
-      target,
-    );
-    const drawables = await cache.loadChunks(nodes, { readTiles, run });
-    const chunks = await run(drawChunks(drawables, budget, swathM));
-    assertCurrent();
-    store.publishOverlays(chunks);
-  };
-
-  const requestRefresh = async (): Promise<void> => {
-    isStale = true;
-    while (isStale && selection && !isRefreshing) {
-      isRefreshing = true;
-      try {
-        await yieldToEventLoop();
-        if (selection) {
-          isStale = false;
-          await refreshChunks(selection);
-        }
-      } catch (error) {
-        if (!(error instanceof RefreshCancelledError)) {
-          onError(error);
-        }
-      } finally {
-        isRefreshing = false;
-      }
+    const blocks = findNodes(root, level + BLUR_BLOCK_LEVEL_COUNT, view.rect);
+    const prefersBlur =
+      TILE_SIZE <= MAX_BLUR_TILE_DP * view.unitsPerDp &&
+      (swathDp < MIN_VISIBLE_SWATH_DP ||
+        sumBy(blocks, block => block.tileCount) > MAX_NARROW_SWATH_TILE_COUNT);
+    if (swathDp >= 1 || !(prefersBlur || isReduced)) {
+      return loadChunks(request, getTolerance(request, swathDp));
     }
+    const key = `${level}:${root.revision}:${blocks.map(getTileKey)}`;
+    if (blur?.root !== root || blur.key !== key) {
+      const chunks = await run(buildBlurChunks(blocks, level, view.unitsPerDp));
+      blur = { root, key, chunks };
+    }
+    return blur.chunks;
   };
 
-  const handleChange = (change: TileChange): void => {
-    if (change.type === 'reset') {
-      resetTree();
-    } else {
-      change.tiles.forEach(({ x, y }) =>
-        changedIndexes.set(getTileKey({ x, y }), { x, y }),
-      );
-    }
-    requestRefresh();
+  const subscribe = (onChange: () => void): (() => void) => {
+    const createListener =
+      (method: 'replaceTiles' | 'invalidateTiles') =>
+      (change: TileChange): void => {
+        if (change.type === 'reset') {
+          loader = createChunkLoader(tileSource);
+        } else {
+          loader.tiles[method](change.tiles);
+        }
+        onChange();
+      };
+    const unsubscribers = [
+      tileSource.subscribe(createListener('replaceTiles')),
+      subtractedSource?.subscribe(createListener('invalidateTiles')),
+    ];
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe?.());
   };
 
   return {
-    setViewport: viewport => {
-      const nextSelection = viewport && selectChunks(viewport);
-      if (!shallow(selection, nextSelection)) {
-        selection = nextSelection;
-        unsubscribe ??= tileSource.subscribe(handleChange);
-        requestRefresh();
-      }
+    initialShapes: {
+      chunks: outlineGeoJson === null ? [] : parseOutlineChunks(outlineGeoJson),
+      lines: [],
     },
-    getChunks: store.getOverlays,
-    subscribe: store.subscribe,
-    dispose: () => {
-      selection = null;
-      unsubscribe?.();
-      unsubscribe = null;
-      resetTree();
-    },
+    drawShapes: async request => ({
+      chunks: await drawChunks(request),
+      lines: [],
+    }),
+    subscribe,
   };
 };

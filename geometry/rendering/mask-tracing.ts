@@ -12,10 +12,18 @@ const LEFT_Y = [0, 0, -1, -1];
 const EAST = 0;
 const STEP_EDGE_COUNT = 1000;
 
-/** The boundaries of the filled pixels, with the filled side on the left, through every corner. */
+/**
+ * The boundaries of the filled pixels, with the filled side on the left. `getPoint` receives the
+ * corner at which each edge starts, and the indexes of the pixels on the edge's two sides.
+ */
 export function* traceMask<Point>(
   { pixels, width, height }: Mask,
-  getCorner: (x: number, y: number) => Point,
+  getPoint: (
+    x: number,
+    y: number,
+    filledIndex: number,
+    emptyIndex: number,
+  ) => Point,
 ): Computation<Point[][]> {
   const rings: Point[][] = [];
   const tracedSouthEdges = new Uint8Array(pixels.length);
@@ -38,13 +46,15 @@ export function* traceMask<Point>(
   };
 
   const traceEdge = (): void => {
-    ring.push(getCorner(x, y));
+    const rightTurn = (direction + 3) % 4;
+    const filledIndex = (y + LEFT_Y[direction]) * width + x + LEFT_X[direction];
+    const emptyIndex = (y + LEFT_Y[rightTurn]) * width + x + LEFT_X[rightTurn];
+    ring.push(getPoint(x, y, filledIndex, emptyIndex));
     if (direction === EAST) {
       tracedSouthEdges[y * width + x] = 1;
     }
     x += STEP_X[direction];
     y += STEP_Y[direction];
-    const rightTurn = (direction + 3) % 4;
     if (!isLeftFilled(direction)) {
       direction = (direction + 1) % 4;
     } else if (isLeftFilled(rightTurn)) {

@@ -1,182 +1,92 @@
-import { sumBy } from 'es-toolkit/math';
-import { clampValue } from '../bounds';
-import { completeComputation } from '../computation';
-import { coarsenGrid, rasterizeRings } from './coverage-grid';
-import type { GridLayout } from './coverage-grid';
-import { buildMesh } from './coverage-mesh';
-import {
-  EXACT_DECIMAL_COUNT,
-  parseMultiPolygon,
-  parseRings,
-  toMultiPolygon,
-  toRing,
-} from '../multi-polygon';
-import { unionRegions } from '../footprint/ring-union';
-import {
-  countClosedVertices,
-  countVertices,
-  fillSmallestHoles,
-  mapRings,
-  sumRingAreas,
-  toRenderPolygons,
-  translateRings,
-} from '../rings';
+import { clamp, sum, sumBy } from 'es-toolkit/math';
+import { containsCoordinate } from '../bounds';
+import { mapInSteps } from '../computation';
+import type { ComputationRunner } from '../computation';
+import { stitchTiles } from '../footprint/tile-stitching';
+import { getFrameBounds } from '../framing';
+import { countVertices, mapRings, sumRingAreas } from '../rings';
 import type { Ring } from '../rings';
 import { simplifyRings } from '../simplification';
 import {
   getBoundingRect,
-  getWrapOffset,
   getXScale,
-  UNITS_PER_DEGREE,
+  TILE_SIZE,
+  toCoordinate,
+  toGridPoint,
 } from '../tile-grid';
-import type { GridPoint } from '../tile-grid';
-import type { ComputationRunner } from '../computation';
 import type {
   Computation,
   FootprintTile,
-  RenderPolygon,
   TileReader,
+  TileSummary,
 } from '../types';
+import { buildBlur } from './blur';
+import type { Contour } from './blur';
+import { createCoverageGrid, sampleCell, subdivideTile } from './coverage-grid';
+import type { CoverageSample } from './coverage-grid';
+import { serializeOutline } from './outline-format';
+import { getCellLevel } from './viewport';
+import type { GridView } from './viewport';
+
+export { parseOutline } from './outline-format';
 
 const MAX_BYTE_COUNT = 16_000;
-const MAX_POLYGON_COUNT = 64;
-const MAX_UNION_VERTEX_COUNT = 8000;
-/** In cells. Narrower tracks are widened to it. */
-const LINE_WIDTH = 0.9;
-/** Cells along the longer side of the footprint. */
-const RESOLUTION = 96;
-/** Tried in order. The last leaves at most 8 × 8 cells, which always fit the limits. */
-const COARSENING_RATIOS = [1, 2, 3, 4, 6, 8, 12];
-/** Every ratio divides it. */
-const GRID_MULTIPLE = 24;
-/** A sharp silhouette matters more in a thumbnail than its smallest holes. */
-const MAX_AREA_GROWTH = 0.35;
+const MIN_VERTEX_BYTE_COUNT = 16;
+/** Between the sizes of a list's thumbnail and the summary's picture. */
+const OUTLINE_SIZE_DP = 96;
+/** A larger footprint is outlined from its summaries alone. One hectare has about 220 tiles. */
+const MAX_READ_TILE_COUNT = 264;
+/** The true shape of more tile data than this never fits. */
+const MAX_TRUE_SHAPE_BYTE_COUNT = 200_000;
+const TOLERANCES_DP = [0.15, 0.5];
+/** A footprint with less area than a line of this width across the outline is too thin to see. */
+const MIN_LINE_WIDTH_DP = 1;
+const MIN_BLUR_CELL_DP = 1;
+const MIN_BLUR_LEVEL = -5;
 
-/** A grid of cells that are square on the ground, with a margin of one cell around `rings`. */
-function* createLayout(rings: Ring[]): Computation<GridLayout> {
-  const corners: GridPoint[] = [];
-  yield* mapRings(rings, ring => {
-    const rect = getBoundingRect(ring);
-    corners.push(
-      { x: rect.minX, y: rect.minY },
-      { x: rect.maxX, y: rect.maxY },
-    );
+/** Null if `contours` are empty or exceed `MAX_BYTE_COUNT`. */
+function* serializeWithinLimit(
+  contours: Contour[],
+  precision: number,
+): Computation<string | null> {
+  const vertexCount = sumBy(contours, ({ rings }) => countVertices(rings));
+  if (
+    vertexCount === 0 ||
+    vertexCount * MIN_VERTEX_BYTE_COUNT > MAX_BYTE_COUNT
+  ) {
+    return null;
+  }
+  const geoJson = yield* serializeOutline(contours, precision);
+  return geoJson.length <= MAX_BYTE_COUNT ? geoJson : null;
+}
+
+const getPerimeter = (ring: Ring, xScale: number): number =>
+  sumBy(ring, ({ x, y }, index) => {
+    const next = ring[(index + 1) % ring.length];
+    return Math.hypot((next.x - x) * xScale, next.y - y);
   });
-  const { minX, minY, maxX, maxY } = getBoundingRect(corners);
-  const width = maxX - minX;
-  const height = maxY - minY;
-  const xScale = getXScale((minY + maxY) / 2);
-  const cellHeight = Math.ceil(
-    Math.max(width * xScale, height) / (RESOLUTION - 2),
-  );
-  const cellWidth = Math.ceil(cellHeight / xScale);
-  const roundUpCount = (count: number): number =>
-    Math.ceil(count / GRID_MULTIPLE) * GRID_MULTIPLE;
-  const columnCount = roundUpCount(width / cellWidth + 2);
-  const rowCount = roundUpCount(height / cellHeight + 2);
-  return {
-    rect: {
-      minX: minX - cellWidth,
-      minY: minY - cellHeight,
-      maxX: minX - cellWidth + columnCount * cellWidth,
-      maxY: minY - cellHeight + rowCount * cellHeight,
-    },
-    columnCount,
-    rowCount,
-  };
-}
 
-const getCellSize = ({ rect, rowCount }: GridLayout): number =>
-  (rect.maxY - rect.minY) / rowCount;
-
-/** Returns null when `rings` exceed the limits even without their smallest holes. */
-function* serializeOutline(
-  rings: Ring[],
-  cellSize: number,
-  maxAreaGrowth: number,
+function* buildTrueOutline(
+  tiles: FootprintTile[],
+  { rect, unitsPerDp }: GridView,
 ): Computation<string | null> {
-  const decimalCount = clampValue(
-    Math.ceil(Math.log10((5 * UNITS_PER_DEGREE) / cellSize)),
-    0,
-    EXACT_DECIMAL_COUNT,
-  );
-  let targetVertexCount =
-    MAX_BYTE_COUNT / ('[0.,0.],'.length + 2 * decimalCount);
-  for (;;) {
-    const reducedRings = yield* fillSmallestHoles(rings, {
-      targetVertexCount,
-      maxAreaGrowth,
-    });
-    const vertexCount = countClosedVertices(reducedRings);
-    if (vertexCount === 0 || vertexCount > targetVertexCount) {
-      return null;
-    }
-    const multiPolygon = yield* toMultiPolygon(reducedRings, decimalCount);
-    const geoJson = JSON.stringify(multiPolygon);
-    if (geoJson.length <= MAX_BYTE_COUNT) {
-      return multiPolygon.coordinates.length <= MAX_POLYGON_COUNT
-        ? geoJson
-        : null;
-    }
-    targetVertexCount = (vertexCount * MAX_BYTE_COUNT) / geoJson.length - 5;
-  }
-}
-
-/** The simplified union, for a small footprint whose tracks are wide enough to see. */
-function* buildUnionOutline(
-  regions: Ring[][],
-  layout: GridLayout,
-): Computation<string | null> {
-  const rings = regions.flat();
-  if (countVertices(rings) > MAX_UNION_VERTEX_COUNT) {
+  if (sumBy(tiles, tile => tile.geoJson.length) > MAX_TRUE_SHAPE_BYTE_COUNT) {
     return null;
   }
-  const cellSize = getCellSize(layout);
-  const xScale = getXScale(layout.rect.minY);
-  const perimeters = yield* mapRings(rings, ring =>
-    ring.reduce((sum, { x, y }, index) => {
-      const next = ring[(index + 1) % ring.length];
-      return sum + Math.hypot((next.x - x) * xScale, next.y - y);
-    }, 0),
-  );
+  const rings = yield* stitchTiles(tiles);
+  const xScale = getXScale(rect.minY);
+  const area = sumRingAreas(rings) * xScale;
+  if (area < MIN_LINE_WIDTH_DP * OUTLINE_SIZE_DP * unitsPerDp ** 2) {
+    return null;
+  }
   const meanWidth =
-    (2 * sumRingAreas(rings) * xScale) / sumBy(perimeters, length => length);
-  // Cuts at tile borders add to the perimeter, so `meanWidth` is an underestimate.
-  if (meanWidth < 0.75 * LINE_WIDTH * cellSize) {
-    return null;
-  }
-  const union = yield* unionRegions(regions, layout.rect);
-  const fineRings = yield* simplifyRings(
-    union,
-    layout.rect,
-    () => cellSize / 5,
-  );
-  const coarseTolerance = Math.min(cellSize / 2, meanWidth / 2.5);
-  return (
-    (yield* serializeOutline(fineRings, cellSize, MAX_AREA_GROWTH / 20)) ??
-    (yield* serializeOutline(
-      yield* simplifyRings(union, layout.rect, () => coarseTolerance),
-      cellSize,
-      MAX_AREA_GROWTH,
-    ))
-  );
-}
-
-function* buildMeshOutline(
-  rings: Ring[],
-  layout: GridLayout,
-): Computation<string | null> {
-  const grid = yield* rasterizeRings(rings, layout);
-  const cellSize = getCellSize(layout);
-  for (const ratio of COARSENING_RATIOS) {
-    const mesh = yield* buildMesh(yield* coarsenGrid(grid, ratio), {
-      minLineWidth: LINE_WIDTH * cellSize,
-      tolerance: (cellSize * Math.sqrt(ratio)) / 2,
-    });
-    const geoJson = yield* serializeOutline(
-      mesh,
-      cellSize * Math.min(ratio, 2),
-      MAX_AREA_GROWTH / ratio,
+    (2 * area) /
+    sum(yield* mapRings(rings, ring => getPerimeter(ring, xScale)));
+  for (const toleranceDp of TOLERANCES_DP) {
+    const tolerance = Math.min(toleranceDp * unitsPerDp, meanWidth / 3);
+    const geoJson = yield* serializeWithinLimit(
+      [{ share: 1, rings: yield* simplifyRings(rings, rect, () => tolerance) }],
+      tolerance,
     );
     if (geoJson) {
       return geoJson;
@@ -185,51 +95,74 @@ function* buildMeshOutline(
   return null;
 }
 
-/**
- * The approximate union of GeoJSON MultiPolygons in at most 16 kB, or null when they are empty.
- * Its longitudes are continuous, so they pass ±180° where it crosses the antimeridian.
- */
-export function* mergeOutlines(outlines: string[]): Computation<string | null> {
-  const regions: Ring[][] = [];
-  for (const outline of outlines) {
-    const region = yield* parseRings(outline);
-    if (region.length > 0) {
-      const offsetX = getWrapOffset(
-        region[0][0].x,
-        (regions[0] ?? region)[0][0].x,
-      );
-      regions.push(translateRings(region, offsetX, 0));
+/** The finest blur that fits. Its cells are smaller than a tile only if `tiles` have been read. */
+function* buildBlurredOutline(
+  summaries: TileSummary[],
+  tiles: FootprintTile[],
+  view: GridView,
+): Computation<string | null> {
+  let level = clamp(
+    Math.ceil(getCellLevel(view, MIN_BLUR_CELL_DP)),
+    tiles.length > 0 ? MIN_BLUR_LEVEL : 0,
+    Infinity,
+  );
+  const samples: CoverageSample[] =
+    level < 0 ? [] : summaries.map(summary => sampleCell(summary, TILE_SIZE));
+  for (const tile of level < 0 ? tiles : []) {
+    samples.push(...(yield* subdivideTile(tile, 2 ** -level)));
+  }
+  for (; ; level++) {
+    const contours = yield* buildBlur(
+      yield* createCoverageGrid(samples, level),
+      view.unitsPerDp,
+    );
+    const geoJson = yield* serializeWithinLimit(contours, view.unitsPerDp / 2);
+    if (geoJson || contours.length === 0) {
+      return geoJson;
     }
   }
-  const rings = regions.flat();
-  if (rings.length === 0) {
-    return null;
-  }
-  const layout = yield* createLayout(rings);
-  return (
-    (yield* buildUnionOutline(regions, layout)) ??
-    (yield* buildMeshOutline(rings, layout))
-  );
 }
 
-/** The `footprintGeoJson` of an event with these tiles. */
-export const buildOutline = (
-  tiles: FootprintTile[],
-): Computation<string | null> => mergeOutlines(tiles.map(tile => tile.geoJson));
-
-/** The `footprintGeoJson` of an event or a land. */
+/**
+ * The `footprintGeoJson` of an event or a land, in at most 16 kB: the true shape of the ground that
+ * a map frames if it fits, and otherwise a blur. Null if there is no ground.
+ */
 export const computeOutline = async (
   reader: TileReader,
-  runComputation: ComputationRunner,
-): Promise<string | null> =>
-  runComputation(
-    buildOutline(await reader.readTiles(await reader.listTiles())),
-  );
-
-/** Throws if `geoJson` is malformed. Longitudes are normalized to [-180, 180]. */
-export const parseOutline = (geoJson: string): RenderPolygon[] =>
-  completeComputation(
-    toRenderPolygons(
-      parseMultiPolygon(geoJson).map(polygon => polygon.map(toRing)),
+  run: ComputationRunner,
+): Promise<string | null> => {
+  const allSummaries = await reader.listTiles();
+  const bounds = getFrameBounds({ tiles: allSummaries });
+  if (!bounds) {
+    return null;
+  }
+  const isFramed = await run(
+    mapInSteps(
+      allSummaries,
+      () => 1,
+      summary =>
+        containsCoordinate(
+          bounds,
+          toCoordinate(sampleCell(summary, TILE_SIZE)),
+        ),
     ),
   );
+  const summaries = allSummaries.filter((_, index) => isFramed[index]);
+  const rect = getBoundingRect([
+    toGridPoint(bounds.west, bounds.south),
+    toGridPoint(bounds.east, bounds.north),
+  ]);
+  const size = Math.max(
+    (rect.maxX - rect.minX) * getXScale(rect.minY),
+    rect.maxY - rect.minY,
+  );
+  const view = { rect, unitsPerDp: size / OUTLINE_SIZE_DP };
+  const tiles =
+    summaries.length <= MAX_READ_TILE_COUNT
+      ? await reader.readTiles(summaries)
+      : [];
+  return (
+    (await run(buildTrueOutline(tiles, view))) ??
+    run(buildBlurredOutline(summaries, tiles, view))
+  );
+};

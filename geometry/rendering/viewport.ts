@@ -1,40 +1,57 @@
+import { getWorldSizeDp } from '../mercator';
 import {
   getWrapOffset,
   getXScale,
+  TILE_SIZE,
   toGridPoint,
   WORLD_SIZE,
 } from '../tile-grid';
 import type { GridRect } from '../tile-grid';
 import type { Viewport } from '../types';
 
-/** Units of x per dp. A dp spans `getXScale` times as many units of y. */
-export const getUnitsPerDp = (zoom: number): number =>
-  WORLD_SIZE / (256 * 2 ** zoom);
+const CULL_MARGIN_DP = 32;
+/** Stays below 0.5 dp while the camera is up to a quarter of a zoom level ahead of the viewport. */
+export const MAX_TOLERANCE_DP = 0.42;
 
-/** May extend beyond the antimeridian on either side. */
-export const getViewportRect = (
-  { bounds, zoom }: Viewport,
-  marginDp: number,
-): GridRect => {
+/** A viewport in grid units. */
+export type GridView = {
+  /** Includes a margin, and may extend beyond the antimeridian on either side. */
+  rect: GridRect;
+  /** Units of y per dp. */
+  unitsPerDp: number;
+};
+
+export const toGridView = ({ bounds, zoom }: Viewport): GridView => {
   const southWest = toGridPoint(bounds.west, bounds.south);
   const northEast = toGridPoint(bounds.east, bounds.north);
-  const marginX = marginDp * getUnitsPerDp(zoom);
-  const marginY = marginX * getXScale((southWest.y + northEast.y) / 2);
+  const xUnitsPerDp = WORLD_SIZE / getWorldSizeDp(zoom);
+  const unitsPerDp = xUnitsPerDp * getXScale((southWest.y + northEast.y) / 2);
   return {
-    minX: southWest.x - marginX,
-    minY: southWest.y - marginY,
-    maxX: northEast.x + marginX,
-    maxY: northEast.y + marginY,
+    rect: {
+      minX: southWest.x - CULL_MARGIN_DP * xUnitsPerDp,
+      minY: southWest.y - CULL_MARGIN_DP * unitsPerDp,
+      maxX: northEast.x + CULL_MARGIN_DP * xUnitsPerDp,
+      maxY: northEast.y + CULL_MARGIN_DP * unitsPerDp,
+    },
+    unitsPerDp,
   };
 };
 
-/** Expands `rect` to multiples of `size`, so that a small pan leaves it unchanged. */
-export const snapRect = (rect: GridRect, size: number): GridRect => ({
-  minX: Math.floor(rect.minX / size) * size,
-  minY: Math.floor(rect.minY / size) * size,
-  maxX: Math.ceil(rect.maxX / size) * size,
-  maxY: Math.ceil(rect.maxY / size) * size,
-});
+/** The fractional level at which the geometric mean of a cell's width and height is `sizeDp`. */
+export const getCellLevel = (
+  { rect, unitsPerDp }: GridView,
+  sizeDp: number,
+): number =>
+  Math.log2(
+    (sizeDp * unitsPerDp) /
+      (TILE_SIZE * Math.sqrt(getXScale((rect.minY + rect.maxY) / 2))),
+  );
+
+/** Rounds down to one of `stepCount` values per zoom level, so that nearby zooms share shapes. */
+export const roundTolerance = (
+  tolerance: number,
+  stepCount: number = 1,
+): number => 2 ** (Math.floor(Math.log2(tolerance) * stepCount) / stepCount);
 
 /** Whether `rect` overlaps the interior of `visibleRect`, on a world that wraps in x. */
 export const isRectVisible = (

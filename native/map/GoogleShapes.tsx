@@ -1,15 +1,15 @@
 import { Fragment, memo } from 'react';
 import type { ReactElement } from 'react';
 import { Polygon, Polyline } from 'react-native-maps';
+import { getBandColor } from '../../components/map/layers/band-color';
 import type { DrawnLayer } from '../../components/map/layers/map-layer';
-import type { PathLine } from '../../geometry/rendering/path-layer';
-import type { RenderChunk } from '../../geometry/types';
+import type { RenderChunk, RenderLine } from '../../geometry/rendering/shapes';
 import { toLatLng } from './coordinates';
 
 // A mounted shape is never updated: iOS compares holes only by count, and Android restores
 // first-mount geometry after navigation. New content has a new key, and so a new native view.
 
-type FillProps = { fillColor?: string; zIndex: number };
+type FillProps = { fillColor: string; zIndex: number };
 
 const ChunkPolygons = memo(
   ({ chunk, ...fillProps }: FillProps & { chunk: RenderChunk }) =>
@@ -26,7 +26,7 @@ const ChunkPolygons = memo(
 );
 
 type LineProps = {
-  line: PathLine;
+  line: RenderLine;
   strokeColor?: string;
   strokeWidth?: number;
   zIndex: number;
@@ -47,7 +47,7 @@ export const GoogleLayers = ({
         <ChunkPolygons
           key={chunk.key}
           chunk={chunk}
-          fillColor={style.fillColor}
+          fillColor={getBandColor(style.fillColor, chunk.band)}
           zIndex={index + 1}
         />
       ))}

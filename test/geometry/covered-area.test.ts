@@ -1,7 +1,7 @@
 import { area, buffer, lineString } from '@turf/turf';
 import fc from 'fast-check';
 import { generateTrack } from '../../dev/scenarios';
-import { getTilePositions } from '../../dev/scenarios/drawing';
+import { getTilePolygons } from '../../dev/scenarios/drawing';
 import { buildFootprint } from '../../dev/scenarios/memory-footprint';
 import { createRandom } from '../../dev/scenarios/random';
 import { completeComputation } from '../../geometry/computation';
@@ -105,9 +105,9 @@ describe('covered area', () => {
         1.5 * footprint.getTiles().length,
       );
       expect(
-        getTilePositions(footprint.getTiles())
-          .flat(2)
-          .every(([lng]) => Math.abs(lng) <= 180),
+        getTilePolygons(footprint.getTiles())
+          .flatMap(({ outer }) => outer)
+          .every(({ lng }) => Math.abs(lng) <= 180),
       ).toBe(true);
     },
   );

@@ -1,91 +1,81 @@
-import { area, multiPolygon } from '@turf/turf';
+import { getViewport } from '../../components/map/camera';
+import { createMapDrawing } from '../../components/map/layers/map-drawing';
 import { offsetCoordinate } from '../../dev/scenarios';
 import {
-  createViewport,
-  getPolygons,
-  toPositions,
+  createLayout,
+  getTilePolygons,
+  PHONE_LAYOUT,
 } from '../../dev/scenarios/drawing';
-import { createMemoryFootprint } from '../../dev/scenarios/memory-footprint';
-import {
-  completeComputation,
-  yieldWithTimer,
-} from '../../geometry/computation';
-import { createFootprintLayer } from '../../geometry/rendering/footprint-layer';
-import { buildOutline } from '../../geometry/rendering/outline';
-import {
-  createLine,
-  createTrack,
-  getRelativeError,
-  ORIGIN,
-  yieldToMicrotasks,
-} from './support';
+import { measureDrawingError } from '../../dev/scenarios/drawing-error';
+import { createMemoryMap } from '../../dev/scenarios/memory-map';
+import { completeComputation } from '../../geometry/computation';
+import { getRenderCost, listShapes } from '../../geometry/rendering/shapes';
+import { ORIGIN, yieldToMicrotasks } from './support';
 
 export const CENTER = offsetCoordinate(ORIGIN, 30, 30);
-export const VIEWPORT = createViewport(CENTER, 18.5);
-export const FIELD = createTrack('lanes', 1500);
-export const DETOUR = createLine([
-  [60, 60],
-  [64, 60],
-]);
+/** Only the middle of the screen is rasterized, which keeps the tests quick. */
+export const RASTER_LAYOUT = createLayout(200, 200);
 
-const FIELD_LINES = [FIELD];
-const tilesByLines = new Map();
-
-export const createFixture = (
-  lines = FIELD_LINES,
-  swathM = 1.5,
-  options = {},
-) => {
-  if (!tilesByLines.has(lines)) {
-    const built = createMemoryFootprint();
-    completeComputation(built.addLines(lines, swathM));
-    tilesByLines.set(lines, built.getTiles());
-  }
-  const footprint = createMemoryFootprint();
-  footprint.replaceTiles(tilesByLines.get(lines));
-  const tileSource = {
-    listTiles: jest.fn(footprint.tileSource.listTiles),
-    readTiles: jest.fn(footprint.tileSource.readTiles),
-    subscribe: jest.fn(footprint.tileSource.subscribe),
-  };
-  const outlineGeoJson = completeComputation(
-    buildOutline(footprint.getTiles()),
-  );
+/** The app's drawing on a phone screen. */
+export const createDrawingFixture = (services = {}) => {
   const onError = jest.fn();
-  const listener = jest.fn();
-  const yieldToEventLoop = jest.fn(yieldToMicrotasks);
-  const layer = createFootprintLayer({
-    tileSource,
-    outlineGeoJson,
-    swathM,
+  const drawing = createMapDrawing({
+    services,
     onError,
-    yieldToEventLoop,
-    ...options,
+    yieldToEventLoop: yieldToMicrotasks,
   });
-  layer.subscribe(listener);
-  const addLine = async line => {
-    completeComputation(footprint.addLines([line], swathM));
-    await yieldWithTimer();
-  };
-  const getDrawnAreaM2 = () =>
-    area(multiPolygon(toPositions(getPolygons(layer.getChunks()))));
-  const getAreaError = () =>
-    getRelativeError(getDrawnAreaM2(), footprint.getAreaM2());
-  const countCalls = () =>
-    [...Object.values(tileSource), yieldToEventLoop, listener].reduce(
-      (sum, { mock }) => sum + mock.calls.length,
-      0,
-    );
-  return {
-    footprint,
-    tileSource,
-    outlineGeoJson,
+  /** The layers after each publication. */
+  const frames = [];
+  drawing.subscribe(() => frames.push(drawing.getLayers()));
+  const fixture = {
+    drawing,
     onError,
-    listener,
-    layer,
-    addLine,
-    getDrawnAreaM2,
-    getAreaError,
-    countCalls,
+    frames,
+    camera: null,
+    moveCamera: (center, zoom, headingDeg = 0) => {
+      fixture.camera = { center, zoom, headingDeg };
+      drawing.setViewport(getViewport(fixture.camera, PHONE_LAYOUT));
+      return drawing.waitUntilIdle();
+    },
+    getLayer: (key = 'footprint') =>
+      drawing.getLayers().find(layer => layer.key === key),
+    getCost: () => getRenderCost(listShapes(drawing.getLayers())),
   };
+  return fixture;
+};
+
+/** An event's map over `ground`, with spies on the reads of the event's tiles. */
+export const createMapFixture = ground => {
+  const map = createMemoryMap(ground, yieldToMicrotasks);
+  const listTiles = jest.spyOn(map.event.tileSource, 'listTiles');
+  const readTiles = jest.spyOn(map.event.tileSource, 'readTiles');
+  const fixture = createDrawingFixture(map.services);
+  fixture.drawing.setLayers(map.eventLayers);
+  return Object.assign(fixture, map, {
+    listTiles,
+    readTiles,
+    addLine: line => {
+      completeComputation(map.event.addLines([line], ground.swathM));
+      return fixture.drawing.waitUntilIdle();
+    },
+    measureError: (key = 'footprint') => {
+      const polygons = getTilePolygons(map.event.getTiles());
+      return measureDrawingError(
+        fixture.getLayer(key).chunks,
+        key === 'footprint'
+          ? { polygons }
+          : {
+              polygons: getTilePolygons(map.land.getTiles()),
+              subtracted: polygons,
+            },
+        { camera: fixture.camera, layout: RASTER_LAYOUT },
+      );
+    },
+  });
+};
+
+export const expectTrueShape = error => {
+  expect(error.paintedGapPercent).toBeLessThan(5);
+  expect(error.blankGroundPercent).toBeLessThan(5);
+  expect(error.overdrawnPercent).toBeLessThan(0.1);
 };

@@ -5,7 +5,6 @@ import {
   SCENARIO_NAMES,
 } from '../../dev/scenarios';
 import { getReferenceAreaM2 } from '../../dev/scenarios/reference-area';
-import { yieldWithTimer } from '../../geometry/computation';
 
 export const ORIGIN = { lat: 52.2, lng: -1.3 };
 export const SWATHS_M = [0.3, 1.5, 10];
@@ -40,13 +39,7 @@ export const createTrack = (scenario, pointCount, origin = ORIGIN) =>
 export const createLine = (offsets, origin = ORIGIN) =>
   offsets.map(([eastM, northM]) => offsetCoordinate(origin, eastM, northM));
 
-/** Yields to microtasks only, so that one timer outlasts all of a layer's work. */
 export const yieldToMicrotasks = () => Promise.resolve();
-
-export const showViewport = async (layer, viewport) => {
-  layer.setViewport(viewport);
-  await yieldWithTimer();
-};
 
 /** Makes every step of a computation exhaust its time slice. */
 export const mockSlowClock = () => {

@@ -1,61 +1,49 @@
+import { groupBy } from 'es-toolkit/array';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
-import type { PathLine } from '../../../geometry/rendering/path-layer';
-import type { RenderChunk } from '../../../geometry/types';
-import { getWorldSizeDp, projectCoordinate } from '../camera';
+import { getWorldSizeDp, projectCoordinate } from '../../../geometry/mercator';
+import type {
+  RenderChunk,
+  RenderLine,
+} from '../../../geometry/rendering/shapes';
 import type { MapCamera } from '../camera';
+import { getBandColor } from '../layers/band-color';
 import type { DrawnLayer } from '../layers/map-layer';
-import {
-  createRelativePath,
-  joinRelativePaths,
-  WORLD_SIZE_UNITS,
-} from '../svg-paths';
-import type { RelativePath } from '../svg-paths';
+import { getPathData, WORLD_SIZE_UNITS } from '../svg-paths';
 
-/** The origin moves in steps of about a kilometre, so panning changes only a transform. */
-const ORIGIN_STEP_UNITS = 2 ** 16;
+/** The origin moves in steps of about a kilometer, so panning changes only a transform. */
+const ORIGIN_STEP_UNITS = WORLD_SIZE_UNITS / 2 ** 15;
 
-type Shape = RenderChunk | PathLine;
+type OriginProps = { originX: number; originY: number };
 
-const pathCache = new WeakMap<Shape, RelativePath | null>();
+type FillProps = OriginProps & { chunks: RenderChunk[]; fillColor?: string };
 
-const getShapePath = (shape: Shape): RelativePath | null => {
-  const path =
-    pathCache.get(shape) ??
-    createRelativePath(
-      'polygons' in shape
-        ? shape.polygons.flatMap(({ outer, holes }) => [outer, ...holes])
-        : [shape.coordinates],
-    );
-  pathCache.set(shape, path);
-  return path;
-};
-
-type LayerProps = {
-  shapes: Shape[];
-  originX: number;
-  originY: number;
-  fill: string;
-};
-
-/** One path per layer: separate paths would show antialiasing seams between chunks. */
-const ShapeLayer = memo(({ shapes, originX, originY, fill }: LayerProps) =>
-  shapes.length === 0 ? null : (
+/** One path per color: separate paths would show antialiasing seams between chunks. */
+const FilledPaths = memo(({ chunks, fillColor, originX, originY }: FillProps) =>
+  Object.entries(
+    groupBy(chunks, chunk => getBandColor(fillColor, chunk.band)),
+  ).map(([fill, shapes]) => (
     <Path
-      d={joinRelativePaths(shapes.map(getShapePath), {
-        x: originX,
-        y: originY,
-      })}
+      key={fill}
+      d={getPathData(shapes, { x: originX, y: originY })}
       fill={fill}
       fillRule="evenodd"
+      stroke="none"
     />
-  ),
+  )),
+);
+
+const StrokedPath = memo(
+  ({ lines, originX, originY }: OriginProps & { lines: RenderLine[] }) =>
+    lines.length > 0 && (
+      <Path d={getPathData(lines, { x: originX, y: originY })} fill="none" />
+    ),
 );
 
 type Props = { camera: MapCamera; layers: DrawnLayer[] };
 
-/** Footprints and the pass line, north-up, with the camera's centre at (0, 0). */
+/** The layers' shapes, north-up, with the camera's center at (0, 0). */
 export const GridShapes = ({ camera, layers }: Props): ReactElement => {
   const scale = getWorldSizeDp(camera.zoom) / WORLD_SIZE_UNITS;
   const center = projectCoordinate(camera.center);
@@ -86,12 +74,12 @@ export const GridShapes = ({ camera, layers }: Props): ReactElement => {
           strokeLinecap="round"
           strokeLinejoin="round"
         >
-          <ShapeLayer
+          <FilledPaths
             {...origin}
-            shapes={chunks}
-            fill={style.fillColor ?? 'none'}
+            chunks={chunks}
+            fillColor={style.fillColor}
           />
-          <ShapeLayer {...origin} shapes={lines} fill="none" />
+          <StrokedPath {...origin} lines={lines} />
         </G>
       ))}
     </G>

@@ -1,15 +1,19 @@
-import type { Pass } from '../../../models';
 import type { EventDetail, LandDetail } from '../../../models/read-models';
 import type { Theme } from '../../../stylesheets/theme';
-import type { MapLayer } from './map-layer';
+import type { MapLayer, PathPass } from './map-layer';
 
 // Each function returns no layer if there is nothing to draw.
 
 const PATH_WIDTH_DP = 2;
 
+type SharedField = 'id' | 'footprintGeoJson' | 'passCount';
+type LayerEvent = Pick<EventDetail, SharedField | 'swathM'>;
+type LayerLand = Pick<LandDetail, SharedField | 'minSwathM'>;
+type LayerColors = Pick<Theme, 'footprintFill' | 'otherEventsFill' | 'mapPath'>;
+
 export const getEventLayers = (
-  event: EventDetail,
-  theme: Theme,
+  event: LayerEvent,
+  theme: LayerColors,
 ): MapLayer[] => [
   {
     key: 'footprint',
@@ -21,7 +25,10 @@ export const getEventLayers = (
   },
 ];
 
-export const getLandLayers = (land: LandDetail, theme: Theme): MapLayer[] =>
+export const getLandLayers = (
+  land: LayerLand,
+  theme: LayerColors,
+): MapLayer[] =>
   land.minSwathM === null
     ? []
     : [
@@ -36,9 +43,9 @@ export const getLandLayers = (land: LandDetail, theme: Theme): MapLayer[] =>
       ];
 
 export const getOtherEventLayers = (
-  land: LandDetail,
-  event: EventDetail,
-  theme: Theme,
+  land: LayerLand,
+  event: LayerEvent,
+  theme: LayerColors,
 ): MapLayer[] =>
   land.minSwathM === null || land.passCount <= event.passCount
     ? []
@@ -47,15 +54,17 @@ export const getOtherEventLayers = (
           key: 'other-events',
           type: 'footprint',
           scope: { type: 'other-events', landId: land.id, eventId: event.id },
-          outlineGeoJson: land.footprintGeoJson,
+          // The land's outline includes the event's own ground.
+          outlineGeoJson:
+            event.footprintGeoJson === null ? land.footprintGeoJson : null,
           swathM: land.minSwathM,
           style: { fillColor: theme.otherEventsFill },
         },
       ];
 
 export const getPathLayers = (
-  pass: Pass | undefined,
-  theme: Theme,
+  pass: PathPass | undefined,
+  theme: LayerColors,
 ): MapLayer[] =>
   pass === undefined
     ? []

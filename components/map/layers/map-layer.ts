@@ -1,9 +1,5 @@
-import type { PathLine } from '../../../geometry/rendering/path-layer';
-import type {
-  RenderChunk,
-  RenderPolygon,
-  TileSource,
-} from '../../../geometry/types';
+import type { LayerShapes } from '../../../geometry/rendering/shapes';
+import type { RenderPolygon } from '../../../geometry/types';
 import type { Coordinate, Pass } from '../../../models';
 import type { FootprintScope } from '../../../services/footprint/types';
 
@@ -24,13 +20,6 @@ type LayerContent =
       /** The narrowest swath in `scope`. */
       swathM: number;
     }
-  | {
-      type: 'tiles';
-      /** A new object restarts the layer. */
-      tileSource: TileSource;
-      /** Width of the narrowest feature in `tileSource`. */
-      minWidthM: number;
-    }
   | { type: 'path'; pass: PathPass }
   | {
       type: 'shapes';
@@ -43,10 +32,8 @@ type LayerContent =
 /** `key` is unique in a map, and stays the same while the layer's content changes. */
 export type MapLayer = LayerContent & { key: string; style: LayerStyle };
 
-/** What a surface draws for one layer. An unchanged list, chunk or line keeps its identity. */
-export type DrawnLayer = {
-  key: string;
-  style: LayerStyle;
-  chunks: RenderChunk[];
-  lines: PathLine[];
-};
+/**
+ * What a surface draws for one layer: it fills `chunks` and strokes `lines`. An unchanged list,
+ * chunk or line keeps its identity.
+ */
+export type DrawnLayer = LayerShapes & { key: string; style: LayerStyle };

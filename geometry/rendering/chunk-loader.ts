@@ -1,0 +1,111 @@
+import { sumBy } from 'es-toolkit/math';
+import { stitchTiles } from '../footprint/tile-stitching';
+import { groupRings, toRenderPolygons } from '../rings';
+import { simplifyRings } from '../simplification';
+import { getCellRect, getTileKey } from '../tile-grid';
+import type { GridRect } from '../tile-grid';
+import type { Computation, FootprintTile, TileReader } from '../types';
+import { createLruCache } from './lru-cache';
+import { createChunk, getRenderCost } from './shapes';
+import type { DrawRequest, RenderChunk } from './shapes';
+import { countBytes, createTileCache } from './tile-cache';
+import type { TileCache } from './tile-cache';
+import type { TileNode } from './tile-tree';
+import { getCellLevel, isRectVisible } from './viewport';
+
+const SETTLED_CHUNK_SIZE_DP = 448;
+const ACTIVE_CHUNK_SIZE_DP = 112;
+/** Ground is active while it holds one of this many latest tile changes: about two minutes' walk. */
+const ACTIVE_REVISION_COUNT = 64;
+const MAX_CHUNK_TILE_COUNT = 1024;
+/** About 4,700 vertices, which a surface can mount in one frame. */
+const MAX_CHUNK_BYTE_COUNT = 128_000;
+const MAX_HIDDEN_VERTEX_COUNT = 30_000;
+
+type ChunkLoader = {
+  tiles: TileCache;
+  /** The true shape of the visible part of the tree, within `tolerance` units of y. */
+  loadChunks: (
+    request: DrawRequest,
+    tolerance: number,
+  ) => Promise<RenderChunk[]>;
+};
+
+function* buildChunk(
+  tiles: FootprintTile[],
+  cell: GridRect,
+  tolerance: number,
+): Computation<RenderChunk> {
+  const rings = yield* simplifyRings(
+    yield* stitchTiles(tiles),
+    cell,
+    () => tolerance,
+  );
+  return createChunk(yield* toRenderPolygons(yield* groupRings(rings)), {
+    cell,
+  });
+}
+
+export const createChunkLoader = (reader: TileReader): ChunkLoader => {
+  const tileCache = createTileCache(reader);
+  const { root } = tileCache;
+  const chunkCache = createLruCache<
+    string,
+    { chunk: RenderChunk; revision: number }
+  >(({ chunk }) => 1 + chunk.vertexCount);
+  const oversizedNodes = new Set<TileNode>();
+
+  const loadChunks: ChunkLoader['loadChunks'] = async (
+    { view, run, onProgress },
+    tolerance,
+  ) => {
+    const chunks: RenderChunk[] = [];
+
+    const shouldSplit = (node: TileNode): boolean => {
+      const isActive =
+        node.revision > Math.max(0, root.revision - ACTIVE_REVISION_COUNT);
+      const sizeDp = isActive ? ACTIVE_CHUNK_SIZE_DP : SETTLED_CHUNK_SIZE_DP;
+      return (
+        node.level > 0 &&
+        (node.level > Math.round(getCellLevel(view, sizeDp)) ||
+          node.tileCount > MAX_CHUNK_TILE_COUNT ||
+          oversizedNodes.has(node))
+      );
+    };
+
+    const stack = [root];
+    for (let node = stack.pop(); node; node = stack.pop()) {
+      const cell = getCellRect(node, node.level);
+      if (!isRectVisible(cell, view.rect)) {
+        continue;
+      }
+      if (shouldSplit(node)) {
+        stack.push(...node.children);
+        continue;
+      }
+      const key = `${getTileKey(node)}:${node.level}:${tolerance}`;
+      const cached = chunkCache.get(key);
+      if (cached?.revision === node.revision) {
+        chunks.push(cached.chunk);
+        continue;
+      }
+      const tiles = await tileCache.loadTiles(node);
+      if (node.level > 0 && sumBy(tiles, countBytes) > MAX_CHUNK_BYTE_COUNT) {
+        oversizedNodes.add(node);
+        stack.push(node);
+        continue;
+      }
+      const chunk = await run(buildChunk(tiles, cell, tolerance));
+      chunkCache.set(key, { chunk, revision: node.revision });
+      chunks.push(chunk);
+      onProgress(chunks);
+    }
+    tileCache.evictTiles();
+    chunkCache.trim(
+      getRenderCost(chunks).vertexCount + MAX_HIDDEN_VERTEX_COUNT,
+    );
+    return chunks.filter(chunk => chunk.vertexCount > 0);
+  };
+
+  return { tiles: tileCache, loadChunks };
+};
