@@ -1,35 +1,14 @@
-import { runComputation } from '../../geometry/computation';
-import { subtractTile } from '../../geometry/footprint/footprint-tiles';
-import { getTileKey } from '../../geometry/tile-grid';
-import type {
-  Computation,
-  FootprintTile,
-  TileReader,
-  TileSource,
-} from '../../geometry/types';
+import { yieldWithTimer } from '../../geometry/computation';
+import { createDifferenceReader } from '../../geometry/footprint/footprint-tiles';
+import type { TileReader, TileSource } from '../../geometry/types';
 import type { ServiceContext } from '../service-context';
 import { CorruptTileError, createTileReader } from '../storage/tile-queries';
 import type { DerivedData } from './derived-data';
 import type { FootprintMerger } from './footprint-merger';
 import type { FootprintScope } from './types';
 
-function* subtractTiles(
-  tiles: FootprintTile[],
-  subtractedTiles: FootprintTile[],
-): Computation<FootprintTile[]> {
-  const subtractedByKey = new Map(
-    subtractedTiles.map(tile => [getTileKey(tile), tile]),
-  );
-  const differences: FootprintTile[] = [];
-  for (const tile of tiles) {
-    const subtracted = subtractedByKey.get(getTileKey(tile));
-    differences.push(subtracted ? yield* subtractTile(tile, subtracted) : tile);
-  }
-  return differences;
-}
-
 export const createTileSourceFactory = (
-  { database, yieldToEventLoop }: ServiceContext,
+  { database }: ServiceContext,
   merger: FootprintMerger,
   derivedData: DerivedData,
 ): ((scope: FootprintScope) => TileSource) => {
@@ -57,7 +36,6 @@ export const createTileSourceFactory = (
   const createLandSource = (id: string): TileSource =>
     createSource(id, createTileReader(database, { type: 'land', id }));
 
-  /** `listTiles` reports the land's tiles, so a tile that is read can be smaller, or empty. */
   const createOtherEventsSource = (
     landId: string,
     eventId: string,
@@ -65,14 +43,7 @@ export const createTileSourceFactory = (
     const land = createLandSource(landId);
     const event = createEventSource(eventId);
     return {
-      listTiles: land.listTiles,
-      readTiles: async indexes => {
-        const tiles = await land.readTiles(indexes);
-        return runComputation(
-          subtractTiles(tiles, await event.readTiles(tiles)),
-          yieldToEventLoop,
-        );
-      },
+      ...createDifferenceReader(land, event, yieldWithTimer),
       subscribe: listener =>
         derivedData.unionChanges.subscribe(change => {
           if (
