@@ -11,6 +11,7 @@ import {
 import { getFindTitle } from '../../translation/find-name';
 import { formatDate } from '../../translation/locale-formats';
 import { useUnits } from '../app/app-context';
+import { ShareFindButton } from '../exchange/ShareFindButton';
 import { AppText, Caption, Heading } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { IconButton } from '../generic/IconButton';
@@ -127,6 +128,7 @@ export const FindPreview = ({
               }
               style={commonStyles.fill}
             />
+            <ShareFindButton find={find} style={commonStyles.fill} />
           </View>
         </>
       )}

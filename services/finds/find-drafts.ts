@@ -1,26 +1,31 @@
 import type { DraftPhoto, FindDraft } from '../../models';
+import { logFailure } from '../concurrency/background-tasks';
 import { coalesceCalls } from '../concurrency/coalesce-calls';
-import type { SqlStatement } from '../dependencies';
-import type { ServiceContext } from '../service-context';
+import type { Database, SqlStatement } from '../dependencies';
+import { logError } from '../errors';
+import type { DiscardFlag } from '../files/file-dependencies';
 import {
   buildDraftDelete,
   buildDraftUpsert,
   readDraft,
 } from '../storage/find-queries';
-import type { PendingWrite } from '../storage/write-queue';
 import type { PhotoFiles } from './photo-files';
 import type { FindService } from './types';
 
 /** The state of one Find form, from its first write to Save or Discard. */
-export type OpenDraft = {
+type OpenDraft = {
   /** The latest values, whose write may be pending. */
   values: FindDraft | null;
   /** Files of every version of `values`, including photos that the user has removed. */
   fileNames: Set<string>;
+  isDiscardFlagCleared: boolean;
   isPickerOpen: boolean;
 };
 
-export type FindDrafts = Pick<FindService, 'storeDraft' | 'discardDraft'> & {
+export type FindDrafts = Pick<
+  FindService,
+  'storeDraft' | 'getStoredDraft' | 'discardDraft'
+> & {
   /** A different object after each Save or Discard. */
   getOpenDraft: () => OpenDraft;
   /** Stores `values` at once. The caller holds `PhotoFiles.mutex`. */
@@ -38,87 +43,83 @@ export type FindDrafts = Pick<FindService, 'storeDraft' | 'discardDraft'> & {
 const createOpenDraft = (): OpenDraft => ({
   values: null,
   fileNames: new Set(),
+  isDiscardFlagCleared: false,
   isPickerOpen: false,
 });
 
 export const createFindDrafts = (
-  { database, tasks, writeQueue }: ServiceContext,
+  database: Database,
+  discardFlag: DiscardFlag,
   { mutex, deleteIfUnreferenced }: PhotoFiles,
 ): FindDrafts => {
   let openDraft = createOpenDraft();
-  let pendingDeletion: PendingWrite | null = null;
 
   const trackFiles = (photos: DraftPhoto[] = []): void =>
     photos.forEach(photo => openDraft.fileNames.add(photo.localUri));
 
   /** Precedes each write of the draft's row. Resolves true if the row exists. */
-  const prepareWrite = async (): Promise<boolean> => {
-    writeQueue.dropWrites(write => write === pendingDeletion);
+  const trackStoredFiles = async (): Promise<boolean> => {
     const storedDraft = await readDraft(database);
     trackFiles(storedDraft?.photos);
     return storedDraft !== null;
   };
 
-  const writeDraft = async (values: FindDraft | null): Promise<void> => {
-    const isStored = await prepareWrite();
-    if (values || isStored) {
-      await database.executeBatch([
-        values ? buildDraftUpsert(values) : buildDraftDelete(),
-      ]);
+  const writeDraft = async (values: FindDraft): Promise<void> => {
+    await trackStoredFiles();
+    await database.executeBatch([buildDraftUpsert(values)]);
+    if (!openDraft.isDiscardFlagCleared) {
+      await discardFlag.writeValue(false);
+      openDraft.isDiscardFlagCleared = true;
     }
-    trackFiles(values?.photos);
   };
 
-  /** Returns the files that the draft has used. */
-  const closeDraft = (): string[] => {
+  const deleteDraft = async (): Promise<void> => {
+    try {
+      if (await trackStoredFiles()) {
+        await database.executeBatch([buildDraftDelete()]);
+      }
+    } catch (error) {
+      logError('delete the find draft', error);
+      openDraft.isDiscardFlagCleared = false;
+      await discardFlag.writeValue(true);
+    }
+  };
+
+  const closeDraft = (): Promise<void> => {
     const { fileNames } = openDraft;
     openDraft = createOpenDraft();
-    return [...fileNames];
+    return deleteIfUnreferenced([...fileNames]);
   };
 
+  const discardDraft = (): Promise<void> =>
+    mutex.runExclusive(() => deleteDraft().finally(closeDraft));
+
   const writeLatestValues = coalesceCalls(
-    () => writeDraft(openDraft.values),
+    () => (openDraft.values ? writeDraft(openDraft.values) : deleteDraft()),
     mutex,
   );
 
   return {
     getOpenDraft: () => openDraft,
     writeDraft,
+    discardDraft,
     storeDraft: values => {
       openDraft.values = values;
       return writeLatestValues();
     },
+    getStoredDraft: async () => {
+      const storedDraft = await readDraft(database);
+      if (storedDraft && (await discardFlag.readValue())) {
+        await logFailure('discard the find draft', discardDraft());
+        return null;
+      }
+      return storedDraft;
+    },
     commitDraft: async (statements, replacedPhotos) => {
-      await prepareWrite();
+      await trackStoredFiles();
       await database.executeBatch([...statements, buildDraftDelete()]);
       trackFiles(replacedPhotos);
-      await deleteIfUnreferenced(closeDraft());
-    },
-    discardDraft: async () => {
-      let fileDeletion: Promise<void> | undefined;
-      await mutex.runExclusive(async () => {
-        const isStored = await prepareWrite();
-        const fileNames = closeDraft();
-        const deleteFiles = (): void => {
-          fileDeletion = tasks.trackTask(
-            'delete the files of a discarded draft',
-            mutex.runExclusive(() => deleteIfUnreferenced(fileNames)),
-          );
-        };
-        if (isStored) {
-          // Queued, so that a deletion that fails on a full disk is retried.
-          pendingDeletion = {
-            eventId: null,
-            statements: [buildDraftDelete()],
-            onCommit: deleteFiles,
-          };
-          writeQueue.enqueueWrite(pendingDeletion);
-        } else {
-          deleteFiles();
-        }
-      });
-      await writeQueue.flushWrites();
-      await fileDeletion;
+      await closeDraft();
     },
   };
 };

@@ -8,7 +8,6 @@ import type { ServiceContext } from '../service-context';
 import { readEvent } from '../storage/event-queries';
 import {
   buildFindInsert,
-  readDraft,
   readFind,
   readFindListItems,
   readFindMarkers,
@@ -44,7 +43,11 @@ export const createFindService = (
 ): FindService => {
   const { database, clock, dataChanges } = context;
   const { mutex } = photoFiles;
-  const drafts = createFindDrafts(context, photoFiles);
+  const drafts = createFindDrafts(
+    database,
+    dependencies.files.discardFlag,
+    photoFiles,
+  );
 
   const saveFind = async (draft: FindDraft): Promise<string> => {
     const { findId, eventId, position, photos, ...fields } = parseInput(
@@ -117,7 +120,7 @@ export const createFindService = (
     deleteFind: findId => mutex.runExclusive(() => deleteFind(findId)),
     addPhotos: createPhotoAdder(dependencies, photoFiles, drafts),
     storeDraft: drafts.storeDraft,
-    getStoredDraft: () => readDraft(database),
+    getStoredDraft: drafts.getStoredDraft,
     discardDraft: drafts.discardDraft,
     getPhotoUri: localUri => dependencies.photoStorage.getFileUri(localUri),
   };

@@ -58,7 +58,7 @@ export type FindService = {
   /** Null deletes the stored draft of a form that stays open. */
   storeDraft: (draft: FindDraft | null) => Promise<void>;
   getStoredDraft: () => Promise<FindDraft | null>;
-  /** Deletes the stored draft and the files copied for it. Saved photos stay. A failed write is retried. */
+  /** Deletes the stored draft and the files copied for it. Saved photos stay. Works on a full disk. */
   discardDraft: () => Promise<void>;
   getPhotoUri: (localUri: string) => string;
 };

@@ -1,10 +1,11 @@
-import { chunk, compact, groupBy } from 'es-toolkit/array';
+import { chunk, compact, groupBy, keyBy } from 'es-toolkit/array';
 import type { Find, FindDraft, Photo } from '../../models';
 import type {
   FindDetail,
   FindListItem,
   FindMarker,
   FindSummary,
+  FindTitleFields,
 } from '../../models/find';
 import { findDraftSchema } from '../../models/find';
 import type { Database, SqlStatement } from '../dependencies';
@@ -40,6 +41,18 @@ export const readFindMarkers = (
     filter: { column, value },
   });
 
+/** In the order in which the finds, and then their photos, were inserted. */
+export const readPhotos = (
+  database: Database,
+  findIds: string[],
+): Promise<Photo[]> =>
+  database.queryRows(
+    `SELECT photos.* FROM finds CROSS JOIN photos ON findId = finds.id
+     WHERE finds.id IN (${formatPlaceholders(findIds.length)})
+     ORDER BY finds.rowid, photos.rowid`,
+    findIds,
+  );
+
 export const readFind = async (
   database: Database,
   findId: string,
@@ -49,15 +62,7 @@ export const readFind = async (
     `SELECT *, ${PARENT_NAME_COLUMNS} FROM finds WHERE id = ?`,
     [findId],
   );
-  return (
-    find && {
-      ...find,
-      photos: await database.queryRows<Photo>(
-        'SELECT * FROM photos WHERE findId = ? ORDER BY rowid',
-        [findId],
-      ),
-    }
-  );
+  return find && { ...find, photos: await readPhotos(database, [findId]) };
 };
 
 type FindListFilter = {
@@ -123,11 +128,14 @@ export const readFindSummary = async (
   database: Database,
   eventId: string,
 ): Promise<FindSummary> => {
-  const finds = await queryInPages<Pick<Find, 'id' | 'type'>>(database, {
-    table: 'finds',
-    columns: 'id, type',
-    filter: { column: 'eventId', value: eventId },
-  });
+  const finds = await queryInPages<FindTitleFields & Pick<Find, 'id'>>(
+    database,
+    {
+      table: 'finds',
+      columns: 'id, type, customLabel, findNumber',
+      filter: { column: 'eventId', value: eventId },
+    },
+  );
   const typeCounts = Object.values(groupBy(finds, find => find.type))
     .map(group => ({
       type: group[0].type,
@@ -137,14 +145,10 @@ export const readFindSummary = async (
     .sort((first, second) => second.count - first.count);
   const photos: FindSummary['photos'] = [];
   for (const page of chunk(finds, FINDS_PER_PHOTO_QUERY)) {
-    const pagePhotos: FindSummary['photos'] = await database.queryRows(
-      `SELECT photos.*, type, customLabel, findNumber
-       FROM finds CROSS JOIN photos ON findId = finds.id
-       WHERE finds.id IN (${formatPlaceholders(page.length)})
-       ORDER BY finds.rowid, photos.rowid`,
-      page.map(find => find.id),
-    );
-    photos.push(...pagePhotos);
+    const findsById = keyBy(page, find => find.id);
+    for (const photo of await readPhotos(database, Object.keys(findsById))) {
+      photos.push({ ...findsById[photo.findId], ...photo });
+    }
   }
   return { typeCounts, photos };
 };

@@ -103,22 +103,22 @@ describe('the draft', () => {
       await app.finds.addPhotos(app.createDraft(), 'camera');
       app.device.storage.isDiskFull = true;
       await app.finds.discardDraft();
-      app.device.storage.isDiskFull = false;
     });
 
-    test('is deleted with its files once there is space', async () => {
-      app.device.setAppActive(false);
-      await app.waitForIdle();
-      expect(listFileNames()).toEqual([]);
+    test('is not restored, and loses its files once there is space', async () => {
       await app.relaunchApp();
       expect(await app.finds.getStoredDraft()).toBeNull();
+      app.device.storage.isDiskFull = false;
+      await app.relaunchApp();
+      expect(await app.finds.getStoredDraft()).toBeNull();
+      expect(listFileNames()).toEqual([]);
     });
 
-    test('does not delete the next draft', async () => {
+    test('does not hide the next draft', async () => {
+      app.device.storage.isDiskFull = false;
       const nextDraft = app.createDraft({ notes: 'Buckle' });
       await app.finds.storeDraft(nextDraft);
-      app.device.setAppActive(false);
-      await app.waitForIdle();
+      await app.relaunchApp();
       expect(await app.finds.getStoredDraft()).toEqual(nextDraft);
     });
   });
