@@ -9,6 +9,9 @@ export type BoundaryCoverage = {
   uncoveredAreaM2: number;
 };
 
+/** The diameter of the circle that fits into an uncovered region. */
+export const MIN_REGION_WIDTH_M = 5;
+
 export const COVERAGE_PARTS = ['covered', 'gap', 'uncovered'] as const;
 export type CoveragePart = (typeof COVERAGE_PARTS)[number];
 

@@ -5,8 +5,8 @@ import type { Land } from '../../models';
 import { getCoveragePercentages } from '../../models/boundary-coverage';
 import { formatArea } from '../../translation/measurements';
 import { useUnits } from '../app/app-context';
-import { useServiceQuery } from '../app/queries';
 import { AppText, Caption, Heading } from '../generic/AppText';
+import { useLand } from '../lands/land-queries';
 import { formatCoveredSince } from './coverage-text';
 import { CoverageBar } from './CoverageBar';
 import { useCoverage } from './use-coverage';
@@ -68,9 +68,7 @@ export const LandCoverageSection = ({
   landId: string;
 }): ReactElement | null => {
   const { t } = useTranslation();
-  const land = useServiceQuery(['coverage-land', landId], ({ lands }) =>
-    lands.getLand(landId),
-  ).data;
+  const land = useLand(landId).data;
   return land?.boundary ? (
     <View style={styles.summary}>
       <Heading>{t('coverage.landTitle')}</Heading>

@@ -2,10 +2,13 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Timestamp } from '../../models';
+import { getCoveragePercentages } from '../../models/boundary-coverage';
+import type { BoundaryCoverage } from '../../models/boundary-coverage';
 import type { LandOverview } from '../../models/read-models';
 import { createThemedStyles, SIZES } from '../../stylesheets/theme';
 import { i18n } from '../../translation';
 import { formatDate } from '../../translation/locale-formats';
+import { formatCoveredSince } from '../boundary/coverage-text';
 import { Caption } from '../generic/AppText';
 import { EntityOverview } from '../events/EntityOverview';
 import { Touchable } from '../generic/Touchable';
@@ -29,25 +32,41 @@ const formatLastVisit = (
   }
 };
 
-export const LandCard = memo(
-  ({ land, todayMs }: { land: LandOverview; todayMs: number }) => {
-    const { t } = useTranslation();
-    const navigation = useAppNavigation();
-    return (
-      <Touchable
-        style={useStyles().card}
-        onPress={() => navigation.navigate('LandDetail', { landId: land.id })}
+type Props = {
+  land: LandOverview;
+  coverage?: BoundaryCoverage | null;
+  todayMs: number;
+};
+
+export const LandCard = memo(({ land, coverage, todayMs }: Props) => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Touchable
+      style={useStyles().card}
+      onPress={() => navigation.navigate('LandDetail', { landId: land.id })}
+    >
+      <EntityOverview
+        entity={land}
+        subtitle={t('counts.events', { count: land.eventCount })}
+        areaText={
+          coverage
+            ? t('coverage.share', {
+                percent: getCoveragePercentages(coverage).covered,
+              })
+            : undefined
+        }
       >
-        <EntityOverview
-          entity={land}
-          subtitle={t('counts.events', { count: land.eventCount })}
-        >
-          <Caption>{formatLastVisit(land.lastVisitedAt, todayMs)}</Caption>
-        </EntityOverview>
-      </Touchable>
-    );
-  },
-);
+        <Caption>{formatLastVisit(land.lastVisitedAt, todayMs)}</Caption>
+        {land.coveredSince !== null && (
+          <Caption>
+            {formatCoveredSince(land.coveredSince, 'coveredSince')}
+          </Caption>
+        )}
+      </EntityOverview>
+    </Touchable>
+  );
+});
 
 const useStyles = createThemedStyles(theme => ({
   card: {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { getPointBounds } from '../../geometry/bounds';
 import type { Coordinate } from '../../models';
 import { SIZES } from '../../stylesheets/theme';
 import { formatCoordinate } from '../../translation/measurements';
@@ -13,7 +14,7 @@ import { Button } from '../generic/Button';
 import { LocateFixedIcon } from '../generic/icons';
 import { useNextPosition } from '../location/location-hooks';
 import { LocationAccessBanner } from '../location/LocationAccessBanner';
-import { getPointBounds } from '../map/content-bounds';
+import { useAccessRequests } from '../location/use-access-requests';
 import { EmbeddedMap } from '../map/EmbeddedMap';
 
 type Props = {
@@ -30,6 +31,7 @@ export const LandCenterField = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { location } = useServices();
+  const { requestForegroundAccess } = useAccessRequests();
   const isGranted = useStore(
     location.store,
     state => state.access === 'granted',
@@ -76,7 +78,7 @@ export const LandCenterField = ({
         variant="outline"
         onPress={() => {
           setPositionRequest('user');
-          location.requestForegroundAccess();
+          requestForegroundAccess();
         }}
       />
     </Field>

@@ -1,8 +1,10 @@
+import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LandOverview } from '../../models/read-models';
 import { landInputSchema } from '../../models/land';
 import type { LandInput } from '../../models/land';
+import { useMoveEventToNewLand } from '../events/use-move-event';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
 import { useEntityForm } from '../forms/use-entity-form';
@@ -15,13 +17,18 @@ import { useConfirmedDelete } from '../forms/use-confirmed-delete';
 import { getLandCenter } from '../map/content-bounds';
 import { useAppNavigation } from '../navigation';
 import type { ScreenProps } from '../navigation';
+import { LandBoundaryField } from './LandBoundaryField';
 import { LandCenterField } from './LandCenterField';
 
-const LandForm = ({ land }: { land?: LandOverview }): ReactElement => {
+type Props = { land?: LandOverview; movedEventId?: string };
+
+const LandForm = ({ land, movedEventId }: Props): ReactElement => {
   const { t } = useTranslation();
   const { lands } = useServices();
   const navigation = useAppNavigation();
   const confirmDelete = useConfirmedDelete();
+  const moveEventToNewLand = useMoveEventToNewLand(movedEventId);
+  const isBoundaryRequestedRef = useRef(false);
   const initialValues: LandInput = {
     name: land?.name ?? '',
     note: land?.note ?? '',
@@ -33,9 +40,24 @@ const LandForm = ({ land }: { land?: LandOverview }): ReactElement => {
     saveValues: (_output, input) =>
       land
         ? lands.updateLand(land.id, input).then(() => land.id)
-        : lands.createLand(input),
-    onSaved: landId => navigation.popTo('LandDetail', { landId }),
+        : lands.createLand(input).then(moveEventToNewLand),
+    onSaved: landId => {
+      navigation.popTo('LandDetail', { landId });
+      if (isBoundaryRequestedRef.current) {
+        navigation.navigate('BoundaryEditor', { landId });
+      }
+    },
   });
+
+  const openBoundaryEditor = async (): Promise<void> => {
+    if (land) {
+      navigation.navigate('BoundaryEditor', { landId: land.id });
+    } else {
+      isBoundaryRequestedRef.current = true;
+      await saveControls.saveForm();
+      isBoundaryRequestedRef.current = false;
+    }
+  };
 
   const deleteLand = async ({
     id,
@@ -54,6 +76,7 @@ const LandForm = ({ land }: { land?: LandOverview }): ReactElement => {
           });
     if (
       await confirmDelete({
+        id,
         name,
         message,
         deleteEntity: () => lands.deleteLand(id),
@@ -88,6 +111,7 @@ const LandForm = ({ land }: { land?: LandOverview }): ReactElement => {
           form.setValue('center', center, { shouldDirty: isUserChoice })
         }
       />
+      <LandBoundaryField land={land} onPress={openBoundaryEditor} />
       {land && (
         <Button
           label={t('lands.delete')}
@@ -103,13 +127,13 @@ const LandForm = ({ land }: { land?: LandOverview }): ReactElement => {
 export const LandFormScreen = ({
   route,
 }: ScreenProps<'LandForm'>): ReactElement => {
-  const { landId } = route.params;
+  const { landId, movedEventId } = route.params;
   const query = useOneTimeQuery(async ({ lands }) => {
     const land = landId === undefined ? undefined : await lands.getLand(landId);
     return land === null ? null : { land };
   });
   return query.data ? (
-    <LandForm {...query.data} />
+    <LandForm {...query.data} movedEventId={movedEventId} />
   ) : (
     <QueryFallbackScreen query={query} />
   );

@@ -1,75 +1,60 @@
-import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LandDetail } from '../../models/read-models';
 import { SIZES, useTheme } from '../../stylesheets/theme';
-import { useServices } from '../app/app-context';
-import { Caption, Heading } from '../generic/AppText';
-import { Banner } from '../generic/Banner';
+import { CoverageSummary } from '../boundary/CoverageSummary';
+import { useBoundaryLayers } from '../boundary/use-boundary-layers';
+import { useOpenFind } from '../finds/use-open-find';
+import { Heading } from '../generic/AppText';
 import { Button } from '../generic/Button';
-import { PlusIcon } from '../generic/icons';
-import { useServiceQuery } from '../app/queries';
-import {
-  getContentBounds,
-  getLandCenter,
-  getPointBounds,
-} from '../map/content-bounds';
+import { Maximize2Icon, PlusIcon } from '../generic/icons';
+import { useLandBounds } from '../map/content-bounds';
 import { EmbeddedMap } from '../map/EmbeddedMap';
 import { getLandLayers } from '../map/layers/coverage-layers';
+import { MapButton } from '../map/MapButton';
 import { useAppNavigation } from '../navigation';
+import { useLandMarkers } from './land-queries';
+import { LandNote } from './LandNote';
+import { MarkerErrorBanner } from './MarkerErrorBanner';
 
 const MAP_HEIGHT_FRACTION = 0.26;
 const MAX_MAP_HEIGHT_DP = 220;
 
 type Props = { land: LandDetail };
 
-/** The land's map, name and note. */
+/** The land's map, name, note and coverage. */
 export const LandHeader = ({ land }: Props): ReactElement => {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { finds } = useServices();
   const navigation = useAppNavigation();
   const height = Math.min(
     MAX_MAP_HEIGHT_DP,
     Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION),
   );
-  const markerQuery = useServiceQuery(['land-markers', land.id], () =>
-    finds.listLandMarkers(land.id),
-  );
-  const markers = markerQuery.data;
-  const contentBounds = useMemo(
-    () => getContentBounds(land.footprintGeoJson, markers ?? []),
-    [land.footprintGeoJson, markers],
-  );
-
-  const openFind = async (findId: string): Promise<void> => {
-    const find = await finds.getFind(findId);
-    if (find) {
-      navigation.navigate('EventMap', { eventId: find.eventId, findId });
-    }
-  };
+  const openFind = useOpenFind();
+  const markerQuery = useLandMarkers(land.id);
+  const bounds = useLandBounds(land, markerQuery.data);
+  const boundaryLayers = useBoundaryLayers(land);
 
   return (
     <>
       <EmbeddedMap
-        bounds={contentBounds ?? getPointBounds(getLandCenter(land))}
-        layers={getLandLayers(land, theme)}
-        markers={markers}
+        bounds={bounds}
+        layers={[...getLandLayers(land, theme), ...boundaryLayers]}
+        markers={markerQuery.data}
+        buttons={
+          <MapButton
+            label={t('landMap.open')}
+            icon={Maximize2Icon}
+            onPress={() => navigation.navigate('LandMap', { landId: land.id })}
+          />
+        }
         onMarkerPress={openFind}
         style={{ height }}
       />
       <View style={styles.text}>
-        {markerQuery.isError && (
-          <Banner
-            severity="error"
-            message={t('errors.markers')}
-            action={{
-              label: t('common.retry'),
-              onPress: () => markerQuery.refetch(),
-            }}
-          />
-        )}
+        <MarkerErrorBanner query={markerQuery} />
         <View style={styles.titleRow}>
           <Heading variant="title" style={styles.title}>
             {land.name}
@@ -83,7 +68,8 @@ export const LandHeader = ({ land }: Props): ReactElement => {
             style={styles.button}
           />
         </View>
-        {land.note !== null && <Caption>{land.note}</Caption>}
+        {land.note !== null && <LandNote name={land.name} note={land.note} />}
+        <CoverageSummary land={land} />
       </View>
     </>
   );

@@ -11,6 +11,7 @@ import {
   formatDuration,
 } from '../../translation/measurements';
 import { useUnits } from '../app/app-context';
+import { formatCoveredSince } from '../boundary/coverage-text';
 import { AppText, Caption } from '../generic/AppText';
 
 type Props = { land: LandOverview; events: EventOverview[] };
@@ -19,7 +20,12 @@ export const LandTotals = ({ land, events }: Props): ReactElement => {
   const { t } = useTranslation();
   const units = useUnits();
   const totals = [
-    [t('metrics.covered'), formatArea(land.coveredAreaM2, units)],
+    [
+      land.coveredSince
+        ? formatCoveredSince(land.coveredSince, 'coveredSince')
+        : t('metrics.covered'),
+      formatArea(land.coveredAreaM2, units),
+    ],
     [
       t('metrics.walked'),
       formatDistance(

@@ -1,11 +1,13 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
-import { SIZES } from '../../stylesheets/theme';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { commonStyles, SIZES } from '../../stylesheets/theme';
+import { BackupReminder } from '../backup/BackupReminder';
+import { RestoreButton } from '../backup/RestoreButton';
 import { Heading } from '../generic/AppText';
 import { Button } from '../generic/Button';
-import { MapIcon, PlusIcon, SettingsIcon } from '../generic/icons';
+import { MapIcon, PlusIcon, SearchIcon, SettingsIcon } from '../generic/icons';
 import { useClockSelector } from '../app/live-state';
 import { MessageView } from '../generic/MessageView';
 import { useServiceQuery } from '../app/queries';
@@ -18,9 +20,18 @@ export const LandsScreen = ({
   navigation,
 }: ScreenProps<'Lands'>): ReactElement => {
   const { t } = useTranslation();
-  const query = useServiceQuery(['lands'], ({ lands }) => lands.listLands(), {
-    isPolledWhileRecording: true,
-  });
+  const query = useServiceQuery(
+    ['land-cards'],
+    async services => {
+      const [lands, coverages] = await Promise.all([
+        services.lands.listLands(),
+        services.boundaries.listCoverages(),
+      ]);
+      return { lands, coverages };
+    },
+    { isPolledWhileRecording: true },
+  );
+  const { lands, coverages } = query.data ?? {};
   const todayMs = useClockSelector(nowMs => startOfDay(nowMs).getTime());
   const openLandForm = (): void => navigation.navigate('LandForm', {});
   return (
@@ -32,22 +43,42 @@ export const LandsScreen = ({
       }}
       rightAction={{
         // The empty state has its own button named Create land.
-        label: t(query.data?.length ? 'lands.create' : 'lands.add'),
+        label: t(lands?.length ? 'lands.create' : 'lands.add'),
         icon: PlusIcon,
         onPress: openLandForm,
       }}
     >
-      {query.data && !query.isError ? (
+      {lands && !query.isError ? (
         <FlatList
-          data={query.data}
-          renderItem={({ item }) => <LandCard land={item} todayMs={todayMs} />}
+          data={lands}
+          renderItem={({ item }) => (
+            <LandCard
+              land={item}
+              coverage={coverages?.[item.id]}
+              todayMs={todayMs}
+            />
+          )}
           initialNumToRender={8}
           maxToRenderPerBatch={4}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
-            <Heading variant="title" style={styles.title}>
-              {t('lands.title')}
-            </Heading>
+            <>
+              <View style={[commonStyles.row, styles.titleRow]}>
+                <Heading variant="title" style={commonStyles.fill}>
+                  {t('lands.title')}
+                </Heading>
+                {lands.some(land => land.findCount > 0) && (
+                  <Button
+                    label={t('finds.all')}
+                    icon={SearchIcon}
+                    variant="outline"
+                    onPress={() => navigation.navigate('Finds')}
+                    style={styles.link}
+                  />
+                )}
+              </View>
+              <BackupReminder />
+            </>
           }
           ListEmptyComponent={
             <MessageView
@@ -55,11 +86,14 @@ export const LandsScreen = ({
               title={t('lands.emptyTitle')}
               message={t('lands.emptyMessage')}
             >
-              <Button
-                label={t('lands.create')}
-                icon={PlusIcon}
-                onPress={openLandForm}
-              />
+              <View style={styles.emptyActions}>
+                <Button
+                  label={t('lands.create')}
+                  icon={PlusIcon}
+                  onPress={openLandForm}
+                />
+                <RestoreButton />
+              </View>
             </MessageView>
           }
         />
@@ -72,5 +106,7 @@ export const LandsScreen = ({
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingHorizontal: 12 },
-  title: { marginHorizontal: 4, marginVertical: SIZES.screenPadding },
+  titleRow: { minHeight: SIZES.touchTarget, marginLeft: 4, marginVertical: 7 },
+  emptyActions: { gap: 8 },
+  link: { borderWidth: 0, paddingHorizontal: 4 },
 });

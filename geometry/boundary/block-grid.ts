@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit/math';
 import type { Coordinate } from '../../models';
+import { MIN_REGION_WIDTH_M } from '../../models/boundary-coverage';
 import { getRingArea } from '../rings';
 import type { Ring } from '../rings';
 import {
@@ -9,6 +10,7 @@ import {
   getXScale,
   TILE_SIZE,
   toGridPoint,
+  UNITS_PER_METER,
 } from '../tile-grid';
 import type { GridPoint, GridRect } from '../tile-grid';
 import type { TileIndex } from '../types';
@@ -18,8 +20,9 @@ import type { Kernel, RasterFrame } from './raster';
 const TILE_ROW_COUNT = 20;
 /** A block is 38 m square. */
 const BLOCK_HEIGHT_TILES = 4;
-/** In cell heights. The cell centers within it span 5 m, on average over all directions. */
-const DISK_RADIUS = 5.4;
+const CELL_HEIGHT_M = TILE_SIZE / TILE_ROW_COUNT / UNITS_PER_METER;
+/** In cell heights. The addend compensates for the outermost cell centers, which lie inside the circle. */
+const DISK_RADIUS = MIN_REGION_WIDTH_M / 2 / CELL_HEIGHT_M + 0.16;
 /** Cells by which a region is traced beyond the boundary, before it is clipped to it. */
 export const OVERHANG_CELL_COUNT = 2;
 

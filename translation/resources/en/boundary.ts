@@ -18,11 +18,14 @@ export const boundaryTexts = {
     midpoint: 'Insert a corner after corner {{number}}',
     addPosition: 'Add my position',
     removeCorner: 'Remove corner',
+    menu: 'Boundary options',
+    clear: 'Start again',
     undo: 'Undo',
     hints: {
       start: 'Tap each corner in turn, or walk to it and add your position.',
       edit: 'Tap the map to add a corner. Drag one to move it, or tap it to remove it.',
       selected: 'Drag this corner to move it, or remove it.',
+      walked: 'Corner added, to within {{accuracy}}. Walk on to the next one.',
       repeated: 'There’s already a corner here. Walk to the next one.',
     },
     violations: {

@@ -6,6 +6,7 @@ export const landsTexts = {
       'A land is a field, beach or park that you search. Create one to start mapping the ground you cover.',
     create: 'Create land',
     add: 'Add land',
+    menu: 'Land options',
     newTitle: 'New land',
     edit: 'Edit land',
     delete: 'Delete land',

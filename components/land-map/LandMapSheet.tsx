@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MIN_REGION_WIDTH_M } from '../../models/boundary-coverage';
+import type { LandDetail } from '../../models/read-models';
+import {
+  commonStyles,
+  createThemedStyles,
+  SIZES,
+} from '../../stylesheets/theme';
+import { formatArea, formatDistance } from '../../translation/measurements';
+import { useUnits } from '../app/app-context';
+import { BoundaryButton } from '../boundary/BoundaryButton';
+import { CoverageSwatch } from '../boundary/CoverageBar';
+import { CoverageLegend } from '../boundary/CoverageLegend';
+import { AppText, Caption } from '../generic/AppText';
+import { Button } from '../generic/Button';
+import { PlusIcon } from '../generic/icons';
+import { useIsNarrow } from '../generic/use-is-narrow';
+import { MapSheet } from '../map/MapSheet';
+import { useAppNavigation } from '../navigation';
+import { CoveredSinceControl } from './CoveredSinceControl';
+
+const UnboundedCoverage = ({ areaM2 }: { areaM2: number }): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <View style={useStyles().unbounded}>
+      <View style={commonStyles.row}>
+        <CoverageSwatch part="covered" />
+        <Caption color="text" style={commonStyles.fill}>
+          {t('coverage.parts.covered')}
+        </Caption>
+        <AppText variant="value">{formatArea(areaM2, useUnits())}</AppText>
+      </View>
+      <Caption>{t('boundary.invitation')}</Caption>
+    </View>
+  );
+};
+
+type Props = {
+  land: LandDetail;
+  onHeightChange: (heightDp: number) => void;
+  /** The switches that expanding reveals. */
+  children: ReactNode;
+};
+
+export const LandMapSheet = ({
+  land,
+  onHeightChange,
+  children,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const units = useUnits();
+  const isNarrow = useIsNarrow();
+  const navigation = useAppNavigation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const landId = land.id;
+  return (
+    <MapSheet
+      isExpanded={isExpanded}
+      handleLabel={t(
+        isExpanded ? 'landMap.collapseSheet' : 'landMap.expandSheet',
+      )}
+      onExpandedChange={setIsExpanded}
+      onHeightChange={onHeightChange}
+      details={
+        <View style={styles.details}>
+          {children}
+          {land.boundary && (
+            <Caption>
+              {t('coverage.explanation', {
+                width: formatDistance(MIN_REGION_WIDTH_M, units),
+              })}
+            </Caption>
+          )}
+        </View>
+      }
+    >
+      <View>
+        <CoveredSinceControl land={land} />
+        {land.boundary ? (
+          <CoverageLegend landId={landId} />
+        ) : (
+          <UnboundedCoverage areaM2={land.coveredAreaM2} />
+        )}
+      </View>
+      <View style={commonStyles.wrappingRow}>
+        <Button
+          label={t('events.new')}
+          icon={isNarrow ? undefined : PlusIcon}
+          onPress={() => navigation.navigate('EventForm', { landId })}
+          style={commonStyles.grow}
+        />
+        <BoundaryButton
+          hasBoundary={land.boundary !== null}
+          isIconHidden={isNarrow}
+          onPress={() => navigation.navigate('BoundaryEditor', { landId })}
+          style={commonStyles.grow}
+        />
+      </View>
+    </MapSheet>
+  );
+};
+
+const useStyles = createThemedStyles(theme => ({
+  unbounded: { gap: 4 },
+  details: {
+    paddingHorizontal: SIZES.screenPadding,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderTopColor: theme.divider,
+  },
+}));
