@@ -226,6 +226,7 @@ test('12. Cascade delete', async () => {
   await app.recordPass(eventId, [0, 0], [0, 20]);
   await app.createFind(eventId, 'coin', [0, 10], 2);
   await pressButton('Back');
+  await pressButton('Land options');
   await pressButton('Edit land');
   await pressButton('Delete land');
   expect(screen.getByText(/1 event, 1 find and 2 photos/)).toBeOnTheScreen();

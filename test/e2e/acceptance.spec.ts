@@ -75,6 +75,7 @@ test('12. Cascade delete', async ({ page, preview }) => {
   await preview.pressButton('Record');
   await preview.pressButton('Back');
   expect(await countStoredPhotos(page)).toBe(2);
+  await preview.pressButton('Land options');
   await preview.pressButton('Edit land');
   await preview.pressButton('Delete land');
   await expect(preview.getText(/1 event, 1 find and 2 photos/)).toBeVisible();
