@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { EventOverview } from '../../models/read-models';
 import { createThemedStyles, SIZES } from '../../stylesheets/theme';
 import { useServices } from '../app/app-context';
+import { useExportDialog } from '../exchange/use-export-dialog';
 import { useShowDialog } from '../generic/DialogProvider';
 import { IconButton } from '../generic/IconButton';
 import {
@@ -11,6 +12,7 @@ import {
   EllipsisVerticalIcon,
   FolderInputIcon,
   PencilIcon,
+  Share2Icon,
   TrashIcon,
 } from '../generic/icons';
 import { RebuildProgress } from './RebuildProgress';
@@ -29,6 +31,7 @@ export const EventRow = memo(({ event }: { event: EventOverview }) => {
   const navigation = useAppNavigation();
   const showDialog = useShowDialog();
   const confirmDelete = useConfirmedDelete();
+  const showExportDialog = useExportDialog();
   const moveEvent = useMoveEvent(event);
   const { id: eventId, landId, name } = event;
   const passes = t('counts.passes', { count: event.passCount });
@@ -61,6 +64,11 @@ export const EventRow = memo(({ event }: { event: EventOverview }) => {
           onPress: () => navigation.navigate('EventForm', { landId, eventId }),
         },
         { label: t('events.move'), icon: FolderInputIcon, onPress: moveEvent },
+        {
+          label: t('exchange.export'),
+          icon: Share2Icon,
+          onPress: () => showExportDialog({ type: 'event', id: eventId }),
+        },
         {
           label: t('common.delete'),
           icon: TrashIcon,

@@ -18,6 +18,7 @@ import { useServiceQuery } from '../app/queries';
 import { QueryFallbackScreen } from '../app/QueryFallback';
 import { RebuildProgress } from '../events/RebuildProgress';
 import { useMoveEvent } from '../events/use-move-event';
+import { useExportDialog } from '../exchange/use-export-dialog';
 import { Screen } from '../app/Screen';
 import { useSingleFlight } from '../generic/use-single-flight';
 import { useAppNavigation, useOpenEventMap } from '../navigation';
@@ -36,6 +37,7 @@ const EventSummary = ({
 }): ReactElement => {
   const { t } = useTranslation();
   const { recording } = useServices();
+  const showExportDialog = useExportDialog();
   const moveEvent = useMoveEvent(event);
   const navigation = useAppNavigation();
   const openEventMap = useOpenEventMap();
@@ -80,6 +82,13 @@ const EventSummary = ({
         <FindSummarySection event={event} summary={findSummary} />
         <PassList event={event} />
         <View style={commonStyles.wrappingRow}>
+          <Button
+            label={t('exchange.export')}
+            icon={Share2Icon}
+            variant="tonal"
+            onPress={() => showExportDialog({ type: 'event', id: event.id })}
+            style={commonStyles.grow}
+          />
           <Button
             label={t('events.move')}
             icon={FolderInputIcon}

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit/array';
 import { memo, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getCoordinateBounds, unionBounds } from '../../../geometry/bounds';
 import { extendFrame } from '../../../geometry/framing';
@@ -39,6 +40,7 @@ const getTrimBounds = (
       );
 
 export const TrimMap = memo(({ track, split, activeEdge, markers }: Props) => {
+  const { t } = useTranslation();
   const theme = useTheme();
   const { keptLines, trimmedLines, endpoints } = split;
   const trackBounds = useMemo(
@@ -82,6 +84,7 @@ export const TrimMap = memo(({ track, split, activeEdge, markers }: Props) => {
       dotMarkers={markers}
       hasFitButton
       pin={endpoints?.[activeEdge]}
+      pinLabel={t(`trim.${activeEdge}.label`)}
       style={styles.map}
     />
   );
