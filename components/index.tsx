@@ -14,6 +14,8 @@ import { FindsScreen } from './finds/FindsScreen';
 import { TrimPassScreen } from './passes/trim/TrimPassScreen';
 import { FindPositionScreen } from './finds/FindPositionScreen';
 import { GpxImportScreen } from './exchange/GpxImportScreen';
+import { LandMapScreen } from './land-map/LandMapScreen';
+import { BoundaryEditorScreen } from './boundary/BoundaryEditorScreen';
 import type { RouteParams } from './navigation';
 import { SettingsScreen } from './settings/SettingsScreen';
 import type { InitialNavigationState } from './startup/initial-navigation-state';
@@ -58,6 +60,8 @@ export const AppNavigator = ({
         />
         <Stack.Screen name="FindPosition" component={FindPositionScreen} />
         <Stack.Screen name="GpxImport" component={GpxImportScreen} />
+        <Stack.Screen name="LandMap" component={LandMapScreen} />
+        <Stack.Screen name="BoundaryEditor" component={BoundaryEditorScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
