@@ -1,34 +1,29 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { FindMarker } from '../../models/find';
 import type { EventDetail, LandDetail } from '../../models/read-models';
 import {
   commonStyles,
   createThemedStyles,
-  FLOATING_SHADOW,
-  SIZES,
   useTheme,
 } from '../../stylesheets/theme';
 import { useBoundaryLayers } from '../boundary/use-boundary-layers';
 import { useEventFinds } from '../finds/use-event-finds';
-import { Button } from '../generic/Button';
-import { CompassIcon, LocateFixedIcon, MapPinPlusIcon } from '../generic/icons';
 import { useAccessRequests } from '../location/use-access-requests';
+import { getInnerHeightDp } from '../map/camera';
 import {
   getEventLayers,
   getOtherEventLayers,
   getPathLayers,
 } from '../map/layers/coverage-layers';
-import { FitButton, MapButton } from '../map/MapButton';
 import { MapHeader } from '../map/MapHeader';
-import { MapStyleButton } from '../map/MapStyleButton';
 import { MapView } from '../map/MapView';
 import { useMapPadding } from '../map/use-map-padding';
 import { useAppNavigation } from '../navigation';
 import { RecordingNotices } from '../recording/RecordingNotices';
 import { TitleChip } from '../recording/TitleChip';
+import { AddFindButton, EventMapButtons } from './EventMapButtons';
 import { EventSheet } from './EventSheet';
 import { MapLegend } from './MapLegend';
 import { SheetDetails } from './SheetDetails';
@@ -46,7 +41,6 @@ type Props = {
 };
 
 export const EventMap = ({ event, land, markers }: Props): ReactElement => {
-  const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -54,8 +48,8 @@ export const EventMap = ({ event, land, markers }: Props): ReactElement => {
   const eventId = event.id;
 
   const { padding, setHeaderHeight, setSheetHeight } = useMapPadding();
-  const hasRoomForBanner =
-    useWindowDimensions().height - padding.bottom >= MIN_HEIGHT_WITH_BANNER_DP;
+  const { height } = useWindowDimensions();
+  const hasRoomForBanner = height - padding.bottom >= MIN_HEIGHT_WITH_BANNER_DP;
   const [options, updateOptions] = useMapOptions(eventId);
   const [isSheetExpanded, setIsSheetExpanded] = useState(false);
   const { selectedFindId, selectFind, addFindAt } = useEventFinds();
@@ -94,36 +88,6 @@ export const EventMap = ({ event, land, markers }: Props): ReactElement => {
     [navigation],
   );
 
-  const buttons = (
-    <>
-      <MapStyleButton
-        value={options.mapStyle}
-        onChange={mapStyle => updateOptions({ mapStyle })}
-      />
-      <MapButton
-        label={t('map.follow')}
-        icon={LocateFixedIcon}
-        isOn={camera.followMode !== 'off'}
-        onPress={camera.toggleFollow}
-      />
-      <MapButton
-        label={t('map.compass')}
-        icon={CompassIcon}
-        isOn={options.isCompassOn}
-        onPress={() => updateOptions({ isCompassOn: !options.isCompassOn })}
-      />
-      <FitButton onPress={camera.fitGround} />
-    </>
-  );
-  const addFindButton = (
-    <Button
-      label={t('finds.add')}
-      icon={MapPinPlusIcon}
-      onPress={() => navigation.navigate('FindForm', { eventId })}
-      style={styles.addFind}
-    />
-  );
-
   return (
     <View style={commonStyles.fill}>
       <MapView
@@ -142,8 +106,23 @@ export const EventMap = ({ event, land, markers }: Props): ReactElement => {
         markers={markers}
         dotMarkers={dotMarkers}
         selectedFindId={selectedFindId}
-        buttons={!isSheetExpanded && buttons}
-        action={!isSheetExpanded && addFindButton}
+        buttons={
+          !isSheetExpanded && (
+            <EventMapButtons
+              camera={camera}
+              options={options}
+              onChange={updateOptions}
+            />
+          )
+        }
+        action={
+          !isSheetExpanded && (
+            <AddFindButton
+              eventId={eventId}
+              mapHeightDp={getInnerHeightDp({ height, padding })}
+            />
+          )
+        }
         onFollowEnd={camera.endFollow}
         onPress={() => selectedFindId !== null && selectFind(null)}
         onLongPress={addFindAt}
@@ -202,10 +181,4 @@ export const EventMap = ({ event, land, markers }: Props): ReactElement => {
 
 const useStyles = createThemedStyles(theme => ({
   banner: { borderWidth: 1, borderColor: theme.divider },
-  addFind: {
-    minHeight: SIZES.recordingControl,
-    paddingHorizontal: 20,
-    borderRadius: SIZES.recordingControl / 2,
-    boxShadow: FLOATING_SHADOW,
-  },
 }));

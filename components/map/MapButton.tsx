@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createThemedStyles, FLOATING_SHADOW } from '../../stylesheets/theme';
+import {
+  createThemedStyles,
+  FLOATING_SHADOW,
+  SIZES,
+} from '../../stylesheets/theme';
 import { IconButton } from '../generic/IconButton';
 import type { IconAction } from '../generic/IconButton';
 import { ScanIcon } from '../generic/icons';
+import { useIsNarrow } from '../generic/use-is-narrow';
 
-export const MAP_BUTTON_SIZE_DP = 52;
+/** On a narrow screen, a column of four then fits above the sheet. */
+export const useMapButtonSize = (): number =>
+  useIsNarrow() ? SIZES.touchTarget : 52;
 
 type Props = IconAction & {
   /** Makes the button a switch. */
@@ -14,13 +21,18 @@ type Props = IconAction & {
 
 export const MapButton = ({ isOn, ...action }: Props): ReactElement => {
   const styles = useStyles();
+  const sizeDp = useMapButtonSize();
   return (
     <IconButton
       {...action}
       role={isOn === undefined ? 'button' : 'switch'}
       aria-checked={isOn}
       color={isOn ? 'onPrimary' : 'accent'}
-      style={[styles.button, isOn && styles.on]}
+      style={[
+        styles.button,
+        { width: sizeDp, height: sizeDp, borderRadius: sizeDp / 2 },
+        isOn && styles.on,
+      ]}
     />
   );
 };
@@ -39,9 +51,6 @@ export const FitButton = ({
 
 const useStyles = createThemedStyles(theme => ({
   button: {
-    width: MAP_BUTTON_SIZE_DP,
-    height: MAP_BUTTON_SIZE_DP,
-    borderRadius: MAP_BUTTON_SIZE_DP / 2,
     backgroundColor: theme.surface,
     boxShadow: FLOATING_SHADOW,
   },

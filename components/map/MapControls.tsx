@@ -3,9 +3,10 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
+import { getInnerHeightDp } from './camera';
 import type { MapLayout, MapPadding } from './camera';
 import type { ScreenRect } from './camera-fit';
-import { MAP_BUTTON_SIZE_DP } from './MapButton';
+import { useMapButtonSize } from './MapButton';
 import { SCALE_CORNER_SIZE } from './ScaleBar';
 
 const INSET_DP = 12;
@@ -15,6 +16,7 @@ type Size = { width: number; height: number };
 type ControlSizes = Record<'notes' | 'buttons' | 'action', Size>;
 
 const EMPTY_SIZE: Size = { width: 0, height: 0 };
+const LOGO_SIZE: Size = { width: 66, height: 16 };
 
 export type ControlLayout = {
   sizes: ControlSizes;
@@ -34,7 +36,7 @@ export const useControlLayout = (isEmbedded: boolean): ControlLayout => {
     { size: sizes.notes, isRight: false, isBottom: false },
     { size: sizes.buttons, isRight: true, isBottom: false },
     {
-      size: isEmbedded ? EMPTY_SIZE : SCALE_CORNER_SIZE,
+      size: isEmbedded ? LOGO_SIZE : SCALE_CORNER_SIZE,
       isRight: false,
       isBottom: true,
     },
@@ -84,12 +86,12 @@ export const MapControls = ({
   ...props
 }: Props): ReactElement => {
   const windowHeightDp = useWindowDimensions().height;
-  const innerHeightDp =
-    (mapHeightDp ?? windowHeightDp) - padding.top - padding.bottom;
   const maxButtonsHeightDp =
-    innerHeightDp -
+    getInnerHeightDp({ height: mapHeightDp ?? windowHeightDp, padding }) -
     2 * GAP_DP -
     (props.action ? sizes.action.height + INSET_DP : 0);
+  // On a lower map, a row of buttons would cover the position at its center.
+  const hasRoomForButtons = maxButtonsHeightDp >= useMapButtonSize() + INSET_DP;
   return (
     <View style={[styles.controls, padding]}>
       <View
@@ -102,7 +104,7 @@ export const MapControls = ({
         style={[styles.buttons, { maxHeight: Math.max(0, maxButtonsHeightDp) }]}
         onLayout={event => measureControl('buttons', event)}
       >
-        {maxButtonsHeightDp >= MAP_BUTTON_SIZE_DP && props.buttons}
+        {hasRoomForButtons && props.buttons}
       </View>
       <View
         style={styles.action}

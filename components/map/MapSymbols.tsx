@@ -23,7 +23,9 @@ export const PositionDot = ({
 }: {
   isStale: boolean;
 }): ReactElement => (
-  <View style={[styles.position, isStale && styles.stalePosition]} />
+  <View style={[commonStyles.centered, styles.halo]}>
+    <View style={[styles.position, isStale && styles.stalePosition]} />
+  </View>
 );
 
 const styles = StyleSheet.create({
@@ -41,6 +43,15 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: MAP_COLORS.markerRing,
     backgroundColor: MAP_COLORS.footprint,
+  },
+  // Tells the position from a blue find where the accuracy circle is too small to see.
+  halo: {
+    width: 34,
+    height: 34,
+    borderRadius: 17,
+    borderWidth: 1,
+    borderColor: MAP_COLORS.selectedMarkerRing,
+    backgroundColor: MAP_COLORS.accuracyFill,
   },
   position: {
     width: 20,

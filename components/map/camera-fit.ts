@@ -4,6 +4,7 @@ import { getBoundsCenter } from '../../geometry/bounds';
 import type { Point } from '../../geometry/mercator';
 import type { Bounds, Coordinate } from '../../models';
 import {
+  getInnerHeightDp,
   getScreenCenter,
   MIN_ZOOM,
   toCoordinate,
@@ -13,8 +14,9 @@ import type { MapCamera, MapLayout } from './camera';
 
 const MAX_FITTED_ZOOM = 19.5;
 /** Keeps a marker on the edge of the bounds whole. */
-const FIT_MARGIN_DP = 22;
-const MIN_FIT_LENGTH_DP = 24;
+const FIT_MARGIN_DP = 16;
+/** However much the controls cover, content gets this share of the map's width and height. */
+const MIN_FIT_SHARE = 0.35;
 const WORLD_CENTER = { lat: 30, lng: 0 };
 
 export type ScreenRect = {
@@ -40,32 +42,43 @@ const subtractRect = (rect: ScreenRect, control: ScreenRect): ScreenRect[] =>
         { ...rect, top: control.bottom },
       ];
 
-const insetRect = (rect: ScreenRect, insetDp: number): ScreenRect => ({
-  left: rect.left + insetDp,
-  top: rect.top + insetDp,
-  right: rect.right - insetDp,
-  bottom: rect.bottom - insetDp,
+const insetRect = (
+  rect: ScreenRect,
+  insetXDp: number,
+  insetYDp: number,
+): ScreenRect => ({
+  left: rect.left + insetXDp,
+  top: rect.top + insetYDp,
+  right: rect.right - insetXDp,
+  bottom: rect.bottom - insetYDp,
 });
 
 /** The maximal rectangles that nothing covers, without their margin. They overlap. */
-const listClearRects = ({ layout, controlRects }: FitArea): ScreenRect[] =>
+const listClearRects = ({
+  layout: { width, height, padding },
+  controlRects,
+}: FitArea): ScreenRect[] =>
   controlRects
     .reduce(
       (rects, control) => rects.flatMap(rect => subtractRect(rect, control)),
       [
         {
           left: 0,
-          top: layout.padding.top,
-          right: layout.width,
-          bottom: layout.height - layout.padding.bottom,
+          top: padding.top,
+          right: width,
+          bottom: height - padding.bottom,
         },
       ],
     )
-    .map(rect => insetRect(rect, FIT_MARGIN_DP))
-    .filter(
-      ({ left, top, right, bottom }) =>
-        Math.min(right - left, bottom - top) >= MIN_FIT_LENGTH_DP,
-    );
+    .map(rect => insetRect(rect, FIT_MARGIN_DP, FIT_MARGIN_DP))
+    .filter(({ left, top, right, bottom }) => right > left && bottom > top);
+
+const getFallbackRect = (layout: MapLayout): ScreenRect =>
+  insetRect(
+    getEnclosingRect([getScreenCenter(layout)]),
+    (-MIN_FIT_SHARE / 2) * layout.width,
+    (-MIN_FIT_SHARE / 2) * Math.max(FIT_MARGIN_DP, getInnerHeightDp(layout)),
+  );
 
 const containsPoint = (rect: ScreenRect, { x, y }: Point): boolean =>
   x > rect.left - 1 &&
@@ -144,20 +157,17 @@ export const fitCamera = (
   );
   const screenCenter = getScreenCenter(layout);
   const origin = fixedCenter && screenCenter;
-  const smallestRect = insetRect(
-    getEnclosingRect([screenCenter]),
-    -MIN_FIT_LENGTH_DP / 2,
-  );
+  const fallbackRect = getFallbackRect(layout);
   // Descending by area, which decides between rectangles that allow the same scale.
   const rects = listClearRects(area).sort(
     (first, second) => getRectArea(second) - getRectArea(first),
   );
   const rect =
-    maxBy([...rects, smallestRect], candidate =>
+    maxBy([...rects, fallbackRect], candidate =>
       origin && !containsPoint(candidate, origin)
         ? 0
         : getFitScale(content, candidate, origin),
-    ) ?? smallestRect;
+    ) ?? fallbackRect;
   const zoom = clamp(
     Math.log2(getFitScale(content, rect, origin)),
     MIN_ZOOM,

@@ -46,6 +46,12 @@ const rotateAndScale = (
   return { x: x * cos - y * sin, y: x * sin + y * cos };
 };
 
+export const getInnerHeightDp = ({
+  height,
+  padding,
+}: Omit<MapLayout, 'width'>): number =>
+  Math.max(0, height - padding.top - padding.bottom);
+
 export const getScreenCenter = ({
   width,
   height,

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import type { Coordinate } from '../../models';
-import { getWorldSizeDp, projectCoordinate } from '../mercator';
+import { getWorldSizeDp, projectCoordinate, unprojectPoint } from '../mercator';
 import type { Computation, Viewport } from '../types';
 import { groupMarkers } from './marker-groups';
 import type { MarkerGroup } from './marker-groups';
@@ -17,7 +17,7 @@ export const MAX_CLUSTER_COUNT = 150;
 export const MAX_COVERED_SHARE = 0.1;
 
 /** Markers that are too many for dots usually lie on a small part of the map, so they get less. */
-const MERGED_BUDGET_SHARE = 0.4;
+const MERGED_BUDGET_SHARE = 0.65;
 /** The part of the budget that `markers` may use on a map that also has `dotMarkers`. */
 const PRIMARY_BUDGET_SHARE = 0.6;
 /** Dots merge within this distance, give or take 19% between two zoom steps. */
@@ -32,7 +32,7 @@ export type MarkerVariant = keyof typeof MARKER_SIZES_DP;
 export type MarkerCluster<Marker> = {
   /** The `id` of the first marker. */
   key: string;
-  /** The position of the first marker. */
+  /** The mean position of the markers. */
   coordinate: Coordinate;
   markers: Marker[];
   variant: MarkerVariant;
@@ -46,17 +46,11 @@ export type ClusterInput<Marker> = {
   dotMarkers: Marker[];
   viewport: Viewport;
   mapAreaDp2: number;
+  /** Reserves room for one `selected` marker. */
+  hasSelection: boolean;
 };
 
 type Budget = { clusterCount: number; areaDp2: number };
-
-export const createCluster = <Marker extends IdentifiedCoordinate>(
-  markers: Marker[],
-  variant: MarkerVariant,
-): MarkerCluster<Marker> => {
-  const { id, lat, lng } = markers[0];
-  return { key: id, coordinate: { lat, lng }, markers, variant };
-};
 
 const getSmallVariant = ({ markers }: MarkerGroup<unknown>): MarkerVariant =>
   markers.length === 1
@@ -64,6 +58,19 @@ const getSmallVariant = ({ markers }: MarkerGroup<unknown>): MarkerVariant =>
     : markers.length < MIN_COUNTED_MARKER_COUNT
       ? 'stack'
       : 'count';
+
+const createCluster = <Marker extends IdentifiedCoordinate>(
+  group: MarkerGroup<Marker>,
+  variant = getSmallVariant(group),
+): MarkerCluster<Marker> => {
+  const { markers, sumX, sumY } = group;
+  const { id, lat, lng } = markers[0];
+  const coordinate =
+    markers.length === 1
+      ? { lat, lng }
+      : unprojectPoint({ x: sumX / markers.length, y: sumY / markers.length });
+  return { key: id, coordinate, markers, variant };
+};
 
 export const getCoveredAreaDp2 = (
   clusters: { variant: MarkerVariant }[],
@@ -107,8 +114,8 @@ const enlargeIsolatedMarkers = <Marker extends IdentifiedCoordinate>(
     2 * sumBy(isIsolated, Number) < groups.length;
   return groups.map((group, index) =>
     createCluster(
-      group.markers,
-      isIsolated[index] && !isMostlyCrowded ? 'full' : getSmallVariant(group),
+      group,
+      isIsolated[index] && !isMostlyCrowded ? 'full' : undefined,
     ),
   );
 };
@@ -135,9 +142,7 @@ function* clusterWithinBudget<Marker extends IdentifiedCoordinate>(
           return enlargedClusters;
         }
       }
-      const clusters = groups.map(group =>
-        createCluster(group.markers, getSmallVariant(group)),
-      );
+      const clusters = groups.map(group => createCluster(group));
       const maxAreaDp2 =
         budget.areaDp2 * (step === firstStep ? 1 : MERGED_BUDGET_SHARE);
       if (clusters.length <= 1 || getCoveredAreaDp2(clusters) <= maxAreaDp2) {
@@ -154,7 +159,7 @@ function* clusterWithinBudget<Marker extends IdentifiedCoordinate>(
 }
 
 /**
- * The clusters in `viewport`, from the bottom up. Together with one selected marker, they number
+ * The clusters in `viewport`, from the bottom up. Together with any selected marker, they number
  * at most `MAX_CLUSTER_COUNT` and cover at most `MAX_COVERED_SHARE` of `mapAreaDp2`.
  */
 export function* clusterMarkers<Marker extends IdentifiedCoordinate>({
@@ -162,10 +167,12 @@ export function* clusterMarkers<Marker extends IdentifiedCoordinate>({
   dotMarkers,
   viewport,
   mapAreaDp2,
+  hasSelection,
 }: ClusterInput<Marker>): Computation<MarkerCluster<Marker>[]> {
   const clusterCount = MAX_CLUSTER_COUNT - 1;
   const areaDp2 =
-    MAX_COVERED_SHARE * mapAreaDp2 - MARKER_SIZES_DP.selected ** 2;
+    MAX_COVERED_SHARE * mapAreaDp2 -
+    (hasSelection ? MARKER_SIZES_DP.selected ** 2 : 0);
   const share = dotMarkers.length > 0 ? PRIMARY_BUDGET_SHARE : 1;
   const clusters = yield* clusterWithinBudget(
     markers,

@@ -4,8 +4,12 @@ import { projectCoordinate } from '../mercator';
 import type { Point } from '../mercator';
 import type { Computation } from '../types';
 
-/** Positioned at its first marker, in Web Mercator. */
-export type MarkerGroup<Marker> = Point & { markers: Marker[] };
+/** In Web Mercator. `x` and `y` are those of the first marker, and the sums are over all. */
+export type MarkerGroup<Marker> = Point & {
+  markers: Marker[];
+  sumX: number;
+  sumY: number;
+};
 
 type MarkerIndex<Marker> = {
   points: Point[];
@@ -59,8 +63,10 @@ function* buildGroups<Marker>(
       findGroup(getCellKey(nearColumn, nearRow), x, y);
     if (nearGroup) {
       nearGroup.markers.push(markers[index]);
+      nearGroup.sumX += x;
+      nearGroup.sumY += y;
     } else {
-      const group = { x, y, markers: [markers[index]] };
+      const group = { x, y, markers: [markers[index]], sumX: x, sumY: y };
       groups.push(group);
       cells.set(cellKey, cells.get(cellKey)?.concat(group) ?? [group]);
     }

@@ -18,6 +18,7 @@ import type { FindMarker } from '../../../models/find';
 import { getDistanceM } from '../../../models/track-distance';
 import { coalesceCalls } from '../../../services/concurrency/coalesce-calls';
 import { useStableValue } from '../../generic/use-stable-value';
+import { getInnerHeightDp } from '../camera';
 import type { MapCamera, MapLayout } from '../camera';
 import type { FindCluster } from '../map-surface';
 import { useViewport } from '../use-viewport';
@@ -61,20 +62,21 @@ type Options = {
 /** The markers to draw in the part of the map that is inside the padding. */
 export const useClusters = (
   cameraStore: StoreApi<MapCamera>,
-  { width, height, padding }: MapLayout,
+  layout: MapLayout,
   { markers, dotMarkers, selectedMarker, position }: Options,
 ): FindCluster[] => {
   const innerLayout = useStableValue({
-    width,
-    height: Math.max(0, height - padding.top - padding.bottom),
+    width: layout.width,
+    height: getInnerHeightDp(layout),
     padding: { top: 0, bottom: 0 },
   });
   const viewport = useViewport(cameraStore, innerLayout);
-  const mapAreaDp2 = width * innerLayout.height;
+  const mapAreaDp2 = innerLayout.width * innerLayout.height;
+  const hasSelection = selectedMarker !== null;
   const unselectedClusters = useClusterComputation(
     useMemo(
-      () => ({ markers, dotMarkers, viewport, mapAreaDp2 }),
-      [dotMarkers, mapAreaDp2, markers, viewport],
+      () => ({ markers, dotMarkers, viewport, mapAreaDp2, hasSelection }),
+      [dotMarkers, hasSelection, mapAreaDp2, markers, viewport],
     ),
   );
   const clusters = useMemo(
