@@ -13,6 +13,7 @@ import {
   MapIcon,
   PencilIcon,
   RotateCcwIcon,
+  Share2Icon,
 } from '../generic/icons';
 import { useServiceQuery } from '../app/queries';
 import { QueryFallbackScreen } from '../app/QueryFallback';

@@ -34,6 +34,7 @@ describe('the Land form', () => {
       { name, note: null, centerLat: null },
     ]);
 
+    await pressButton('Land options');
     await pressButton('Edit land');
     await pressButton('Delete land');
     expect(screen.getByText(`Delete “${name}”?`)).toBeOnTheScreen();
