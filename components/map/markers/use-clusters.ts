@@ -9,7 +9,6 @@ import {
 import { getMetersPerDp } from '../../../geometry/mercator';
 import {
   clusterMarkers,
-  createCluster,
   MARKER_SIZES_DP,
 } from '../../../geometry/rendering/marker-clusters';
 import type { ClusterInput } from '../../../geometry/rendering/marker-clusters';
@@ -52,6 +51,13 @@ const useClusterComputation = (
   return immediateClusters ?? deferredClusters;
 };
 
+const createSelectedCluster = (marker: FindMarker): FindCluster => ({
+  key: 'selected',
+  coordinate: marker,
+  markers: [marker],
+  variant: 'selected',
+});
+
 type Options = {
   markers: FindMarker[];
   dotMarkers: FindMarker[];
@@ -87,7 +93,7 @@ export const useClusters = (
               cluster =>
                 cluster.markers.length > 1 || cluster.key !== selectedMarker.id,
             ),
-            { ...createCluster([selectedMarker], 'selected'), key: 'selected' },
+            createSelectedCluster(selectedMarker),
           ]
         : unselectedClusters,
     [selectedMarker, unselectedClusters],
