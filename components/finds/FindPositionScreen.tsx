@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getPointBounds } from '../../geometry/bounds';
+import { getDistanceToBoundsM, getPointBounds } from '../../geometry/bounds';
 import type { Coordinate, MarkerStyle } from '../../models';
 import { MAX_PLACEMENT_METERS_PER_DP } from '../../models/find';
 import type { FindMarker } from '../../models/find';
@@ -23,7 +23,10 @@ import { Caption } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { getContentBounds, useLandBounds } from '../map/content-bounds';
 import { EmbeddedMap } from '../map/EmbeddedMap';
-import { getEventLayers } from '../map/layers/coverage-layers';
+import {
+  getEventLayers,
+  getOtherEventLayers,
+} from '../map/layers/coverage-layers';
 import { useAppNavigation } from '../navigation';
 import type { RouteParams, ScreenProps } from '../navigation';
 import { MarkerDisc } from './MarkerDisc';
@@ -32,6 +35,8 @@ const PIN_SIZE_DP = 40;
 const PIN_STEM_HEIGHT_DP = 20;
 /** A smaller move is the map's rounding, and must not turn a GPS position into a manual one. */
 const MIN_MOVE_M = 0.2;
+/** A user within this distance of the searched ground is probably at the find. */
+const MAX_USER_DISTANCE_M = 200;
 
 /** The tip of the stem is at the center of the view. */
 const PlacementPin = (marker: MarkerStyle): ReactElement => (
@@ -62,14 +67,16 @@ const PositionPicker = ({
   const [isScaleUsable, setIsScaleUsable] = useState(true);
   const landBounds = useLandBounds(land, otherFinds);
   const [bounds] = useState(() => {
+    const groundBounds = getContentBounds(event.footprintGeoJson) ?? landBounds;
     // A fix that is too old or too weak for the find is still a good start.
-    const userBounds = getPointBounds(location.store.getState().latestFix);
+    const fix = location.store.getState().latestFix;
+    const isUserNear =
+      fix !== null &&
+      (groundBounds === null ||
+        event.status === 'recording' ||
+        getDistanceToBoundsM(fix, groundBounds) <= MAX_USER_DISTANCE_M);
     return (
-      getPointBounds(position) ??
-      (event.status === 'recording' ? userBounds : null) ??
-      getContentBounds(event.footprintGeoJson) ??
-      landBounds ??
-      userBounds
+      getPointBounds(position ?? (isUserNear ? fix : null)) ?? groundBounds
     );
   });
 
@@ -106,7 +113,10 @@ const PositionPicker = ({
     >
       <EmbeddedMap
         bounds={bounds}
-        layers={getEventLayers(event, theme)}
+        layers={[
+          ...getOtherEventLayers(land, event, theme),
+          ...getEventLayers(event, theme),
+        ]}
         dotMarkers={otherFinds}
         centerSymbol={<PlacementPin {...marker} />}
         onCenterChange={(center, metersPerDp) => {

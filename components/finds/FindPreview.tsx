@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import type { FindDetail } from '../../models/find';
-import { getGridReference } from '../../models/grid-reference';
 import {
-  commonStyles,
-  createThemedStyles,
-  SIZES,
-} from '../../stylesheets/theme';
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import type { FindDetail } from '../../models/find';
+import { commonStyles } from '../../stylesheets/theme';
 import { getFindTitle } from '../../translation/find-name';
 import { formatDate } from '../../translation/locale-formats';
-import { useUnits } from '../app/app-context';
 import { ShareFindButton } from '../exchange/ShareFindButton';
 import { AppText, Caption, Heading } from '../generic/AppText';
 import { Button } from '../generic/Button';
@@ -18,40 +17,39 @@ import { IconButton } from '../generic/IconButton';
 import { PencilIcon, XIcon } from '../generic/icons';
 import { useAppNavigation } from '../navigation';
 import { PhotoStrip } from '../photos/PhotoStrip';
-import { FindDirection } from './FindDirection';
 import { MarkerDisc } from './MarkerDisc';
-import { formatFindPosition } from './position-text';
+import { PositionPanel } from './PositionPanel';
 import { useFind } from './use-find';
 
-/** Of the window. Longer content scrolls, so that the map stays usable. */
-const MAX_BODY_HEIGHT_FRACTION = 0.27;
+/** In a lower window, Edit and Share become icons in the header, so that the map keeps its room. */
+const MIN_REGULAR_HEIGHT_DP = 660;
+/** Each ends halfway through a line of text, which shows that longer notes scroll. */
+const NOTES_HEIGHT_DP = { compact: 56, regular: 78 };
 
-const PositionPanel = ({
-  find,
-  isCompassOn,
-}: {
-  find: FindDetail;
-  isCompassOn: boolean;
-}): ReactElement => {
-  const styles = useStyles();
-  const units = useUnits();
-  const gridReference = getGridReference(find);
-  return (
-    <View style={styles.panel}>
-      <FindDirection target={find} isCompassOn={isCompassOn} />
-      <View style={commonStyles.shrink}>
-        {gridReference !== null && (
-          <AppText selectable variant="strong" maxFontSizeMultiplier={1.3}>
-            {gridReference}
-          </AppText>
-        )}
-        <Caption selectable maxFontSizeMultiplier={1.3}>
-          {formatFindPosition(find, find, units)}
-        </Caption>
-      </View>
+const NotesAndPhotos = ({
+  notes,
+  photos,
+  heightDp,
+}: Pick<FindDetail, 'notes' | 'photos'> & {
+  heightDp: number;
+}): ReactElement | null =>
+  notes === null && photos.length === 0 ? null : (
+    <View style={commonStyles.row}>
+      {photos.length > 0 && (
+        <View style={notes === null ? commonStyles.fill : styles.photos}>
+          <PhotoStrip photos={photos} sizeDp={heightDp} />
+        </View>
+      )}
+      {notes !== null && (
+        <ScrollView
+          tabIndex={0}
+          style={[commonStyles.fill, { maxHeight: heightDp }]}
+        >
+          <AppText selectable>{notes}</AppText>
+        </ScrollView>
+      )}
     </View>
   );
-};
 
 type Props = {
   findId: string;
@@ -66,95 +64,96 @@ export const FindPreview = ({
   onClose,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useAppNavigation();
-  const maxHeight = useWindowDimensions().height * MAX_BODY_HEIGHT_FRACTION;
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT_DP;
   const { data: find, isError } = useFind(findId);
+  const closeButton = (
+    <IconButton
+      label={t('common.close')}
+      icon={XIcon}
+      color="secondaryText"
+      onPress={onClose}
+    />
+  );
+  if (!find) {
+    return (
+      <View style={styles.header}>
+        <Caption style={commonStyles.fill}>
+          {t(isError ? 'errors.readTitle' : 'common.loading')}
+        </Caption>
+        {closeButton}
+      </View>
+    );
+  }
+
+  const editAction = {
+    label: t('common.edit'),
+    icon: PencilIcon,
+    onPress: () =>
+      navigation.navigate('FindForm', { eventId: find.eventId, findId }),
+  };
+  const dateAndEvent = (
+    <Caption numberOfLines={isCompact ? 1 : 2} maxFontSizeMultiplier={1.3}>
+      {`${formatDate(new Date(find.foundAt), 'dateAndTime')} · ${find.eventName}`}
+    </Caption>
+  );
   return (
     <>
-      <View style={styles.header}>
-        {find && (
-          <MarkerDisc
-            markerColor={find.markerColor}
-            markerIcon={find.markerIcon}
-            size={44}
-          />
-        )}
-        <View style={commonStyles.fill}>
-          {find ? (
-            <>
-              <Heading color="text" maxFontSizeMultiplier={1.3}>
-                {getFindTitle(find)}
-              </Heading>
-              <Caption numberOfLines={2} maxFontSizeMultiplier={1.3}>
-                {`${formatDate(new Date(find.foundAt), 'dateAndTime')} · ${find.eventName}`}
-              </Caption>
-            </>
-          ) : (
-            <Caption>
-              {t(isError ? 'errors.readTitle' : 'common.loading')}
-            </Caption>
+      <View>
+        <View style={[styles.header, isCompact && styles.compactHeader]}>
+          {!isCompact && (
+            <View style={styles.marker}>
+              <MarkerDisc
+                markerColor={find.markerColor}
+                markerIcon={find.markerIcon}
+                size={44}
+              />
+            </View>
           )}
-        </View>
-        <IconButton
-          label={t('common.close')}
-          icon={XIcon}
-          color="secondaryText"
-          onPress={onClose}
-        />
-      </View>
-      {find && (
-        <>
-          <ScrollView
-            tabIndex={0}
-            persistentScrollbar
-            style={[styles.body, { maxHeight }]}
-            contentContainerStyle={styles.bodyContent}
-          >
-            <PositionPanel find={find} isCompassOn={isCompassOn} />
-            {find.notes !== null && <AppText selectable>{find.notes}</AppText>}
-            <PhotoStrip photos={find.photos} />
-          </ScrollView>
-          <View style={commonStyles.row}>
-            <Button
-              label={t('common.edit')}
-              icon={PencilIcon}
-              variant="outline"
-              onPress={() =>
-                navigation.navigate('FindForm', {
-                  eventId: find.eventId,
-                  findId,
-                })
-              }
-              style={commonStyles.fill}
-            />
-            <ShareFindButton find={find} style={commonStyles.fill} />
+          <View style={commonStyles.fill}>
+            <Heading
+              color="text"
+              variant={isCompact ? 'strong' : 'heading'}
+              maxFontSizeMultiplier={1.3}
+            >
+              {getFindTitle(find)}
+            </Heading>
+            {!isCompact && dateAndEvent}
           </View>
-        </>
+          {isCompact && (
+            <>
+              <IconButton {...editAction} />
+              <ShareFindButton find={find} isCompact />
+            </>
+          )}
+          {closeButton}
+        </View>
+        {isCompact && dateAndEvent}
+      </View>
+      <NotesAndPhotos
+        notes={find.notes}
+        photos={find.photos}
+        heightDp={NOTES_HEIGHT_DP[isCompact ? 'compact' : 'regular']}
+      />
+      <PositionPanel find={find} isCompassOn={isCompassOn} />
+      {!isCompact && (
+        <View style={commonStyles.row}>
+          <Button {...editAction} variant="outline" style={commonStyles.fill} />
+          <ShareFindButton find={find} style={commonStyles.fill} />
+        </View>
       )}
     </>
   );
 };
 
-const useStyles = createThemedStyles(theme => ({
+const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
     marginTop: 14,
     marginRight: -10,
   },
-  body: { flexGrow: 0 },
-  bodyContent: { gap: 10 },
-  panel: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 6,
-    paddingHorizontal: 10,
-    paddingVertical: 8,
-    borderRadius: SIZES.radius,
-    backgroundColor: theme.panel,
-  },
-}));
+  compactHeader: { marginTop: 4 },
+  marker: { marginRight: 10 },
+  photos: { maxWidth: '40%' },
+});

@@ -88,6 +88,7 @@ export const PhotosField = ({
     >
       <PhotoStrip
         photos={draft.photos}
+        sizeDp={100}
         onRemove={photoId => {
           setNotice(null);
           onChange(photos => photos.filter(photo => photo.id !== photoId));

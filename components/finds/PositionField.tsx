@@ -1,9 +1,11 @@
+import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { DraftPosition } from '../../models/find';
 import { commonStyles } from '../../stylesheets/theme';
+import { formatCoordinate } from '../../translation/measurements';
 import { useServices, useUnits } from '../app/app-context';
 import { Field } from '../forms/Field';
 import { Caption } from '../generic/AppText';
@@ -12,7 +14,7 @@ import { Button } from '../generic/Button';
 import { LocateFixedIcon, MapPinIcon } from '../generic/icons';
 import { isAccessBlocked } from '../location/location-hooks';
 import { LocationAccessBanner } from '../location/LocationAccessBanner';
-import { formatFindPosition } from './position-text';
+import { formatPositionAccuracy } from './position-text';
 import type { PositionRequest } from './use-position-request';
 
 type Props = {
@@ -47,7 +49,10 @@ export const PositionField = ({
       {position && (
         <Caption aria-live="polite">
           {t('finds.pinnedAt', {
-            position: formatFindPosition(position, value, units),
+            position: compact([
+              formatCoordinate(position),
+              formatPositionAccuracy(value, units),
+            ]).join(' · '),
           })}
         </Caption>
       )}

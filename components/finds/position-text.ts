@@ -1,30 +1,19 @@
-import type { Coordinate, Find, UnitSystem } from '../../models';
+import type { Find, UnitSystem } from '../../models';
 import { i18n } from '../../translation';
-import {
-  formatCoordinate,
-  formatDistance,
-} from '../../translation/measurements';
+import { formatDistance } from '../../translation/measurements';
 
 /** Some devices report an accuracy of 0, which no GPS achieves. */
 const MIN_DISPLAYED_ACCURACY_M = 1;
 
-/** "52.24310, 0.91720 · ±4 m". A find of schema version 1 has only its coordinate. */
-export const formatFindPosition = (
-  position: Coordinate,
+/** "±4 m" or "placed by hand"; null if the source of the position is unknown. */
+export const formatPositionAccuracy = (
   { positionSource, accuracyM }: Pick<Find, 'positionSource' | 'accuracyM'>,
   units: UnitSystem,
-): string => {
-  const coordinate = formatCoordinate(position);
+): string | null => {
   if (positionSource === 'manual') {
-    return i18n.t('finds.manualPosition', { coordinate });
+    return i18n.t('finds.placedByHand');
   }
   return accuracyM === null
-    ? coordinate
-    : i18n.t('finds.gpsPosition', {
-        coordinate,
-        accuracy: formatDistance(
-          Math.max(accuracyM, MIN_DISPLAYED_ACCURACY_M),
-          units,
-        ),
-      });
+    ? null
+    : `±${formatDistance(Math.max(accuracyM, MIN_DISPLAYED_ACCURACY_M), units)}`;
 };

@@ -15,6 +15,7 @@ import { PhotoViewer } from './PhotoViewer';
 import type { PhotoViewerProps } from './PhotoViewer';
 
 type Props = Pick<PhotoViewerProps, 'photos' | 'getPhotoLink'> & {
+  sizeDp?: number;
   onRemove?: (photoId: string) => void;
 };
 
@@ -22,6 +23,7 @@ type Props = Pick<PhotoViewerProps, 'photos' | 'getPhotoLink'> & {
 export const PhotoStrip = ({
   photos,
   getPhotoLink,
+  sizeDp = 80,
   onRemove,
 }: Props): ReactElement | null => {
   const { t } = useTranslation();
@@ -31,10 +33,7 @@ export const PhotoStrip = ({
   if (photos.length === 0) {
     return null;
   }
-  const thumbnailStyle = [
-    styles.thumbnail,
-    onRemove && styles.removableThumbnail,
-  ];
+  const thumbnailStyle = [styles.thumbnail, { width: sizeDp, height: sizeDp }];
   return (
     <View>
       <FlatList
@@ -93,12 +92,9 @@ export const PhotoStrip = ({
 const useStyles = createThemedStyles(theme => ({
   item: { marginRight: 8 },
   thumbnail: {
-    width: 80,
-    height: 80,
     borderRadius: 8,
     backgroundColor: theme.panel,
   },
-  removableThumbnail: { width: 100, height: 100 },
   remove: {
     position: 'absolute',
     top: 0,

@@ -23,8 +23,7 @@ export const findsTexts = {
     notesLength: '{{length, number}} of {{maxLength, number}} characters',
     position: 'Position',
     pinnedAt: 'Pinned at {{position}}',
-    gpsPosition: '{{coordinate}} · ±{{accuracy}}',
-    manualPosition: '{{coordinate}} · placed by hand',
+    placedByHand: 'placed by hand',
     waitingForPosition: 'Stand at the find. Waiting for a GPS position…',
     noPosition:
       'No GPS position. Stand at the find and try again, or place it on the map.',
