@@ -8,16 +8,18 @@ import {
 import { IconButton } from '../generic/IconButton';
 import type { IconAction } from '../generic/IconButton';
 import { ScanIcon } from '../generic/icons';
+import type { TouchableProps } from '../generic/Touchable';
 import { useIsNarrow } from '../generic/use-is-narrow';
 
 /** On a narrow screen, a column of four then fits above the sheet. */
 export const useMapButtonSize = (): number =>
   useIsNarrow() ? SIZES.touchTarget : 52;
 
-type Props = IconAction & {
-  /** Makes the button a switch. */
-  isOn?: boolean;
-};
+type Props = IconAction &
+  Pick<TouchableProps, 'disabled' | 'isRepeatable'> & {
+    /** Makes the button a switch. */
+    isOn?: boolean;
+  };
 
 export const MapButton = ({ isOn, ...action }: Props): ReactElement => {
   const styles = useStyles();

@@ -27,6 +27,7 @@ type Props = {
   onHeightChange: (heightDp: number) => void;
   /** Revealed by expanding. Without it, the sheet is fixed. */
   details?: ReactNode;
+  maxDetailsHeightDp?: number;
   /** The handle's accessible name in its current state. */
   handleLabel?: string;
   children: ReactNode;
@@ -38,6 +39,7 @@ export const MapSheet = ({
   onExpandedChange,
   onHeightChange,
   details,
+  maxDetailsHeightDp = MAX_DETAILS_HEIGHT_DP,
   handleLabel,
   children,
 }: Props): ReactElement => {
@@ -49,7 +51,7 @@ export const MapSheet = ({
   const [isDragging, setIsDragging] = useState(false);
   const [revealedHeight] = useState(() => new Animated.Value(0));
   const detailsHeightDp = Math.min(
-    MAX_DETAILS_HEIGHT_DP,
+    maxDetailsHeightDp,
     Math.round(useWindowDimensions().height * DETAILS_HEIGHT_FRACTION),
   );
   const isExpandable = Boolean(details);

@@ -1,6 +1,5 @@
 import { clamp } from 'es-toolkit/math';
 import {
-  getMetersPerDp,
   getWorldOffset,
   getWorldSizeDp,
   projectCoordinate,
@@ -9,9 +8,6 @@ import {
 import type { Point } from '../../geometry/mercator';
 import type { Viewport } from '../../geometry/types';
 import type { Bounds, Coordinate } from '../../models';
-
-export { getMetersPerDp, getWorldOffset, getWorldSizeDp, projectCoordinate };
-export type { Point };
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 21;

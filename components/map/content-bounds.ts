@@ -6,8 +6,6 @@ import type { TileSummary } from '../../geometry/types';
 import type { Bounds, Coordinate, Land } from '../../models';
 import type { LandDetail } from '../../models/read-models';
 
-export { getPointBounds };
-
 /** The frame of a footprint outline, `points` and `tiles`; null if all are empty. */
 export const getContentBounds = (
   outlineGeoJson: string | null,
