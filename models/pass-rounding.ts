@@ -14,7 +14,7 @@ export type RoundedPass = MeasuredPass & {
 };
 
 /** Returns a function that rounds successive values so that their sum is the rounded total. */
-const createCumulativeRounder = (
+export const createCumulativeRounder = (
   unitSize: number,
   roundValue: (value: number) => number = Math.round,
 ): ((value: number) => number) => {

@@ -1,16 +1,16 @@
 import { compact } from 'es-toolkit/array';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getCoordinateBounds, unionBounds } from '../../../geometry/bounds';
+import {
+  getCoordinateBounds,
+  getPointBounds,
+  unionBounds,
+} from '../../../geometry/bounds';
 import { extendFrame } from '../../../geometry/framing';
 import type { Bounds, Coordinate } from '../../../models';
 import type { FindMarker } from '../../../models/find';
-import type {
-  IndexedTrack,
-  SplitTrack,
-  TrimEdge,
-} from '../../../models/pass-trim';
+import type { SplitTrack, TrimEdge } from '../../../models/pass-trim';
 import { useTheme } from '../../../stylesheets/theme';
 import { EmbeddedMap } from '../../map/EmbeddedMap';
 
@@ -20,47 +20,48 @@ const TRIMMED_WIDTH_DP = 2;
 const REFIT_DELAY_MS = 500;
 
 type Props = {
-  track: IndexedTrack;
   split: SplitTrack;
+  /** Framed if the pass has no line. */
+  origin: Coordinate | null;
   /** The edge that the pin marks. */
   activeEdge: TrimEdge;
   markers: FindMarker[];
 };
 
-/** The kept lines, with the rest of the track unless it is too distant. */
-const getTrimBounds = (
-  keptLines: Coordinate[][],
-  trackBounds: Bounds | null,
-): Bounds | null =>
-  keptLines.length === 0
-    ? trackBounds
-    : extendFrame(
-        compact(keptLines.map(getCoordinateBounds)).reduce(unionBounds),
-        trackBounds,
-      );
+/** The kept lines, with each trimmed line that is not too distant. */
+const getTrimBounds = ({
+  keptLines,
+  trimmedLines,
+}: SplitTrack): Bounds | null => {
+  const keptBounds = compact(keptLines.map(getCoordinateBounds));
+  const trimmedBounds = compact(trimmedLines.map(getCoordinateBounds));
+  if (keptBounds.length === 0) {
+    return trimmedBounds.length === 0
+      ? null
+      : trimmedBounds.reduce(unionBounds);
+  }
+  const frame = keptBounds.reduce(unionBounds);
+  return trimmedBounds
+    .map(bounds => extendFrame(frame, bounds))
+    .reduce(unionBounds, frame);
+};
 
-export const TrimMap = memo(({ track, split, activeEdge, markers }: Props) => {
+export const TrimMap = memo(({ split, origin, activeEdge, markers }: Props) => {
   const { t } = useTranslation();
   const theme = useTheme();
   const { keptLines, trimmedLines, endpoints } = split;
-  const trackBounds = useMemo(
-    () => getCoordinateBounds(track.coordinates),
-    [track],
-  );
-  const [bounds, setBounds] = useState(() =>
-    getTrimBounds(keptLines, trackBounds),
-  );
+  const [bounds, setBounds] = useState(() => getTrimBounds(split));
   useEffect(() => {
     const timeoutId = setTimeout(
-      () => setBounds(getTrimBounds(keptLines, trackBounds)),
+      () => setBounds(getTrimBounds(split)),
       REFIT_DELAY_MS,
     );
     return () => clearTimeout(timeoutId);
-  }, [keptLines, trackBounds]);
+  }, [split]);
 
   return (
     <EmbeddedMap
-      bounds={bounds}
+      bounds={bounds ?? getPointBounds(origin)}
       layers={[
         {
           key: 'trimmed',

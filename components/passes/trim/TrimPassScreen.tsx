@@ -74,8 +74,8 @@ const TrimForm = ({ pass, limits, track, markers }: Props): ReactElement => {
   return (
     <Screen isForm footer={<SaveFooter {...saveControls} />}>
       <TrimMap
-        track={track}
         split={drawnSplit}
+        origin={track.coordinates[0] ?? null}
         activeEdge={activeEdge}
         markers={markers}
       />
