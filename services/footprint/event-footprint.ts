@@ -38,6 +38,9 @@ export const createEventFootprint = (
   const storedTiles = createTileReader(database, owner);
   /** The tiles that have not committed, by `getTileKey`. */
   const newTiles = new Map<string, FootprintTile>();
+  /** The keys of all tiles once `isListed`, which saves the query for new ground. */
+  const tileKeys = new Set<string>();
+  let isListed = false;
   const changedPassIds = new Set<string>();
   let newPointCount = 0;
   let checkpoint: PendingWrite | null = null;
@@ -49,22 +52,30 @@ export const createEventFootprint = (
   };
 
   return {
-    listTiles: async () =>
-      unionBy(
+    listTiles: async () => {
+      const tiles = unionBy(
         [...newTiles.values()].map(({ x, y, areaM2 }) => ({ x, y, areaM2 })),
         await storedTiles.listTiles(),
         getTileKey,
-      ),
+      );
+      tiles.forEach(tile => tileKeys.add(getTileKey(tile)));
+      isListed = true;
+      return tiles;
+    },
     readTiles: async indexes => {
-      const [newIndexes, storedIndexes] = partition(indexes, index =>
-        newTiles.has(getTileKey(index)),
+      const [newIndexes, storedIndexes] = partition(
+        indexes.filter(index => !isListed || tileKeys.has(getTileKey(index))),
+        index => newTiles.has(getTileKey(index)),
       );
       return newIndexes
         .flatMap(index => newTiles.get(getTileKey(index)) ?? [])
         .concat(await storedTiles.readTiles(storedIndexes));
     },
     addTiles: (passId, pointCount, tiles) => {
-      tiles.forEach(tile => newTiles.set(getTileKey(tile), tile));
+      for (const tile of tiles) {
+        newTiles.set(getTileKey(tile), tile);
+        tileKeys.add(getTileKey(tile));
+      }
       changedPassIds.add(passId);
       newPointCount += pointCount;
     },
