@@ -11,7 +11,7 @@ import type {
 import { commonStyles } from '../../stylesheets/theme';
 import { useServices } from '../app/app-context';
 import { Screen } from '../app/Screen';
-import { useCancellableTask } from '../files/use-cancellable-task';
+import { useProgressTask } from '../backup/use-progress-task';
 import { Button } from '../generic/Button';
 import { CircleAlertIcon, FileInputIcon } from '../generic/icons';
 import { MessageView } from '../generic/MessageView';
@@ -27,7 +27,7 @@ export const GpxImportScreen = ({
 }: ScreenProps<'GpxImport'>): ReactElement => {
   const { t } = useTranslation();
   const { exchange } = useServices();
-  const runTask = useCancellableTask();
+  const runTask = useProgressTask();
   const [pendingImport, setPendingImport] = useState<PendingImport | null>(
     null,
   );
@@ -55,9 +55,8 @@ export const GpxImportScreen = ({
 
   const chooseFile = useSingleFlight(async () => {
     try {
-      const picked = await runTask(
-        { title: t('exchange.reading'), isDeferred: true },
-        options => exchange.pickGpxFile(route.params.landId, options),
+      const picked = await runTask(t('exchange.reading'), options =>
+        exchange.pickGpxFile(route.params.landId, options),
       );
       if (picked?.summary.eventDates.length === 0) {
         setRejection(describeEmptyImport(picked.summary));

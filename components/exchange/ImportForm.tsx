@@ -14,7 +14,7 @@ import { createThemedStyles, SIZES } from '../../stylesheets/theme';
 import { decimalSeparator, formatDate } from '../../translation/locale-formats';
 import { getSwathUnitLabel } from '../../translation/measurements';
 import { useServices } from '../app/app-context';
-import { useCancellableTask } from '../files/use-cancellable-task';
+import { useProgressTask } from '../backup/use-progress-task';
 import { createResolver } from '../forms/create-resolver';
 import { getFailureAdvice } from '../forms/failure-messages';
 import { FormScreen } from '../forms/FormScreen';
@@ -39,7 +39,7 @@ export const ImportForm = ({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const showDialog = useShowDialog();
-  const runTask = useCancellableTask();
+  const runTask = useProgressTask();
   const [saveError, setSaveError] = useState<string | null>(null);
   const { units, defaultSwathM } = useServices().settings.store.getState();
   const form = useForm<{ swathM: SwathEntry }, unknown, { swathM: number }>({
@@ -52,7 +52,7 @@ export const ImportForm = ({
   const importFile = async ({ swathM }: { swathM: number }): Promise<void> => {
     setSaveError(null);
     try {
-      await runTask({ title: t('exchange.importing') }, async options => {
+      await runTask(t('exchange.importing'), async options => {
         const result = await commitImport(swathM, options);
         navigation.goBack();
         showDialog({

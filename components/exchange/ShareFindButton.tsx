@@ -8,7 +8,7 @@ import { getFindName } from '../../translation/find-name';
 import { formatDate } from '../../translation/locale-formats';
 import { formatCoordinate } from '../../translation/measurements';
 import { useServices } from '../app/app-context';
-import { useCancellableTask } from '../files/use-cancellable-task';
+import { useProgressTask } from '../backup/use-progress-task';
 import { useReportFailure } from '../forms/failure-messages';
 import { Button } from '../generic/Button';
 import { useShowDialog } from '../generic/DialogProvider';
@@ -30,7 +30,7 @@ export const ShareFindButton = ({
   const { t } = useTranslation();
   const { exchange } = useServices();
   const showDialog = useShowDialog();
-  const runTask = useCancellableTask();
+  const runTask = useProgressTask();
   const reportFailure = useReportFailure();
 
   const confirmOmission = (count: number): Promise<boolean> =>
@@ -48,7 +48,7 @@ export const ShareFindButton = ({
       ...positionLines,
       find.notes,
     ]).join('\n');
-    runTask({ title: t('exchange.sharing') }, options =>
+    runTask(t('exchange.sharing'), options =>
       exchange.shareFind(
         { title, text, photos: find.photos, confirmOmission },
         options,

@@ -3,7 +3,7 @@ import { EXPORT_FORMATS } from '../../services/exchange/types';
 import type { ExportFormat, ExportTarget } from '../../services/exchange/types';
 import { decimalSeparator } from '../../translation/locale-formats';
 import { useServices } from '../app/app-context';
-import { useCancellableTask } from '../files/use-cancellable-task';
+import { useProgressTask } from '../backup/use-progress-task';
 import { useReportFailure } from '../forms/failure-messages';
 import { useShowDialog } from '../generic/DialogProvider';
 import {
@@ -25,7 +25,7 @@ export const useExportDialog = (): ((target: ExportTarget) => void) => {
   const { t } = useTranslation();
   const { exchange } = useServices();
   const showDialog = useShowDialog();
-  const runTask = useCancellableTask();
+  const runTask = useProgressTask();
   const reportFailure = useReportFailure();
 
   const shareExport = (target: ExportTarget, format: ExportFormat): void => {
@@ -34,7 +34,7 @@ export const useExportDialog = (): ((target: ExportTarget) => void) => {
       findTypeNames: t('finds.types', { returnObjects: true }),
       decimalSeparator,
     };
-    runTask({ title: t('exchange.exporting') }, options =>
+    runTask(t('exchange.exporting'), options =>
       exchange.shareExport(target, format, locale, options),
     ).catch(error =>
       reportFailure(

@@ -20,8 +20,8 @@ import type {
 
 const TIME_PATTERN =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:[.,](\d+))? ?(?:Z|([+-]\d\d):?(\d\d)?)?$/i;
-/** The names that this app, Apple Health, OsmAnd and OpenTracks give to a horizontal accuracy in meters. */
-const ACCURACY_NAMES = ['accuracyM', 'hAcc', 'accuracy', 'accuracy_horizontal'];
+/** The names that Apple Health, OsmAnd and OpenTracks give to a horizontal accuracy in meters. */
+const ACCURACY_NAMES = ['hAcc', 'accuracy', 'accuracy_horizontal'];
 const SPEED_NAMES = ['speed'];
 
 /** A malformed coordinate or time is NaN, and an absent value is null. */

@@ -82,18 +82,16 @@ const getPassExtensions = (pass: MeasuredPass, nowMs: number): object => {
   });
 };
 
-const formatMeasurement = (name: string, value: number | null): string =>
-  value === null
+/** The distance of a pass depends on the speeds, which identify drift. */
+const formatSpeed = ({ speedMps }: TrackPoint): string =>
+  speedMps === null
     ? ''
-    : `<${EXTENSION_PREFIX}:${name}>${formatDecimal(value)}</${EXTENSION_PREFIX}:${name}>`;
+    : `<extensions><${EXTENSION_PREFIX}:speed>${speedMps}</${EXTENSION_PREFIX}:speed></extensions>`;
 
 /** Bypasses `buildXml` for speed: a point holds no text that needs escaping. */
 const formatTrackPoint = (point: TrackPoint): string =>
   `<trkpt lat="${formatDecimal(point.lat)}" lon="${formatLongitude(point)}">` +
-  `<time>${point.timestamp}</time><extensions>` +
-  formatMeasurement('speed', point.speedMps) +
-  formatMeasurement('accuracyM', point.accuracyM) +
-  '</extensions></trkpt>\n';
+  `<time>${point.timestamp}</time>${formatSpeed(point)}</trkpt>\n`;
 
 /** GPX 1.1, with a waypoint for each find and a track for each pass. */
 export const writeGpx: ExportWriter = async (source, writeText) => {

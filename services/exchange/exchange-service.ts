@@ -15,11 +15,11 @@ export const createExchangeService = (
   const exportFile = createFileExporter(context, collaborators);
   return {
     shareExport: (target, format, locale, options = {}) =>
-      shareFiles(directory =>
+      shareFiles(options, directory =>
         exportFile({ target, format, locale, directory }, options),
       ),
     shareFind: (find, options = {}) =>
-      shareFiles(async directory => ({
+      shareFiles(options, async directory => ({
         text: find.text,
         filePaths: await writePhotoCopies(
           files.fileSystem,

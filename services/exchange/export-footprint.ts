@@ -6,7 +6,7 @@ import type { ComputationRunner } from '../../geometry/computation';
 import { unionTiles } from '../../geometry/footprint/footprint-tiles';
 import { stitchTiles } from '../../geometry/footprint/tile-stitching';
 import { EXACT_DECIMAL_COUNT, toPositions } from '../../geometry/multi-polygon';
-import { countClosedVertices, groupRings } from '../../geometry/rings';
+import { countVertices, groupRings } from '../../geometry/rings';
 import type { Ring } from '../../geometry/rings';
 import { getTileKey } from '../../geometry/tile-grid';
 import type {
@@ -16,7 +16,7 @@ import type {
 } from '../../geometry/types';
 import { TILE_PAGE_SIZE } from '../storage/tile-queries';
 
-const RING_PART_VERTEX_COUNT = 500;
+const RING_PART_VERTEX_COUNT = 200;
 
 function* mergeTiles(
   tilesByKey: Map<string, FootprintTile>,
@@ -59,13 +59,15 @@ export const readStreamedFootprint = async (
   onConsumed: (fraction: number) => void,
 ): Promise<StreamedFootprint> => {
   const { areaM2, rings } = await readUnion(readers, runComputation);
-  const vertexCount = countClosedVertices(rings);
+  const vertexCount = countVertices(rings);
 
   function* streamRing(ring: Ring): Generator<Position[]> {
-    for (const points of chunk(ring.concat(ring[0]), RING_PART_VERTEX_COUNT)) {
+    for (let index = 0; index < ring.length; index += RING_PART_VERTEX_COUNT) {
+      const points = ring.slice(index, index + RING_PART_VERTEX_COUNT);
       onConsumed(points.length / vertexCount);
       yield toPositions(points, EXACT_DECIMAL_COUNT);
     }
+    yield toPositions([ring[0]], EXACT_DECIMAL_COUNT);
   }
 
   const polygons = await runComputation(groupRings(rings));

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { writeFindsCsv } from '../../formats/csv-writer';
 import type {
@@ -23,7 +24,8 @@ import { readStreamedFootprint } from './export-footprint';
 import { readExportScope } from './export-scope';
 import type { ExportFormat, ExportTarget } from './types';
 
-const FINDS_PER_TASK = 20;
+const FINDS_PER_TASK = 10;
+const POINTS_PER_WRITE = 50;
 /** Costs estimate the progress, in units of one written track point. */
 const FIND_COST = 10;
 
@@ -105,13 +107,8 @@ export const createFileExporter =
       finds.length * FIND_COST + pointCount * (costs.track + costs.footprint);
     let completedCost = 0;
     const addProgress = (cost: number): void => {
-      const getPercent = (): number =>
-        Math.min(100, Math.round((100 * completedCost) / totalCost));
-      const previousPercent = getPercent();
       completedCost += cost;
-      if (getPercent() > previousPercent) {
-        onProgress?.(getPercent() / 100);
-      }
+      onProgress?.(Math.min(1, completedCost / totalCost));
     };
 
     const source: ExportSource = {
@@ -134,11 +131,16 @@ export const createFileExporter =
         }
       },
       readPoints: (pass, onPoints) =>
-        collaborators.passes.readPoints(pass, 'counted', points => {
-          addProgress(points.length * costs.track);
-          // A recording may have added points that the figures of `pass` do not include.
+        collaborators.passes.readPoints(pass, 'counted', async page => {
+          // A recording may have added points that the metrics of `pass` do not include.
           const endSequence = pass.firstSequence + pass.pointCount;
-          return onPoints(points.filter(point => point.sequence < endSequence));
+          const includedPoints = page.filter(
+            point => point.sequence < endSequence,
+          );
+          for (const points of chunk(includedPoints, POINTS_PER_WRITE)) {
+            await onPoints(points);
+            addProgress(points.length * costs.track);
+          }
         }),
       readFootprint: async () =>
         readStreamedFootprint(

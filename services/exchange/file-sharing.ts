@@ -1,6 +1,7 @@
 import type {
   FileDependencies,
   SharedContent,
+  TaskOptions,
 } from '../files/file-dependencies';
 import { createTemporaryDirectory } from '../files/temporary-directory';
 import type { TemporaryDirectory } from '../files/temporary-directory';
@@ -10,10 +11,12 @@ export const createFileSharer = ({
   fileSystem,
   dialogs,
 }: FileDependencies): ((
+  options: TaskOptions,
   writeFiles: (directory: string) => Promise<SharedContent>,
 ) => Promise<void>) => {
   let sharedDirectory: TemporaryDirectory | null = null;
-  return async writeFiles => {
+  return async ({ onProgress }, writeFiles) => {
+    onProgress?.(0);
     await sharedDirectory?.deleteDirectory();
     const directory = await createTemporaryDirectory(fileSystem);
     try {

@@ -14,7 +14,7 @@ import { createCancellableRunner } from './cancellable-runner';
 
 const BYTES_PER_MB = 1e6;
 /** Characters that Hermes parses in a few milliseconds. */
-const STEP_LENGTH = 4096;
+const STEP_LENGTH = 2048;
 
 type ScanOptions = TaskOptions & {
   onPoint?: PointListener;

@@ -84,7 +84,8 @@ export const createGpxPicker = (
       options = {},
     ) =>
       importer.runImport(async session => {
-        const { signal } = options;
+        const { signal, onProgress } = options;
+        onProgress?.(0);
         const { plan, summary } = await createPlan(
           parseInput(swathSchema, swathM),
           signal,
