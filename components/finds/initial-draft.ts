@@ -5,13 +5,14 @@ import {
   getManualPosition,
 } from '../../models/find';
 import type { FindDetail } from '../../models/find';
+import { isPastEvent } from '../../models/find-date';
+import { getCurrentFix } from '../../models/gps-quality';
 import { DEFAULT_MARKERS } from '../../models/markers';
 import type { EventDetail } from '../../models/read-models';
 import { toTimestamp } from '../../models/timestamp';
 import type { RecordingService } from '../../services/recording/types';
 import type { Services } from '../../services/types';
 import type { RouteParams } from '../navigation';
-import { getCurrentFix } from '../../models/gps-quality';
 
 export type InitialDraft = { draft: FindDraft; event: EventDetail };
 
@@ -33,7 +34,7 @@ const createEditDraft = (find: FindDetail): FindDraft =>
   });
 
 const createNewDraft = async (
-  { events, recording, location, clock }: Services,
+  { events, finds, recording, location, clock }: Services,
   eventId: string,
   position: Coordinate | undefined,
 ): Promise<FindDraft | null> => {
@@ -41,16 +42,23 @@ const createNewDraft = async (
   const startedAtMs = clock.getTimeMs();
   const fix = getCurrentFix(location.store.getState().latestFix, startedAtMs);
   const event = await events.getEvent(eventId);
-  return (
-    event &&
-    findDraftSchema.parse({
-      eventId: getRecordingEventId(recording, event.landId) ?? eventId,
-      startedAt: toTimestamp(startedAtMs),
-      type: 'coin',
-      ...DEFAULT_MARKERS.coin,
-      ...(position ? getManualPosition(position) : fix && getGpsPosition(fix)),
-    })
-  );
+  if (!event) {
+    return null;
+  }
+  const startedAt = toTimestamp(startedAtMs);
+  // A user who has paused to dig may be looking at an old find's event.
+  const pausedEventId =
+    !position && isPastEvent(event, startedAt)
+      ? await finds.getPausedEventId(event.landId)
+      : null;
+  return findDraftSchema.parse({
+    eventId:
+      getRecordingEventId(recording, event.landId) ?? pausedEventId ?? eventId,
+    startedAt,
+    type: 'coin',
+    ...DEFAULT_MARKERS.coin,
+    ...(position ? getManualPosition(position) : fix && getGpsPosition(fix)),
+  });
 };
 
 const readDraft = async (

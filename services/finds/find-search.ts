@@ -8,7 +8,7 @@ import type { ComputationRunner } from '../../geometry/computation';
 import type { FindListItem } from '../../models/find';
 import { createQueryMatcher, foldText } from '../../models/text-search';
 import type { ServiceContext } from '../service-context';
-import { readFindListPage } from '../storage/find-queries';
+import { readFindListPage } from '../storage/find-list-queries';
 import { SMALL_ROW_PAGE_SIZE } from '../storage/sql';
 import type { FindSearch, FindSearchOptions, FindService } from './types';
 

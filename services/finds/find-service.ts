@@ -2,16 +2,18 @@ import uuid from 'react-native-uuid';
 import type { Coordinate, FindDraft } from '../../models';
 import { toTimestamp } from '../../models/timestamp';
 import { findInputSchema } from '../../models/find';
+import { MAX_BREAK_S } from '../../models/find-date';
 import { parseInput } from '../../models/validation';
 import type { Dependencies, SqlStatement } from '../dependencies';
 import type { ServiceContext } from '../service-context';
 import { readEvent } from '../storage/event-queries';
+import { readFindListItems } from '../storage/find-list-queries';
 import {
   buildFindInsert,
   readFind,
-  readFindListItems,
   readFindMarkers,
   readFindSummary,
+  readPausedEventId,
 } from '../storage/find-queries';
 import { buildDefaultCenterUpdate } from '../storage/land-queries';
 import {
@@ -116,6 +118,12 @@ export const createFindService = (
     createSearch: createFindSearchFactory(context),
     getFind: findId => readFind(database, findId),
     getFindSummary: eventId => readFindSummary(database, eventId),
+    getPausedEventId: landId =>
+      readPausedEventId(
+        database,
+        landId,
+        toTimestamp(clock.getTimeMs() - MAX_BREAK_S * 1000),
+      ),
     saveFind: draft => mutex.runExclusive(() => saveFind(draft)),
     deleteFind: findId => mutex.runExclusive(() => deleteFind(findId)),
     addPhotos: createPhotoAdder(dependencies, photoFiles, drafts),

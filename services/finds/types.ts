@@ -47,6 +47,8 @@ export type FindService = {
   createSearch: (options: FindSearchOptions) => FindSearch;
   getFind: (findId: string) => Promise<FindDetail | null>;
   getFindSummary: (eventId: string) => Promise<FindSummary>;
+  /** The land's event from which the user is taking a break; null if there is none. */
+  getPausedEventId: (landId: string) => Promise<string | null>;
   /** Creates or updates the find, deletes the stored draft, and resolves with the find's id. */
   saveFind: (draft: FindDraft) => Promise<string>;
   deleteFind: (findId: string) => Promise<void>;

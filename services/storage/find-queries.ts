@@ -1,8 +1,7 @@
-import { chunk, compact, groupBy, keyBy } from 'es-toolkit/array';
-import type { Find, FindDraft, Photo } from '../../models';
+import { chunk, groupBy, keyBy } from 'es-toolkit/array';
+import type { Find, FindDraft, Photo, Timestamp } from '../../models';
 import type {
   FindDetail,
-  FindListItem,
   FindMarker,
   FindSummary,
   FindTitleFields,
@@ -13,21 +12,15 @@ import {
   buildDelete,
   buildInsert,
   formatPlaceholders,
-  INTEGER_PARAMETER,
   queryFirstRow,
   queryInPages,
-  SMALL_ROW_PAGE_SIZE,
 } from './sql';
 
 const DRAFT_ROW_ID = 1;
 const FINDS_PER_PHOTO_QUERY = 50;
-const PARENT_NAME_COLUMNS = `
+export const PARENT_NAME_COLUMNS = `
   (SELECT name FROM events WHERE id = finds.eventId) AS eventName,
   (SELECT name FROM lands WHERE id = finds.landId) AS landName`;
-const SELECT_LIST_ITEMS = `SELECT
-  id, findNumber, type, customLabel, notes, foundAt, markerColor, markerIcon,
-  (SELECT localUri FROM photos WHERE findId = finds.id ORDER BY rowid LIMIT 1) AS photoLocalUri,
-  ${PARENT_NAME_COLUMNS} FROM finds`;
 
 export const readFindMarkers = (
   database: Database,
@@ -65,65 +58,6 @@ export const readFind = async (
   return find && { ...find, photos: await readPhotos(database, [findId]) };
 };
 
-type FindListFilter = {
-  /** Omitted for every land. */
-  landId?: string;
-  findNumber?: number;
-  /** The last item of the previous page. */
-  after?: FindListItem;
-};
-
-/** Newest first. */
-export const readFindListPage = (
-  database: Database,
-  { landId, findNumber, after }: FindListFilter,
-  pageSize: number,
-): Promise<FindListItem[]> => {
-  const conditions: Required<SqlStatement>[] = compact([
-    findNumber !== undefined && {
-      sql: `findNumber = ${INTEGER_PARAMETER}`,
-      parameters: [findNumber],
-    },
-    // The unary plus keeps SQLite from preferring the land's index to the number's.
-    landId !== undefined && {
-      sql: findNumber === undefined ? 'landId = ?' : '+landId = ?',
-      parameters: [landId],
-    },
-    after && {
-      sql: `foundAt <= ? AND (foundAt < ? OR findNumber < ${INTEGER_PARAMETER}
-            OR (findNumber = ${INTEGER_PARAMETER} AND id < ?))`,
-      parameters: [
-        after.foundAt,
-        after.foundAt,
-        after.findNumber,
-        after.findNumber,
-        after.id,
-      ],
-    },
-  ]);
-  return database.queryRows(
-    `${SELECT_LIST_ITEMS} WHERE ${conditions.map(({ sql }) => sql).join(' AND ') || '1'}
-     ORDER BY foundAt DESC, findNumber DESC, id DESC LIMIT ${pageSize}`,
-    conditions.flatMap(({ parameters }) => parameters),
-  );
-};
-
-/** In the order of `findIds`, without the finds that no longer exist. */
-export const readFindListItems = async (
-  database: Database,
-  findIds: string[],
-): Promise<FindListItem[]> => {
-  const itemsById = new Map<string, FindListItem>();
-  for (const page of chunk(findIds, SMALL_ROW_PAGE_SIZE)) {
-    const items = await database.queryRows<FindListItem>(
-      `${SELECT_LIST_ITEMS} WHERE id IN (${formatPlaceholders(page.length)})`,
-      page,
-    );
-    items.forEach(item => itemsById.set(item.id, item));
-  }
-  return findIds.flatMap(id => itemsById.get(id) ?? []);
-};
-
 export const readFindSummary = async (
   database: Database,
   eventId: string,
@@ -151,6 +85,20 @@ export const readFindSummary = async (
     }
   }
   return { typeCounts, photos };
+};
+
+/** The land's paused event whose pass was the last to be paused or closed, if that was after `since`. */
+export const readPausedEventId = async (
+  database: Database,
+  landId: string,
+  since: Timestamp,
+): Promise<string | null> => {
+  const [{ eventId }] = await database.queryRows<{ eventId: string | null }>(
+    `SELECT eventId, MAX(COALESCE(endedAt, pausedAt)) FROM events CROSS JOIN passes ON eventId = events.id
+     WHERE landId = ? AND status = 'paused' AND COALESCE(endedAt, pausedAt) > ?`,
+    [landId, since],
+  );
+  return eventId;
 };
 
 /** Returns the members of `fileNames`, at most 999, that belong to a saved photo. */
