@@ -1,5 +1,6 @@
-import { sortBy } from 'es-toolkit/array';
-import { sum } from 'es-toolkit/math';
+import type { UnitSystem } from '.';
+import { createCumulativeRounder } from './pass-rounding';
+import { AREA_SCALES } from './units';
 
 /** The three areas of `COVERAGE_PARTS` add up to `boundaryAreaM2`. */
 export type BoundaryCoverage = {
@@ -42,22 +43,19 @@ export const createBoundaryCoverage = ({
   };
 };
 
-/** Whole percentages that add up to 100, by the largest remainder method. */
-export const getCoveragePercentages = (
+/** Rounds the parts to whole display units and percentages that add up to the boundary, and to 100. */
+export const roundCoverage = (
   coverage: BoundaryCoverage,
-): Record<CoveragePart, number> => {
-  const getExact = (part: CoveragePart): number =>
-    (100 * coverage[`${part}AreaM2`]) / coverage.boundaryAreaM2;
-  const percentages = {
-    covered: Math.floor(getExact('covered')),
-    gap: Math.floor(getExact('gap')),
-    uncovered: Math.floor(getExact('uncovered')),
-  };
-  sortBy(
-    COVERAGE_PARTS.map(part => ({ part, deficit: -(getExact(part) % 1) })),
-    ['deficit'],
-  )
-    .slice(0, 100 - sum(Object.values(percentages)))
-    .forEach(({ part }) => percentages[part]++);
-  return percentages;
+  units: UnitSystem = 'metric',
+): Record<CoveragePart, { areaM2: number; percent: number }> => {
+  const roundArea = createCumulativeRounder(AREA_SCALES[units].smallUnitSize);
+  const roundPercent = createCumulativeRounder(1);
+  const [covered, gap, uncovered] = COVERAGE_PARTS.map(part => {
+    const areaM2 = coverage[`${part}AreaM2`];
+    return {
+      areaM2: roundArea(areaM2),
+      percent: roundPercent((100 * areaM2) / coverage.boundaryAreaM2),
+    };
+  });
+  return { covered, gap, uncovered };
 };

@@ -124,6 +124,8 @@ const BoundaryEditor = ({ land }: { land: LandDetail }): ReactElement => {
             <MapButton
               label={t('boundary.undo')}
               icon={Undo2Icon}
+              disabled={!editor.hasChanges}
+              isRepeatable
 
               onPress={editor.undoChange}
             />

@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  COVERAGE_PARTS,
-  getCoveragePercentages,
-} from '../../models/boundary-coverage';
+import { COVERAGE_PARTS, roundCoverage } from '../../models/boundary-coverage';
 import type {
   BoundaryCoverage,
   CoveragePart,
 } from '../../models/boundary-coverage';
 import { createThemedStyles, MAP_COLORS } from '../../stylesheets/theme';
-
-/** A part that would be shown as 0 m² has no segment. */
-const MIN_SHOWN_AREA_M2 = 0.5;
 
 export const CoverageSwatch = ({
   part,
@@ -34,26 +28,24 @@ export const CoverageBar = ({
   if (!coverage) {
     return <View style={[styles.bar, styles.track]} />;
   }
-  const percentages = getCoveragePercentages(coverage);
+  const parts = roundCoverage(coverage);
   return (
     <View
       accessible
       role="img"
       aria-label={COVERAGE_PARTS.map(
         part =>
-          `${t(`coverage.parts.${part}`)}: ${t('coverage.percent', { percent: percentages[part] })}`,
+          `${t(`coverage.parts.${part}`)}: ${t('coverage.percent', { percent: parts[part].percent })}`,
       ).join('. ')}
       style={styles.bar}
     >
-      {COVERAGE_PARTS.filter(
-        part => coverage[`${part}AreaM2`] >= MIN_SHOWN_AREA_M2,
-      ).map(part => (
+      {COVERAGE_PARTS.filter(part => parts[part].areaM2 > 0).map(part => (
         <View
           key={part}
           style={[
             styles.segment,
             styles[part],
-            { flexGrow: coverage[`${part}AreaM2`] },
+            { flexGrow: parts[part].areaM2 },
           ]}
         />
       ))}

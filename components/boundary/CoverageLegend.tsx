@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  COVERAGE_PARTS,
-  getCoveragePercentages,
-} from '../../models/boundary-coverage';
+import { COVERAGE_PARTS, roundCoverage } from '../../models/boundary-coverage';
 import { commonStyles } from '../../stylesheets/theme';
 import { formatArea } from '../../translation/measurements';
 import { useUnits } from '../app/app-context';
@@ -27,11 +24,12 @@ export const CoverageLegend = ({
   const units = useUnits();
   const isNarrow = useIsNarrow();
   const { data: coverage, isError } = useCoverage(landId);
+  const parts = coverage && roundCoverage(coverage, units);
   return (
     <View>
       <CoverageBar coverage={coverage} />
       <View style={styles.rows}>
-        {coverage ? (
+        {parts ? (
           COVERAGE_PARTS.map(part => (
             <View key={part} accessible style={[commonStyles.row, styles.row]}>
               <CoverageSwatch part={part} />
@@ -47,7 +45,7 @@ export const CoverageLegend = ({
                 )}
               </Caption>
               <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                {formatArea(coverage[`${part}AreaM2`], units)}
+                {formatArea(parts[part].areaM2, units)}
               </Caption>
               <AppText
                 variant="value"
@@ -55,7 +53,7 @@ export const CoverageLegend = ({
                 style={styles.share}
               >
                 {t('coverage.percent', {
-                  percent: getCoveragePercentages(coverage)[part],
+                  percent: parts[part].percent,
                 })}
               </AppText>
             </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Land } from '../../models';
-import { getCoveragePercentages } from '../../models/boundary-coverage';
+import { roundCoverage } from '../../models/boundary-coverage';
 import { formatArea } from '../../translation/measurements';
 import { useUnits } from '../app/app-context';
 import { AppText, Caption, Heading } from '../generic/AppText';
@@ -15,22 +15,23 @@ const LabeledBar = ({ landId }: { landId: string }): ReactElement => {
   const { t } = useTranslation();
   const units = useUnits();
   const { data: coverage, isError } = useCoverage(landId);
+  const parts = coverage && roundCoverage(coverage, units);
   return (
     <>
       <CoverageBar coverage={coverage} />
-      {coverage ? (
+      {parts ? (
         <View style={styles.labels}>
           <AppText variant="caption">
             <AppText variant="label">
               {t('coverage.percent', {
-                percent: getCoveragePercentages(coverage).covered,
+                percent: parts.covered.percent,
               })}
             </AppText>{' '}
             {t('coverage.covered')}
           </AppText>
           <AppText variant="caption">
             <AppText variant="label">
-              {formatArea(coverage.uncoveredAreaM2, units)}
+              {formatArea(parts.uncovered.areaM2, units)}
             </AppText>{' '}
             {t('coverage.uncovered')}
           </AppText>

@@ -7,9 +7,10 @@ import {
 } from '../../models/boundary';
 import type { BoundaryViolation } from '../../models/boundary';
 import { parseCalendarDate } from '../../models/calendar-date';
+import { AREA_SCALES, toQuantity } from '../../models/units';
 import { i18n } from '../../translation';
 import { formatDate } from '../../translation/locale-formats';
-import { formatArea } from '../../translation/measurements';
+import { formatArea, formatQuantity } from '../../translation/measurements';
 
 /** "since 1 Sep 2026", or a longer phrase that ends with it. */
 export const formatCoveredSince = (
@@ -38,5 +39,8 @@ export const formatViolation = (
   i18n.t(`boundary.violations.${rule}`, {
     minCount: MIN_CORNER_COUNT,
     maxCount: MAX_CORNER_COUNT,
-    maxArea: formatArea(MAX_BOUNDARY_AREA_M2, units),
+    maxArea: formatQuantity({
+      ...toQuantity(MAX_BOUNDARY_AREA_M2, AREA_SCALES[units]),
+      fractionDigits: 0,
+    }),
   });

@@ -110,7 +110,7 @@ export const useBoundaryLayers = (
           style: {
             fillColor: theme.uncoveredFill,
             strokeColor: theme.uncoveredStroke,
-            strokeWidthDp: 1.5,
+            strokeWidthDp: 1,
           },
         },
         ...lineLayers,

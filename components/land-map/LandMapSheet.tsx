@@ -22,6 +22,9 @@ import { MapSheet } from '../map/MapSheet';
 import { useAppNavigation } from '../navigation';
 import { CoveredSinceControl } from './CoveredSinceControl';
 
+const SWITCHES_HEIGHT_DP = 112;
+const EXPLANATION_HEIGHT_DP = 80;
+
 const UnboundedCoverage = ({ areaM2 }: { areaM2: number }): ReactElement => {
   const { t } = useTranslation();
   return (
@@ -65,6 +68,9 @@ export const LandMapSheet = ({
       )}
       onExpandedChange={setIsExpanded}
       onHeightChange={onHeightChange}
+      maxDetailsHeightDp={
+        SWITCHES_HEIGHT_DP + (land.boundary ? EXPLANATION_HEIGHT_DP : 0)
+      }
       details={
         <View style={styles.details}>
           {children}

@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Timestamp } from '../../models';
-import { getCoveragePercentages } from '../../models/boundary-coverage';
+import { roundCoverage } from '../../models/boundary-coverage';
 import type { BoundaryCoverage } from '../../models/boundary-coverage';
 import type { LandOverview } from '../../models/read-models';
 import { createThemedStyles, SIZES } from '../../stylesheets/theme';
@@ -52,7 +52,7 @@ export const LandCard = memo(({ land, coverage, todayMs }: Props) => {
         areaText={
           coverage
             ? t('coverage.share', {
-                percent: getCoveragePercentages(coverage).covered,
+                percent: roundCoverage(coverage).covered.percent,
               })
             : undefined
         }

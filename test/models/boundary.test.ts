@@ -6,7 +6,7 @@ import {
 } from '../../models/boundary';
 import {
   createBoundaryCoverage,
-  getCoveragePercentages,
+  roundCoverage,
 } from '../../models/boundary-coverage';
 import { toCoordinate } from '../fakes/scripted-fixes';
 
@@ -74,15 +74,15 @@ test('the area across longitude 180 is that of the enclosed ground', () => {
   ).toBeCloseTo(10_000, 0);
 });
 
-test('three equal parts have percentages that add up to 100', () => {
+test('three equal parts are rounded to add up to the boundary and to 100%', () => {
   const coverage = createBoundaryCoverage({
-    boundaryAreaM2: 300,
-    coveredAreaM2: 100,
-    searchedAreaM2: 200,
+    boundaryAreaM2: 301.2,
+    coveredAreaM2: 100.4,
+    searchedAreaM2: 200.8,
   });
-  expect(getCoveragePercentages(coverage)).toEqual({
-    covered: 34,
-    gap: 33,
-    uncovered: 33,
+  expect(roundCoverage(coverage)).toEqual({
+    covered: { areaM2: 100, percent: 33 },
+    gap: { areaM2: 101, percent: 34 },
+    uncovered: { areaM2: 100, percent: 33 },
   });
 });

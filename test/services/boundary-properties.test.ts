@@ -7,10 +7,10 @@ import {
   multiLineString,
   polygon,
 } from '@turf/turf';
-import { sum } from 'es-toolkit/math';
+import { sum, sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
 import { getBoundaryAreaM2 } from '../../models/boundary';
-import { getCoveragePercentages } from '../../models/boundary-coverage';
+import { roundCoverage } from '../../models/boundary-coverage';
 import { ORIGIN } from '../fakes/scripted-fixes';
 import type { Offset } from '../fakes/scripted-fixes';
 import {
@@ -134,9 +134,9 @@ test.each(Object.entries(ORIGINS))(
           ];
           expect(Math.min(...areasM2)).toBeGreaterThanOrEqual(0);
           expect(sum(areasM2)).toBeCloseTo(boundaryAreaM2, 6);
-          expect(sum(Object.values(getCoveragePercentages(coverage)))).toBe(
-            100,
-          );
+          expect(
+            sumBy(Object.values(roundCoverage(coverage)), part => part.percent),
+          ).toBe(100);
           expect(coverage.uncoveredAreaM2).toBeLessThan(
             previous.uncoveredAreaM2 + 1e-6,
           );
