@@ -49,6 +49,7 @@ export const EventMap = ({ event, land, markers }: Props): ReactElement => {
 
   const { padding, setHeaderHeight, setSheetHeight } = useMapPadding();
   const { height } = useWindowDimensions();
+  const mapHeightDp = getInnerHeightDp({ height, padding });
   const hasRoomForBanner = height - padding.bottom >= MIN_HEIGHT_WITH_BANNER_DP;
   const [options, updateOptions] = useMapOptions(eventId);
   const [isSheetExpanded, setIsSheetExpanded] = useState(false);
@@ -110,6 +111,7 @@ export const EventMap = ({ event, land, markers }: Props): ReactElement => {
           !isSheetExpanded && (
             <EventMapButtons
               camera={camera}
+              mapHeightDp={mapHeightDp}
               options={options}
               onChange={updateOptions}
             />
@@ -117,10 +119,7 @@ export const EventMap = ({ event, land, markers }: Props): ReactElement => {
         }
         action={
           !isSheetExpanded && (
-            <AddFindButton
-              eventId={eventId}
-              mapHeightDp={getInnerHeightDp({ height, padding })}
-            />
+            <AddFindButton eventId={eventId} mapHeightDp={mapHeightDp} />
           )
         }
         onFollowEnd={camera.endFollow}

@@ -19,10 +19,13 @@ import type { MapOptions, UpdateMapOptions } from './use-map-options';
 
 /** On a lower map, the label of Add find would reach the position at the center. */
 const MIN_HEIGHT_WITH_LABEL_DP = 220;
+/** On a lower map the buttons form one row, in which a third would reach the center. */
+const MIN_HEIGHT_WITH_ALL_BUTTONS_DP = 196;
 
 type Props = {
   camera: EventCamera;
   options: MapOptions;
+  mapHeightDp: number;
   onChange: UpdateMapOptions;
 };
 
@@ -30,12 +33,14 @@ type Props = {
 export const EventMapButtons = ({
   camera,
   options,
+  mapHeightDp,
   onChange,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const isBlocked = useStore(useServices().location.store, state =>
     isAccessBlocked(state.access),
   );
+  const hasRoomForAll = mapHeightDp >= MIN_HEIGHT_WITH_ALL_BUTTONS_DP;
   const isFollowing = camera.followMode !== 'off';
   return (
     <>
@@ -51,7 +56,7 @@ export const EventMapButtons = ({
           onPress={camera.toggleFollow}
         />
       )}
-      {(!isBlocked || options.isCompassOn) && (
+      {hasRoomForAll && (!isBlocked || options.isCompassOn) && (
         <MapButton
           label={t('map.compass')}
           icon={CompassIcon}
@@ -59,7 +64,7 @@ export const EventMapButtons = ({
           onPress={() => onChange({ isCompassOn: !options.isCompassOn })}
         />
       )}
-      <FitButton onPress={camera.fitGround} />
+      {(hasRoomForAll || isBlocked) && <FitButton onPress={camera.fitGround} />}
     </>
   );
 };

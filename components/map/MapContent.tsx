@@ -65,7 +65,8 @@ export const MapContent = ({
   const controller = useCameraController(
     {
       layout,
-      controlRects: props.controlRects,
+      // Avoiding the controls would move the center symbol off the middle of `bounds`.
+      controlRects: props.centerSymbol ? [] : props.controlRects,
       bounds: props.bounds,
       fitRequestCount,
       followMode,
