@@ -1,4 +1,3 @@
-import type { Photo } from '../../models';
 import type { Database, SqlStatement } from '../dependencies';
 import { formatPlaceholders, queryFirstRow } from '../storage/sql';
 
@@ -53,15 +52,6 @@ export const readStoredIds = async (
   );
   return new Set(rows.map(({ id }) => id));
 };
-
-export const readFindPhotos = (
-  database: Database,
-  findIds: string[],
-): Promise<Photo[]> =>
-  database.queryRows(
-    `SELECT * FROM photos WHERE findId IN (${formatPlaceholders(findIds.length)}) ORDER BY rowid`,
-    findIds,
-  );
 
 export const readPassEventId = async (
   database: Database,

@@ -5,9 +5,13 @@ import type { Photo } from '../../models';
 import { MAX_PHOTO_COUNT } from '../../models/find';
 import { logFailure } from '../concurrency/background-tasks';
 import { toFileUri } from '../files/paths';
-import { buildFindInsert, readSavedFileNames } from '../storage/find-queries';
+import {
+  buildFindInsert,
+  readPhotos,
+  readSavedFileNames,
+} from '../storage/find-queries';
 import { buildInserts } from '../storage/sql';
-import { readFindPhotos, readStoredIds } from './backup-queries';
+import { readStoredIds } from './backup-queries';
 import type { RestoreContext } from './restore-context';
 
 type FindRecord = RecordValue<'find'>;
@@ -42,7 +46,7 @@ const planPhotos = async (
     ),
   );
   const countByFindId = countBy(
-    await readFindPhotos(
+    await readPhotos(
       database,
       finds.map(({ id }) => id),
     ),

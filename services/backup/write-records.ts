@@ -15,13 +15,10 @@ import type { Collaborators } from '../collaborators';
 import type { WriteText } from '../files/text-files';
 import type { ServiceContext } from '../service-context';
 import { readEventIds } from '../storage/event-queries';
+import { readPhotos } from '../storage/find-queries';
 import { readLand } from '../storage/land-queries';
 import { queryInPages } from '../storage/sql';
-import {
-  FINDS_PER_BATCH,
-  readFindPhotos,
-  readRecordEstimate,
-} from './backup-queries';
+import { FINDS_PER_BATCH, readRecordEstimate } from './backup-queries';
 
 export type WrittenRecords = { counts: RecordCounts; photoFileNames: string[] };
 
@@ -63,7 +60,7 @@ export const writeRecords = async (
       filter: { column: 'eventId', value: eventId },
     });
     for (const page of chunk(finds, FINDS_PER_BATCH)) {
-      const photos = await readFindPhotos(
+      const photos = await readPhotos(
         database,
         page.map(({ id }) => id),
       );

@@ -2,7 +2,7 @@ import { Buffer } from 'buffer';
 import { throwIfAborted } from './cancellation';
 import type { FileSystem } from './file-dependencies';
 
-const WRITE_SLICE_BYTES = 64 * 1024;
+const WRITE_SLICE_BYTES = 32 * 1024;
 
 /** The byte range is not empty, and lies inside the file. */
 export const readBytes = async (

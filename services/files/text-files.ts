@@ -4,7 +4,7 @@ import { throwIfAborted } from './cancellation';
 import type { FileSystem, TaskOptions } from './file-dependencies';
 
 /** Each slice is one native call, and so one JavaScript task. */
-const SLICE_BYTES = 32 * 1024;
+const SLICE_BYTES = 8 * 1024;
 const MAX_CONTINUATION_BYTES = 3;
 
 const isContinuationByte = (byte: number): boolean =>

@@ -11,7 +11,7 @@ describe.each(['android', 'ios'] as const)('on %s', platform => {
     async offset => {
       const { fileSystem } = await loadFileAdapters(platform);
       const path = `${fileSystem.temporaryDirectory}/Find #1? 100% é.txt`;
-      const text = 'a'.repeat(offset) + '🌾'.repeat(20_000);
+      const text = 'a'.repeat(offset) + '🌾'.repeat(5000);
       await writeTextFile(fileSystem, path, writeText => writeText(text));
       await fileSystem.copyFile(path, `${path}.copy`);
       const slices: string[] = [];
