@@ -1,4 +1,4 @@
-import { chunk, groupBy, keyBy } from 'es-toolkit/array';
+import { chunk, groupBy, keyBy, maxBy } from 'es-toolkit/array';
 import type { Find, FindDraft, Photo, Timestamp } from '../../models';
 import type {
   FindDetail,
@@ -138,19 +138,32 @@ export const buildDraftUpsert = (draft: FindDraft): SqlStatement =>
 export const buildDraftDelete = (): SqlStatement =>
   buildDelete('find_draft', DRAFT_ROW_ID);
 
-/** A find without a `findNumber` gets the next one. Later numbers continue above the highest. */
-export const buildFindInsert = (
-  find: Omit<Find, 'findNumber'> & { findNumber?: number },
-): SqlStatement[] => [
-  buildInsert('finds', { ...find, findNumber: find.findNumber ?? 0 }),
-  {
-    sql: `UPDATE finds SET findNumber = (SELECT lastFindNumber + 1 FROM find_counter)
-          WHERE id = ? AND findNumber = 0`,
-    parameters: [find.id],
-  },
-  {
-    sql: `UPDATE find_counter
-          SET lastFindNumber = MAX(lastFindNumber, (SELECT findNumber FROM finds WHERE id = ?))`,
-    parameters: [find.id],
-  },
-];
+type NewFind = Omit<Find, 'findNumber'> & { findNumber?: number };
+
+/** Finds without a `findNumber` are numbered in order, above the highest number ever used. */
+export const buildFindInserts = (finds: NewFind[]): SqlStatement[] => {
+  let unnumberedCount = 0;
+  // A negative number is the find's offset from the counter, until the last statement resolves it.
+  const rows = finds.map(find => ({
+    ...find,
+    findNumber: find.findNumber ?? -(unnumberedCount += 1),
+  }));
+  return [
+    ...buildInserts('finds', rows),
+    {
+      sql: 'UPDATE find_counter SET lastFindNumber = MAX(lastFindNumber, ?) + ?',
+      parameters: [
+        maxBy(rows, row => row.findNumber)?.findNumber ?? 0,
+        unnumberedCount,
+      ],
+    },
+    {
+      sql: `UPDATE finds SET findNumber = (SELECT lastFindNumber FROM find_counter) - ? - findNumber
+            WHERE findNumber < 0`,
+      parameters: [unnumberedCount],
+    },
+  ];
+};
+
+export const buildFindInsert = (find: NewFind): SqlStatement[] =>
+  buildFindInserts([find]);

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { findSchema } from '../../models/find';
-import { buildFindInsert } from '../../services/storage/find-queries';
+import { buildFindInserts } from '../../services/storage/find-queries';
 import { createFakeDevice } from '../fakes/fake-device';
 import { createTestApp, EVENT_INPUT } from './test-app';
 import type { TestApp } from './test-app';
@@ -36,11 +36,18 @@ test('restored finds keep their numbers, even a duplicate, and numbering continu
   const app = await createTestApp();
   const find = findSchema.parse(await saveNumberedFind(app));
   const database = await app.device.storage.getDatabase();
-  await database.executeBatch([
-    ...buildFindInsert({ ...find, id: 'restored-214', findNumber: 214 }),
-    ...buildFindInsert({ ...find, id: 'restored-1', findNumber: 1 }),
-  ]);
-  expect((await saveNumberedFind(app)).findNumber).toBe(215);
+  await database.executeBatch(
+    buildFindInserts([
+      { ...find, id: 'imported-a', findNumber: undefined },
+      { ...find, id: 'restored-214', findNumber: 214 },
+      { ...find, id: 'restored-1', findNumber: 1 },
+      { ...find, id: 'imported-b', findNumber: undefined },
+    ]),
+  );
+  expect(
+    await app.finds.listFinds(['restored-214', 'imported-a', 'imported-b']),
+  ).toMatchObject([214, 215, 216].map(findNumber => ({ findNumber })));
+  expect((await saveNumberedFind(app)).findNumber).toBe(217);
   const { items } = await app.finds.createSearch({ getSearchText: () => '' })(
     '#1',
     10,
