@@ -31,7 +31,7 @@ export const DoubleTapBoundary = ({
   const [origin, setOrigin] = useState<PagePoint>({ pageX: 0, pageY: 0 });
   useLayoutEffect(() => {
     if (blockedPoint) {
-      viewRef.current?.measure((_x, _y, _width, _height, pageX, pageY) =>
+      viewRef.current?.measureInWindow((pageX, pageY) =>
         setOrigin({ pageX, pageY }),
       );
     }

@@ -19,7 +19,7 @@ export const TouchClearance = ({
   const viewRef = useRef<View>(null);
   const [touch] = useState(getLatestTouch);
   const checkOverlap = (): void =>
-    viewRef.current?.measure((_x, _y, _width, height, _pageX, pageY) => {
+    viewRef.current?.measureInWindow((_pageX, pageY, _width, height) => {
       const distanceDp = touch
         ? pageY + height + CLEARANCE_DP - touch.pageY
         : 0;

@@ -28,19 +28,21 @@ type Props = {
   markers: FindMarker[];
 };
 
-/** The kept lines, with each trimmed line that is not too distant. */
+/** The kept points, with each trimmed line that is not too distant. */
 const getTrimBounds = ({
   keptLines,
   trimmedLines,
+  endpoints,
 }: SplitTrack): Bounds | null => {
-  const keptBounds = compact(keptLines.map(getCoordinateBounds));
   const trimmedBounds = compact(trimmedLines.map(getCoordinateBounds));
-  if (keptBounds.length === 0) {
+  if (!endpoints) {
     return trimmedBounds.length === 0
       ? null
       : trimmedBounds.reduce(unionBounds);
   }
-  const frame = keptBounds.reduce(unionBounds);
+  const frame = compact(
+    [...keptLines, Object.values(endpoints)].map(getCoordinateBounds),
+  ).reduce(unionBounds);
   return trimmedBounds
     .map(bounds => extendFrame(frame, bounds))
     .reduce(unionBounds, frame);
