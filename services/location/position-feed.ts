@@ -30,13 +30,12 @@ type Tracking = TrackingListener & { mode: TrackingMode };
 /** Runs at most one of the two location libraries, for the maps and the recorder. */
 export type PositionFeed = {
   watchPosition: () => Unsubscribe;
-  /** Replaces the current tracking, or keeps it if `mode` does not start. */
+  /** Replaces the current tracking, or keeps it if `mode` does not start before `signal` aborts. */
   startTracking: (
     mode: TrackingMode,
     listener: TrackingListener,
+ signal?: AbortSignal,
   ) => Promise<StartResult>;
-  /** Ends the wait of a `startTracking` call to which the library has not responded. */
-  cancelStart: () => void;
   /** The listener receives fixes until this resolves. */
   stopTracking: () => Promise<void>;
   hasTrackingEnded: () => Promise<boolean>;
@@ -53,7 +52,6 @@ export const createPositionFeed = (
   let tracking: Tracking | null = null;
   let stoppingTracking: Tracking | null = null;
   let stopForegroundWatch: Unsubscribe | null = null;
-  let cancelStart = noop;
 
   const createListener = (mode: TrackingMode): LocationListener => ({
     onFix: fix => {
@@ -127,9 +125,9 @@ export const createPositionFeed = (
       ),
     );
 
-  const startBackgroundTracking = async (): Promise<StartResult> => {
+  const startBackgroundTracking = async (signal?: AbortSignal): Promise<StartResult> => {
     const start = new Promise<StartResult>((resolve, reject) => {
-      cancelStart = () => resolve('canceled');
+      signal?.addEventListener('abort', () => resolve('canceled'));
       locationSource
         .startBackgroundTracking(createListener('background'))
         .then(() => resolve('started'), reject);
@@ -164,14 +162,17 @@ export const createPositionFeed = (
         updateForegroundWatch();
       };
     },
-    startTracking: async (mode, listener) => {
+    startTracking: async (mode, listener, signal) => {
+ if (signal?.aborted) {
+ return 'canceled';
+}
       const previousTracking = tracking;
       setTracking({ ...listener, mode });
       if (mode === 'foreground') {
         await stopBackgroundTracking();
         return 'started';
       }
-      const result = await startBackgroundTracking();
+      const result = await startBackgroundTracking(signal);
       if (result !== 'started') {
         previousTracking?.onUpdatesStopped();
         setTracking(previousTracking);
@@ -179,7 +180,6 @@ export const createPositionFeed = (
       }
       return result;
     },
-    cancelStart: () => cancelStart(),
     stopTracking: async () => {
       stoppingTracking = tracking;
       setTracking(null);

@@ -17,7 +17,7 @@ export type LocationService = {
   store: StoreApi<LocationState>;
   /** Keeps `latestFix` current while the app is active and permitted. Reference-counted. */
   watchPosition: () => Unsubscribe;
-  /** Smoothed compass heading, or the GPS course without a magnetometer. */
+  /** Smoothed compass heading from true north, or the GPS course without a magnetometer. */
   watchHeading: (onHeading: (headingDeg: number) => void) => Unsubscribe;
   /** Each request prompts only while its access is `undetermined`. */
   requestForegroundAccess: () => Promise<void>;

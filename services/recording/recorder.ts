@@ -47,7 +47,7 @@ type Recorder = Pick<
   /** The mode of the latest recording, also of one that was killed. */
   getTrackingMode: () => TrackingMode;
   /** Leaves the event unchanged unless tracking starts. */
-  startRecording: (eventId: string, mode: TrackingMode) => Promise<StartResult>;
+  startRecording: (eventId: string, mode: TrackingMode, signal: AbortSignal) => Promise<StartResult>;
   /** Keeps the current mode if `mode` does not start. */
   switchTrackingMode: (mode: TrackingMode) => Promise<void>;
   /** If the event is recording, `transition` must end that. */
@@ -167,7 +167,7 @@ export const createRecorder = async (
     store,
     getRecordingEventId: () => session?.eventId ?? null,
     getTrackingMode,
-    startRecording: async (eventId, mode) => {
+    startRecording: async (eventId, mode, signal) => {
       const { passes } = await eventStore.requireEvent(eventId);
       const startTimeMs = clock.startCorrection(
         passes,
@@ -185,7 +185,7 @@ export const createRecorder = async (
       );
       const result = await positionFeed.startTracking(
         mode,
-        newSession.listener,
+        newSession.listener, signal,
       );
       session = newSession;
       if (result === 'started') {

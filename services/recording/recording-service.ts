@@ -43,6 +43,7 @@ export const createRecordingService = async (
   const recorder = await createRecorder(context, collaborators);
   const { store } = recorder;
   const { mutex } = eventStore;
+  let startController: AbortController | undefined;
 
   const getPermittedMode = (): TrackingMode =>
     accessMonitor.store.getState().backgroundAccess === 'granted'
@@ -81,7 +82,7 @@ export const createRecordingService = async (
     (transition: Transition) =>
     async (eventId: string): Promise<void> => {
       if (store.getState().startingEventId === eventId) {
-        positionFeed.cancelStart();
+        startController?.abort();
       }
       await mutex.runExclusive(async () => {
         const event = await eventStore.loadEvent(eventId);
@@ -96,11 +97,13 @@ export const createRecordingService = async (
     };
 
   const startTracking = async (eventId: string): Promise<RecordResult> => {
+    startController = new AbortController();
+    const { signal } = startController;
     await eventStore.prepareRecording(eventId);
     await accessMonitor.refreshAccess();
     const result = getAccessLossCause()
       ? 'failed'
-      : await recorder.startRecording(eventId, getPermittedMode());
+      : await recorder.startRecording(eventId, getPermittedMode(), signal);
     if (result === 'failed') {
       return getAccessLossCause() ? 'location-unavailable' : 'tracking-failed';
     }
