@@ -4,7 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
-import type { Coordinate, MarkerStyle } from '../models';
+import type { Coordinate, MapStyle, MarkerStyle } from '../models';
 import type { PassKey } from '../services/events/types';
 
 export type RouteParams = {
@@ -13,7 +13,7 @@ export type RouteParams = {
   /** Save moves `movedEventId` to the new land. */
   LandForm: { landId?: string; movedEventId?: string };
   LandMap: { landId: string };
-  BoundaryEditor: { landId: string };
+  BoundaryEditor: { landId: string; mapStyle?: MapStyle };
   GpxImport: { landId: string };
   /** Save moves `movedPass` into the new event. */
   EventForm: { landId: string; eventId?: string; movedPass?: PassKey };
