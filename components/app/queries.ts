@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { Services } from '../../services/types';
 import { useServices } from './app-context';
@@ -11,14 +11,21 @@ const RECORDING_REFETCH_INTERVAL_MS = 30_000;
 /** Prefix of the queries that a write invalidates. */
 export const CURRENT_QUERY_KEY = ['current'];
 
-/**
- * Stays current while the screen is visible, and reads again when it becomes visible.
- * `keepsPreviousData` returns the previous key's data until that of the new key has been read.
- */
+type Options<Data> = Pick<UseQueryOptions<Data>, 'structuralSharing'> & {
+  isPolledWhileRecording?: boolean;
+  /** Returns the previous key's data until that of the new key has been read. */
+  keepsPreviousData?: boolean;
+};
+
+/** Stays current while the screen is visible, and reads again when it becomes visible. */
 export const useServiceQuery = <Data>(
   key: (string | null)[],
   readData: (services: Services, signal: AbortSignal) => Promise<Data>,
-  { isPolledWhileRecording = false, keepsPreviousData = false } = {},
+  {
+    isPolledWhileRecording = false,
+    keepsPreviousData = false,
+    structuralSharing,
+  }: Options<Data> = {},
 ): UseQueryResult<Data> => {
   const services = useServices();
   const isPolling = useStore(
@@ -29,6 +36,7 @@ export const useServiceQuery = <Data>(
     queryKey: [...CURRENT_QUERY_KEY, ...key],
     queryFn: ({ signal }) => readData(services, signal),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    structuralSharing,
     enabled: useIsVisible(),
     refetchInterval: isPolling && RECORDING_REFETCH_INTERVAL_MS,
   });
