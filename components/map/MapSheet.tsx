@@ -13,6 +13,7 @@ import { Touchable } from '../generic/Touchable';
 
 /** The collapsed height until it has been measured. */
 export const ESTIMATED_SHEET_HEIGHT_DP = 188;
+export const SHEET_ANIMATION_MS = 180;
 
 const DETAILS_HEIGHT_FRACTION = 0.36;
 const MAX_DETAILS_HEIGHT_DP = 330;
@@ -66,7 +67,7 @@ export const MapSheet = ({
       if (!isDragging && heightDp !== restingHeightDp) {
         Animated.timing(revealedHeight, {
           toValue: restingHeightDp,
-          duration: 180,
+          duration: SHEET_ANIMATION_MS,
           useNativeDriver: false,
         }).start();
       }

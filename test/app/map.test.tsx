@@ -25,6 +25,15 @@ describe('the camera', () => {
     ).toBeLessThan(0.01);
   });
 
+  test('keeps following after a pinch at the zoom limit', async () => {
+    await app.launchOnEventMap();
+    await app.emitPosition([0, 0]);
+    act(() => app.map.pinchBy(100));
+    act(() => app.map.pinchBy(2));
+    expect(app.map.camera.zoom).toBe(21);
+    expect(screen.getByRole('switch', { name: 'Follow' })).toBeChecked();
+  });
+
   test('turns with the heading only while Compass is on', async () => {
     await app.launchOnEventMap();
     await pressControl('switch', 'Compass');
@@ -117,7 +126,7 @@ describe('location', () => {
     expect(await findButton('Record')).toBeEnabled();
   });
 
-  test('a refused background request is explained once, and recording continues on screen', async () => {
+  test('a denied background request is explained once, and recording continues on screen', async () => {
     const { permissions, location } = app.device;
     permissions.location = {
       foreground: 'requestable',
