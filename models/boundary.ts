@@ -110,3 +110,11 @@ export const boundarySchema = z
       context.addIssue(VIOLATION_MESSAGES[violation.rule]);
     }
   });
+
+/** Unsaved corners, which need not form a valid boundary. */
+export const boundaryDraftSchema = z.object({
+  corners: z.array(coordinateSchema),
+  /** A new corner follows the last one. Otherwise it splits the nearest edge. */
+  isDrawnInOrder: z.boolean(),
+});
+export type BoundaryDraft = z.infer<typeof boundaryDraftSchema>;

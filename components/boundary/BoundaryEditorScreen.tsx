@@ -3,14 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import {
-  addDrawingMargin,
-  getEdge,
-} from '../../geometry/boundary/corner-edits';
-import { getPointBounds } from '../../geometry/bounds';
-import type { Bounds, Coordinate } from '../../models';
+import { getEdge } from '../../geometry/boundary/corner-edits';
+import type { Coordinate, MapStyle } from '../../models';
 import { findBoundaryViolation, MIN_CORNER_COUNT } from '../../models/boundary';
-import type { BoundaryViolation } from '../../models/boundary';
+import type { BoundaryDraft, BoundaryViolation } from '../../models/boundary';
 import type { LandDetail } from '../../models/read-models';
 import { commonStyles, SIZES, useTheme } from '../../stylesheets/theme';
 import type { Theme } from '../../stylesheets/theme';
@@ -22,15 +18,13 @@ import { Caption } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { MapPinPlusIcon, TrashIcon, Undo2Icon } from '../generic/icons';
 import { MapTitle } from '../land-map/MapTitle';
-import { useNextPosition } from '../location/location-hooks';
 import { LocationAccessBanner } from '../location/LocationAccessBanner';
-import { useLandBounds } from '../map/content-bounds';
 import { getLandLayers } from '../map/layers/coverage-layers';
 import type { MapLayer } from '../map/layers/map-layer';
 import { MapButton } from '../map/MapButton';
 import { MapHeader } from '../map/MapHeader';
 import { MapSheet } from '../map/MapSheet';
-import { MapStyleButton, useMapStyle } from '../map/MapStyleButton';
+import { MapStyleButton } from '../map/MapStyleButton';
 import { MapView } from '../map/MapView';
 import { useMapPadding } from '../map/use-map-padding';
 import { useAppNavigation } from '../navigation';
@@ -39,6 +33,8 @@ import { BoundaryMenuButton } from './BoundaryMenuButton';
 import { formatBoundarySize, formatViolation } from './coverage-text';
 import { getBoundaryLineLayers } from './use-boundary-layers';
 import { useCornerEditor } from './use-corner-editor';
+import type { CornerEditor } from './use-corner-editor';
+import { useEditorFrame } from './use-editor-frame';
 import { useWalkedCorners } from './use-walked-corners';
 
 /** The corners are kept in the undo history, so the form has no field. */
@@ -61,27 +57,43 @@ const getDraftLayers = (
   },
 ];
 
-/** The land's frame, with room around it for a first boundary. A land without one opens on the user. */
-const useEditorBounds = (land: LandDetail): Bounds | null => {
-  const [position, setPosition] = useState<Coordinate | null>(null);
-  const bounds = useLandBounds(land) ?? getPointBounds(position);
-  useNextPosition(bounds === null, setPosition, { isWeakFixAccepted: true });
-  return bounds && (land.boundary ? bounds : addDrawingMargin(bounds));
+const getIdleHintKey = ({
+  isRestored,
+  corners,
+}: CornerEditor): 'restored' | 'start' | 'edit' => {
+  if (isRestored) {
+    return 'restored';
+  }
+  return corners.length < MIN_CORNER_COUNT ? 'start' : 'edit';
 };
 
-const BoundaryEditor = ({ land }: { land: LandDetail }): ReactElement => {
+type Props = {
+  land: LandDetail;
+  storedDraft: BoundaryDraft | null;
+  initialMapStyle?: MapStyle;
+};
+
+const BoundaryEditor = ({
+  land,
+  storedDraft,
+  initialMapStyle,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const theme = useTheme();
   const units = useUnits();
-  const { boundaries } = useServices();
+  const { boundaries, settings } = useServices();
   const navigation = useAppNavigation();
   const { padding, setHeaderHeight, setSheetHeight } = useMapPadding();
-  const bounds = useEditorBounds(land);
-  const [mapStyle, setMapStyle] = useMapStyle();
-  const [isFollowing, setIsFollowing] = useState(false);
+  const { showPoints, ...frameProps } = useEditorFrame(
+    land,
+    storedDraft?.corners,
+  );
+  const [mapStyle, setMapStyle] = useState(
+    initialMapStyle ?? settings.store.getState().defaultMapStyle,
+  );
   const [rejectedCorners, setRejectedCorners] = useState<Coordinate[]>();
-  const editor = useCornerEditor(land.boundary);
-  const walk = useWalkedCorners(editor);
+  const editor = useCornerEditor(land, storedDraft);
+  const walk = useWalkedCorners(editor, showPoints);
   const { corners } = editor;
   const violation = useMemo(() => findBoundaryViolation(corners), [corners]);
   const { saveForm, saveError, leaveForm } = useEntityForm({
@@ -89,6 +101,7 @@ const BoundaryEditor = ({ land }: { land: LandDetail }): ReactElement => {
     initialValues: {},
     isInitiallyUnsaved: editor.hasChanges,
     saveValues: () => boundaries.setBoundary(land.id, corners),
+    onClose: () => boundaries.storeDraft(land.id, null),
   });
 
   // Too few corners are an error only after Save.
@@ -99,25 +112,19 @@ const BoundaryEditor = ({ land }: { land: LandDetail }): ReactElement => {
       : saveError;
   const hint = editor.hasSelection
     ? t('boundary.hints.selected')
-    : (walk.message ??
-      t(
-        corners.length < MIN_CORNER_COUNT
-          ? 'boundary.hints.start'
-          : 'boundary.hints.edit',
-      ));
+    : (walk.message ?? t(`boundary.hints.${getIdleHintKey(editor)}`));
 
   return (
     <View style={commonStyles.fill}>
       <MapView
         {...editor.handleProps}
-        bounds={bounds}
+        {...frameProps}
         mapStyle={mapStyle}
         padding={padding}
         layers={[
           ...getLandLayers(land, theme),
           ...getDraftLayers(corners, violation, theme),
         ]}
-        followMode={isFollowing ? 'on' : 'off'}
         buttons={
           <>
             <MapStyleButton value={mapStyle} onChange={setMapStyle} />
@@ -131,7 +138,6 @@ const BoundaryEditor = ({ land }: { land: LandDetail }): ReactElement => {
             />
           </>
         }
-        onFollowEnd={() => setIsFollowing(false)}
         onPress={editor.hasSelection ? editor.clearSelection : editor.addCorner}
       />
       <MapHeader
@@ -172,10 +178,7 @@ const BoundaryEditor = ({ land }: { land: LandDetail }): ReactElement => {
               )}
               icon={MapPinPlusIcon}
               variant="outline"
-              onPress={() => {
-                setIsFollowing(true);
-                walk.toggleRequest();
-              }}
+              onPress={walk.toggleRequest}
               style={styles.cornerButton}
             />
           )}
@@ -195,11 +198,13 @@ const BoundaryEditor = ({ land }: { land: LandDetail }): ReactElement => {
 export const BoundaryEditorScreen = ({
   route,
 }: ScreenProps<'BoundaryEditor'>): ReactElement => {
-  const query = useOneTimeQuery(({ lands }) =>
-    lands.getLand(route.params.landId),
-  );
+  const { landId, mapStyle } = route.params;
+  const query = useOneTimeQuery(async ({ lands, boundaries }) => {
+    const land = await lands.getLand(landId);
+    return land && { land, storedDraft: await boundaries.getDraft(landId) };
+  });
   return query.data ? (
-    <BoundaryEditor land={query.data} />
+    <BoundaryEditor {...query.data} initialMapStyle={mapStyle} />
   ) : (
     <QueryFallbackScreen query={query} />
   );

@@ -65,6 +65,6 @@ const useStyles = createThemedStyles(theme => ({
   segment: { minWidth: 3 },
   swatch: { width: 14, height: 14, borderRadius: 4 },
   covered: { backgroundColor: MAP_COLORS.footprint },
-  gap: { backgroundColor: theme.fieldBorder, opacity: 0.5 },
+  gap: { backgroundColor: theme.secondaryText, opacity: 0.45 },
   uncovered: { backgroundColor: MAP_COLORS.uncovered },
 }));

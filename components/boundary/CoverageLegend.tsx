@@ -8,7 +8,7 @@ import { useUnits } from '../app/app-context';
 import { AppText, Caption } from '../generic/AppText';
 import { useIsNarrow } from '../generic/use-is-narrow';
 import { CoverageBar, CoverageSwatch } from './CoverageBar';
-import { useCoverage } from './use-coverage';
+import type { CoverageQuery } from './use-coverage';
 
 const ROW_HEIGHT_DP = 28;
 /** The legend is part of a sheet that does not scroll. */
@@ -16,14 +16,13 @@ const MAX_FONT_SCALE = 1.3;
 
 /** The bar with the area and share of each part. Its height does not change when the result arrives. */
 export const CoverageLegend = ({
-  landId,
+  query: { data: coverage, isError },
 }: {
-  landId: string;
+  query: CoverageQuery;
 }): ReactElement => {
   const { t } = useTranslation();
   const units = useUnits();
   const isNarrow = useIsNarrow();
-  const { data: coverage, isError } = useCoverage(landId);
   const parts = coverage && roundCoverage(coverage, units);
   return (
     <View>

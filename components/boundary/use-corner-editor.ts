@@ -4,24 +4,21 @@ import {
   getEdgeMidpoint,
   splitEdge,
 } from '../../geometry/boundary/corner-edits';
-import type { Coordinate } from '../../models';
+import type { Coordinate, Land } from '../../models';
 import { MIN_CORNER_COUNT } from '../../models/boundary';
+import type { BoundaryDraft } from '../../models/boundary';
 import { i18n } from '../../translation';
+import { useServices } from '../app/app-context';
 import type { MapHandle, MapHandleProps } from '../map/map-view-props';
 
 type Handle = MapHandle & { index: number };
-
-type Draft = {
-  corners: Coordinate[];
-  /** A new corner follows the last one. Otherwise it splits the nearest edge. */
-  isDrawnInOrder: boolean;
-};
 
 export type CornerEditor = {
   /** Includes a drag in progress. */
   corners: Coordinate[];
   hasSelection: boolean;
   hasChanges: boolean;
+  isRestored: boolean;
   handleProps: MapHandleProps;
   addCorner: (corner: Coordinate) => void;
   removeSelectedCorner: () => void;
@@ -61,10 +58,13 @@ const applyHandle = (
 
 /** The corners being drawn, with their map handles and an undo history. */
 export const useCornerEditor = (
-  boundary: Coordinate[] | null,
+  { id: landId, boundary }: Land,
+  storedDraft: BoundaryDraft | null,
 ): CornerEditor => {
-  const [history, setHistory] = useState<Draft[]>([
+  const { boundaries } = useServices();
+  const [history, setHistory] = useState<BoundaryDraft[]>([
     { corners: boundary ?? [], isDrawnInOrder: boundary === null },
+    ...(storedDraft ? [storedDraft] : []),
   ]);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [draggedHandle, setDraggedHandle] = useState<Handle | null>(null);
@@ -75,12 +75,13 @@ export const useCornerEditor = (
     [corners, selectedIndex],
   );
 
-  const replaceHistory = (drafts: Draft[]): void => {
+  const replaceHistory = (drafts: BoundaryDraft[]): void => {
     setHistory(drafts);
+    boundaries.storeDraft(landId, drafts.slice(1).at(-1) ?? null);
     setSelectedIndex(null);
     setDraggedHandle(null);
   };
-  const commitChange = (change: Partial<Draft>): void =>
+  const commitChange = (change: Partial<BoundaryDraft>): void =>
     replaceHistory([...history, { ...draft, ...change }]);
   const findHandle = (key: string, coordinate?: Coordinate): Handle | null => {
     const handle = handles.find(candidate => candidate.key === key);
@@ -101,6 +102,7 @@ export const useCornerEditor = (
     ),
     hasSelection: selectedIndex !== null,
     hasChanges: history.length > 1,
+    isRestored: draft === storedDraft,
     handleProps: {
       handles: draggedHandle
         ? handles

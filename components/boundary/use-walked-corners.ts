@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { Coordinate } from '../../models';
 import { getDistanceM } from '../../models/track-distance';
 import { i18n } from '../../translation';
 import { formatDistance } from '../../translation/measurements';
@@ -18,10 +19,10 @@ type WalkedCorners = {
   toggleRequest: () => void;
 };
 
-export const useWalkedCorners = ({
-  corners,
-  addCorner,
-}: CornerEditor): WalkedCorners => {
+export const useWalkedCorners = (
+  { corners, addCorner }: CornerEditor,
+  onCornerAdded: (corners: Coordinate[]) => void,
+): WalkedCorners => {
   const units = useUnits();
   const { requestForegroundAccess } = useAccessRequests();
   const [isWaiting, setIsWaiting] = useState(false);
@@ -43,6 +44,7 @@ export const useWalkedCorners = ({
       });
     } else {
       addCorner(position);
+      onCornerAdded([...corners, position]);
       setOutcome({
         cornerCount: corners.length + 1,
         message: i18n.t('boundary.hints.walked', {

@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getBoundaryAreaM2 } from '../../models/boundary';
 import type { LandDetail } from '../../models/read-models';
 import { commonStyles, useTheme } from '../../stylesheets/theme';
-import { QueryFallbackScreen } from '../app/QueryFallback';
-import { useBoundaryLayers } from '../boundary/use-boundary-layers';
-import { getBoundaryAreaM2 } from '../../models/boundary';
 import { formatArea } from '../../translation/measurements';
 import { useUnits } from '../app/app-context';
+import { QueryFallbackScreen } from '../app/QueryFallback';
+import { useBoundaryLayers } from '../boundary/use-boundary-layers';
 import { useOpenFind } from '../finds/use-open-find';
 import { LocateFixedIcon } from '../generic/icons';
 import { SwitchRow } from '../generic/SwitchRow';
@@ -96,7 +96,11 @@ const LandMap = ({ land }: { land: LandDetail }): ReactElement => {
       >
         <MapTitle title={land.name} subtitle={subtitleParts.join(' · ')} />
       </MapHeader>
-      <LandMapSheet land={land} onHeightChange={setSheetHeight}>
+      <LandMapSheet
+        land={land}
+        mapStyle={mapStyle}
+        onHeightChange={setSheetHeight}
+      >
         <SwitchRow
           label={t('landMap.finds')}
           value={areFindsShown}

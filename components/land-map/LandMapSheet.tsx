@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { MapStyle } from '../../models';
 import { MIN_REGION_WIDTH_M } from '../../models/boundary-coverage';
 import type { LandDetail } from '../../models/read-models';
 import {
@@ -14,6 +15,7 @@ import { useUnits } from '../app/app-context';
 import { BoundaryButton } from '../boundary/BoundaryButton';
 import { CoverageSwatch } from '../boundary/CoverageBar';
 import { CoverageLegend } from '../boundary/CoverageLegend';
+import { useCoverage } from '../boundary/use-coverage';
 import { AppText, Caption } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { PlusIcon } from '../generic/icons';
@@ -43,6 +45,7 @@ const UnboundedCoverage = ({ areaM2 }: { areaM2: number }): ReactElement => {
 
 type Props = {
   land: LandDetail;
+  mapStyle: MapStyle;
   onHeightChange: (heightDp: number) => void;
   /** The switches that expanding reveals. */
   children: ReactNode;
@@ -50,6 +53,7 @@ type Props = {
 
 export const LandMapSheet = ({
   land,
+  mapStyle,
   onHeightChange,
   children,
 }: Props): ReactElement => {
@@ -60,6 +64,7 @@ export const LandMapSheet = ({
   const navigation = useAppNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const landId = land.id;
+  const coverageQuery = useCoverage(landId);
   return (
     <MapSheet
       isExpanded={isExpanded}
@@ -87,7 +92,7 @@ export const LandMapSheet = ({
       <View>
         <CoveredSinceControl land={land} />
         {land.boundary ? (
-          <CoverageLegend landId={landId} />
+          <CoverageLegend query={coverageQuery} />
         ) : (
           <UnboundedCoverage areaM2={land.coveredAreaM2} />
         )}
@@ -102,7 +107,9 @@ export const LandMapSheet = ({
         <BoundaryButton
           hasBoundary={land.boundary !== null}
           isIconHidden={isNarrow}
-          onPress={() => navigation.navigate('BoundaryEditor', { landId })}
+          onPress={() =>
+            navigation.navigate('BoundaryEditor', { landId, mapStyle })
+          }
           style={commonStyles.grow}
         />
       </View>

@@ -20,6 +20,8 @@ import { MarkerErrorBanner } from './MarkerErrorBanner';
 
 const MAP_HEIGHT_FRACTION = 0.26;
 const MAX_MAP_HEIGHT_DP = 220;
+/** A longer name is set smaller, to leave room for the events. */
+const MAX_TITLE_LENGTH = 30;
 
 type Props = { land: LandDetail };
 
@@ -56,7 +58,10 @@ export const LandHeader = ({ land }: Props): ReactElement => {
       <View style={styles.text}>
         <MarkerErrorBanner query={markerQuery} />
         <View style={styles.titleRow}>
-          <Heading variant="title" style={styles.title}>
+          <Heading
+            variant={land.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            style={styles.title}
+          >
             {land.name}
           </Heading>
           <Button

@@ -9,6 +9,7 @@ import { buildDirtyLandFlag } from '../storage/dirty-flags';
 import { readLand } from '../storage/land-queries';
 import { buildDelete, buildUpdate, requireEntity } from '../storage/sql';
 import { CorruptBoundaryResultError } from './block-queries';
+import { createBoundaryDrafts } from './boundary-drafts';
 import type { BoundaryUpdater } from './boundary-updater';
 import { createRegionWatcher } from './region-watch';
 import { readStoredCoverages } from './result-queries';
@@ -54,6 +55,7 @@ export const createBoundaryService = (
   };
 
   return {
+    ...createBoundaryDrafts(context),
     setBoundary: async (landId, input) => {
       const { corners } = parseInput(inputSchema, { corners: input });
       requireEntity(await readLand(database, landId), 'landId', landId);

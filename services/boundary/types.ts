@@ -1,5 +1,6 @@
 import type { RenderPolygon } from '../../geometry/types';
 import type { Coordinate } from '../../models';
+import type { BoundaryDraft } from '../../models/boundary';
 import type { BoundaryCoverage } from '../../models/boundary-coverage';
 import type { Unsubscribe } from '../dependencies';
 import type { PassKey } from '../events/types';
@@ -21,6 +22,9 @@ export type RegionWatch = {
 export type BoundaryService = {
   /** Null removes the boundary. Resolves after the commit; the results follow in the background. */
   setBoundary: (landId: string, corners: Coordinate[] | null) => Promise<void>;
+  /** Keeps unsaved corners across a kill, which is likely while they are walked. Null deletes them. */
+  storeDraft: (landId: string, draft: BoundaryDraft | null) => void;
+  getDraft: (landId: string) => Promise<BoundaryDraft | null>;
   /** Null without a boundary, and while the result for a new boundary or date is computed. */
   getCoverage: (landId: string) => Promise<BoundaryCoverage | null>;
   /** By land id. */

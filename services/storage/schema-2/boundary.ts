@@ -23,4 +23,8 @@ export const BOUNDARY_STATEMENTS = [
     indexesJson TEXT NOT NULL
   )`,
   `CREATE INDEX dirty_boundary_tiles_by_land ON dirty_boundary_tiles (landId)`,
+  `CREATE TABLE boundary_drafts (
+    id TEXT NOT NULL PRIMARY KEY REFERENCES lands (id) ON DELETE CASCADE,
+    draftJson TEXT NOT NULL
+  )`,
 ];

@@ -24,8 +24,10 @@ export const boundaryTexts = {
     hints: {
       start: 'Tap each corner in turn, or walk to it and add your position.',
       edit: 'Tap the map to add a corner. Drag one to move it, or tap it to remove it.',
+      restored:
+        'These corners weren’t saved last time. Carry on, or undo to drop them.',
       selected: 'Drag this corner to move it, or remove it.',
-      walked: 'Corner added, to within {{accuracy}}. Walk on to the next one.',
+      walked: 'Corner added (GPS ±{{accuracy}}). Walk on to the next one.',
       repeated: 'There’s already a corner here. Walk to the next one.',
     },
     violations: {
