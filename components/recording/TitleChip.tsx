@@ -1,18 +1,14 @@
 import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { EventDetail } from '../../models/read-models';
-import {
-  createThemedStyles,
-  FLOATING_SHADOW,
-  SIZES,
-} from '../../stylesheets/theme';
 import { formatDistance } from '../../translation/measurements';
 import { useServices, useUnits } from '../app/app-context';
-import { AppText, Caption, Heading } from '../generic/AppText';
+import { AppText, Caption } from '../generic/AppText';
 import { isAccessBlocked, useGpsStatus } from '../location/location-hooks';
+import { MapTitle } from '../land-map/MapTitle';
 import { StatusLabel } from '../events/StatusLabel';
 
 const MAX_FONT_SCALE = 1.3;
@@ -54,18 +50,8 @@ const SignalLabel = ({ eventId }: { eventId: string }): ReactElement => {
 
 export const TitleChip = ({ event }: { event: EventDetail }): ReactElement => {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <View style={styles.chip}>
-      <Heading
-        variant="strong"
-        color="text"
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {event.name}
-      </Heading>
+    <MapTitle title={event.name}>
       <View style={styles.details}>
         <View style={styles.status}>
           <StatusLabel status={event.status} />
@@ -77,19 +63,11 @@ export const TitleChip = ({ event }: { event: EventDetail }): ReactElement => {
         </View>
         <SignalLabel eventId={event.id} />
       </View>
-    </View>
+    </MapTitle>
   );
 };
 
-const useStyles = createThemedStyles(theme => ({
-  chip: {
-    flex: 1,
-    paddingHorizontal: 12,
-    paddingVertical: 6,
-    borderRadius: SIZES.radius,
-    backgroundColor: theme.surface,
-    boxShadow: FLOATING_SHADOW,
-  },
+const styles = StyleSheet.create({
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -97,4 +75,4 @@ const useStyles = createThemedStyles(theme => ({
     columnGap: 8,
   },
   status: { flexDirection: 'row', gap: 4 },
-}));
+});

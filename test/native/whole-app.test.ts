@@ -11,7 +11,11 @@ const testingLibrary = require('@testing-library/react-native');
 const { createElement } = require('react');
 const { AppRegistry, Linking, Vibration } = require('react-native');
 const { App } = require('../../App');
-const { enterText, findButton, pressButton } = require('../support/app-harness');
+const {
+  enterText,
+  findButton,
+  pressButton,
+} = require('../support/app-harness');
 
 const { act, render, waitFor } = testingLibrary;
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
@@ -42,7 +46,13 @@ const killApp = async () => {
 
 const launchApp = async () => {
   const loadServices = createServiceLoader(createNativeDependencies());
-  view = render(createElement(App, { loadServices, ProviderMap: null, DatePicker: () => null }));
+  view = render(
+    createElement(App, {
+      loadServices,
+      ProviderMap: null,
+      DatePicker: () => null,
+    }),
+  );
   await runInAct(async () => {
     services = await loadServices();
   });
@@ -52,7 +62,11 @@ const openEventMap = async () => {
   await launchApp();
   await runInAct(async () => {
     eventId = await services.events.createEvent(
-      await services.lands.createLand({ name: 'North Field', note: '', center: null }),
+      await services.lands.createLand({
+        name: 'North Field',
+        note: '',
+        center: null,
+      }),
       { name: 'Morning pass', date: '2026-05-02', swathM: 1.5 },
     );
   });
@@ -60,7 +74,8 @@ const openEventMap = async () => {
   await pressButton(/^Morning pass/);
 };
 
-const waitForRecording = () => view.findByRole('button', { name: 'Pause', disabled: false });
+const waitForRecording = () =>
+  view.findByRole('button', { name: 'Pause', disabled: false });
 
 const recordFirstLane = async () => {
   await openEventMap();
@@ -74,17 +89,23 @@ afterEach(killApp);
 it('registers a root that uses the provider map only with a key, and one set of services', async () => {
   const appProps = [];
   for (const hasMapsKey of [true, false]) {
+    view?.unmount();
     view = render(createElement(getRoot(), { hasMapsKey }));
     await view.findByText('No lands yet');
     appProps.push(view.UNSAFE_getByType(App).props);
   }
+  services = await appProps[0].loadServices();
   expect(componentName).toBe('Swathmap');
   expect(appProps.map(props => props.ProviderMap)).toEqual(['GoogleMap', null]);
   expect(appProps[1].loadServices).toBe(appProps[0].loadServices);
 });
 
 it('discloses before each prompt of a fresh install, then records a walk on a locked screen', async () => {
-  const locationPermissions = ['ACCESS_FINE_LOCATION', 'ACCESS_COARSE_LOCATION', 'ACCESS_BACKGROUND_LOCATION'];
+  const locationPermissions = [
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_BACKGROUND_LOCATION',
+  ];
   locationPermissions.forEach(name => phone.deniedPermissions.add(name));
   await openEventMap();
   await view.findByText(/even when the app is closed or not in use/);
@@ -131,9 +152,11 @@ it('after "Not now" keeps the screen on, reports a locked walk as missed, and do
 });
 
 it('shows a hung start as busy, cancels it with Stop, and records at the next attempt', async () => {
-  phone.tracking.nativeModule.start.mockReturnValueOnce(new Promise(() => {}));
+  const { start } = phone.tracking.nativeModule;
+  start.mockClear().mockReturnValueOnce(new Promise(() => {}));
   await openEventMap();
   await pressButton('Record');
+  await waitFor(() => expect(start).toHaveBeenCalled());
   await view.findByText('Starting the GPS…');
   expect(await findButton('Record')).toBeBusy();
   await pressButton('Stop');
@@ -145,28 +168,44 @@ it('shows a hung start as busy, cancels it with Stop, and records at the next at
 });
 
 it.each([
-  ['permission is lost', { enabled: true, status: 2 }, /^Location access was/, 0],
-  ['location is switched off', { enabled: false, status: 3 }, /^Location was switched off/, 1],
-])('pauses, vibrates and says why when %s', async (_, provider, expectedText, expectedIntentCount) => {
-  await recordFirstLane();
-  if (provider.enabled) {
-    phone.deniedPermissions.add('ACCESS_FINE_LOCATION');
-  }
-  await runInAct(() => emitNativeEvent('providerchange', provider));
-  expect(view.getByText(expectedText)).toBeOnTheScreen();
-  expect(await findButton('Record')).toBeDisabled();
-  expect(Vibration.vibrate).toHaveBeenLastCalledWith(expect.arrayContaining([600]));
-  expect(phone.tracking.state.enabled).toBe(false);
-  await pressButton('Open settings');
-  expect(Linking.sendIntent).toHaveBeenCalledTimes(expectedIntentCount);
-});
+  [
+    'permission is lost',
+    { enabled: true, status: 2 },
+    /^Location access was/,
+    0,
+  ],
+  [
+    'location is switched off',
+    { enabled: false, status: 3 },
+    /^Location was switched off/,
+    1,
+  ],
+])(
+  'pauses, vibrates and says why when %s',
+  async (_, provider, expectedText, expectedIntentCount) => {
+    await recordFirstLane();
+    if (provider.enabled) {
+      phone.deniedPermissions.add('ACCESS_FINE_LOCATION');
+    }
+    await runInAct(() => emitNativeEvent('providerchange', provider));
+    expect(view.getByText(expectedText)).toBeOnTheScreen();
+    expect(await findButton('Record')).toBeDisabled();
+    expect(Vibration.vibrate).toHaveBeenLastCalledWith(
+      expect.arrayContaining([600]),
+    );
+    expect(phone.tracking.state.enabled).toBe(false);
+    await pressButton('Open settings');
+    expect(Linking.sendIntent).toHaveBeenCalledTimes(expectedIntentCount);
+  },
+);
 
 it('stops tracking when the recording land is deleted', async () => {
   await recordFirstLane();
   await pressButton('Back');
+  await pressButton('Land options');
   await pressButton('Edit land');
   await pressButton('Delete land');
-  expect(await view.findByText(/is recording|recording will/)).toBeOnTheScreen();
+  expect(await view.findByText(/is recording now/)).toBeOnTheScreen();
   await pressButton('Delete');
   expect(await view.findByText('No lands yet')).toBeOnTheScreen();
   expect(phone.tracking.state.enabled).toBe(false);
@@ -175,8 +214,10 @@ it('stops tracking when the recording land is deleted', async () => {
 it('restores the find and the walk after a kill with the camera open', async () => {
   await recordFirstLane();
   await pressButton('Add find');
-  await enterText('Notes', 'Hammered penny');
-  fs.mkdirSync(phone.files.RNFSManager.RNFSTemporaryDirectoryPath, { recursive: true });
+  await enterText(/^Notes/, 'Hammered penny');
+  fs.mkdirSync(phone.files.RNFSManager.RNFSTemporaryDirectoryPath, {
+    recursive: true,
+  });
   const uri = phone.files.createTemporaryFile('camera.jpg', 'JPEG');
   phone.cameraResponse = { assets: [{ uri, width: 2048, height: 1536 }] };
   await pressButton('Camera');

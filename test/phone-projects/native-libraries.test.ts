@@ -2,7 +2,13 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { dependencies } from '../../package.json';
-import { listFiles, readText, resolvePath, runCommand } from './project-files';
+import {
+  listFiles,
+  listPodspecs,
+  readText,
+  resolvePath,
+  runCommand,
+} from './project-files';
 
 const runReactNativeCli = (...cliArguments) =>
   runCommand(
@@ -11,13 +17,7 @@ const runReactNativeCli = (...cliArguments) =>
     ...cliArguments,
   );
 
-const libraryNames = Object.keys(dependencies).filter(
-  name =>
-    name !== 'react-native' &&
-    fs
-      .readdirSync(resolvePath('node_modules', name))
-      .some(file => file.endsWith('.podspec')),
-);
+const libraryNames = listPodspecs().map(({ name }) => name);
 
 describe('autolinking', () => {
   const linkedLibraries = JSON.parse(runReactNativeCli('config')).dependencies;

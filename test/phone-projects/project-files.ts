@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
+import { dependencies } from '../../package.json';
 
 export const PROJECT_ROOT = path.join(__dirname, '../..');
 
@@ -38,3 +39,14 @@ export const findKeyNames = (...filePaths) =>
         .match(/SWATHMAP_\w+/g),
     ),
   ].sort();
+
+/** One entry for each dependency with native code, other than React Native. */
+export const listPodspecs = () =>
+  Object.keys(dependencies).flatMap(name => {
+    const fileName = fs
+      .readdirSync(resolvePath('node_modules', name))
+      .find(file => file.endsWith('.podspec'));
+    return fileName && name !== 'react-native'
+      ? { name, podspecPath: `node_modules/${name}/${fileName}` }
+      : [];
+  });
