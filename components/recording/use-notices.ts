@@ -6,11 +6,11 @@ import type { Interruption } from '../../services/recording/types';
 import { formatDate } from '../../translation/locale-formats';
 import { formatDuration } from '../../translation/measurements';
 import { useServices } from '../app/app-context';
-import { useClockSelector, useVisibleStore } from '../app/live-state';
+import { useIsVisible, useVisibleStore } from '../app/live-state';
 import type { Banner } from '../generic/Banner';
 import { useOpenEventMap } from '../navigation';
 
-const GAP_CHECK_INTERVAL_MS = 5000;
+const GAP_POLL_INTERVAL_MS = 1000;
 
 type Notice = ComponentProps<typeof Banner>;
 
@@ -69,13 +69,17 @@ export const useMissedTimeNotice = (): Notice | null => {
     useServices().recording;
   const settingsAction = useSettingsAction();
   const missedTime = useVisibleStore(store, state => state.missedTime);
+  const isRecording = useStore(store, state => state.activeRecording !== null);
+  const isPolling = useIsVisible() && isRecording;
   // Without fixes, nothing else tells the recorder that time has passed.
-  const checkIndex = useClockSelector(nowMs =>
-    store.getState().activeRecording
-      ? Math.floor(nowMs / GAP_CHECK_INTERVAL_MS)
-      : 0,
-  );
-  useEffect(refreshMissedTime, [checkIndex, refreshMissedTime]);
+  useEffect(() => {
+    if (!isPolling) {
+      return undefined;
+    }
+    refreshMissedTime();
+    const intervalId = setInterval(refreshMissedTime, GAP_POLL_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [isPolling, refreshMissedTime]);
   return (
     missedTime && {
       message: t(`recording.missedTime.${missedTime.cause}`, {

@@ -46,6 +46,7 @@ const createPermissionsModule = phone => {
 /** Fails each write with the message of Android's `SQLiteFullException` while the disk is full. */
 const createFallibleSqliteModule = phone => {
   const sqlite = createSqliteModule();
+  const isWrite = ({ sql }) => /^(INSERT|UPDATE)/.test(sql);
   const failure = {
     type: 'error',
     result: { message: 'database or disk is full (code 13 SQLITE_FULL)' },
@@ -54,10 +55,17 @@ const createFallibleSqliteModule = phone => {
     ...sqlite,
     backgroundExecuteSqlBatch: (options, onSuccess) => {
       phone.databaseCallCount += 1;
-      return phone.isDiskFull && /^(INSERT|UPDATE)/.test(options.executes[0].sql)
-        ? setImmediate(() => onSuccess([failure]))
+      const { executes } = options;
+      return phone.isDiskFull && executes.some(isWrite)
+        ? setImmediate(() =>
+            onSuccess(
+              executes.map(statement =>
+                isWrite(statement) ? failure : { type: 'success', result: {} },
+              ),
+            ),
+          )
         : sqlite.backgroundExecuteSqlBatch(options, onSuccess);
-},
+    },
   };
 };
 
@@ -65,7 +73,11 @@ const createFallibleSqliteModule = phone => {
 export const installNativePhone = () => {
   const tracking = createTrackingModule();
   const appStateListeners = new Set();
-  const phone = { ...createPhoneState(), tracking, files: createFileSystemModule() };
+  const phone = {
+    ...createPhoneState(),
+    tracking,
+    files: createFileSystemModule(),
+  };
   const sqlite = createFallibleSqliteModule(phone);
   let timeOffsetMs = 0;
 
@@ -105,13 +117,21 @@ export const installNativePhone = () => {
   }
 
   const emitFix = ({ lat, lng, speedMps }) => {
-    const coords = { latitude: lat, longitude: lng, accuracy: 4, speed: speedMps };
+    const coords = {
+      latitude: lat,
+      longitude: lng,
+      accuracy: 4,
+      speed: speedMps,
+    };
     if (tracking.state.enabled) {
       const timestamp = new Date(Date.now()).toISOString();
       emitNativeEvent('location', { coords, timestamp });
     }
     if (phone.isObservingLocation) {
-      emitNativeEvent('geolocationDidChange', { coords, timestamp: Date.now() });
+      emitNativeEvent('geolocationDidChange', {
+        coords,
+        timestamp: Date.now(),
+      });
     }
   };
 

@@ -2,13 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { dependencies } from '../../package.json';
-import {
-  listFiles,
-  listPodspecs,
-  readText,
-  resolvePath,
-  runCommand,
-} from './project-files';
+import { listFiles, listPodspecs, readText, runCommand } from './project-files';
 
 const runReactNativeCli = (...cliArguments) =>
   runCommand(
