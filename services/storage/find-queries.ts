@@ -11,6 +11,7 @@ import type { Database, SqlStatement } from '../dependencies';
 import {
   buildDelete,
   buildInsert,
+  buildInserts,
   formatPlaceholders,
   queryFirstRow,
   queryInPages,
