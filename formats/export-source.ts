@@ -1,6 +1,5 @@
 import type { Position } from 'geojson';
 import type {
-  Coordinate,
   Find,
   FindType,
   MeasuredPass,
@@ -52,7 +51,7 @@ export type ExportedFind = Find & { eventName: string };
 export type ExportSource = ExportLocale & {
   name: string;
   landName: string;
-  boundary: Coordinate[] | null;
+  boundary: StreamedPolygon[];
   exportedAt: Timestamp;
   /** Oldest first. */
   events: EventWithPasses[];
@@ -72,11 +71,11 @@ export type ExportWriter = (
   writeText: WriteText,
 ) => Promise<void>;
 
-/** "#214 Coin". */
+/** "Coin #214". */
 export const getFindTitle = (
   { findNumber, customLabel, type }: Find,
   { findTypeNames }: ExportLocale,
-): string => `#${findNumber} ${customLabel ?? findTypeNames[type]}`;
+): string => `${customLabel ?? findTypeNames[type]} #${findNumber}`;
 
 /** "South strip, pass 2". */
 export const getPassTitle = (

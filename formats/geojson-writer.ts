@@ -42,8 +42,9 @@ export const writeGeoJson: ExportWriter = async (source, writeText) => {
   await writeText(
     `{"type":"FeatureCollection","name":${JSON.stringify(source.name)},"features":[`,
   );
-  await geometry.writeBoundary(
+  await geometry.writePolygons(
     delimitFeature('MultiPolygon', { kind: 'boundary', name: labels.boundary }),
+    source.boundary,
   );
   const { areaM2, polygons } = await source.readFootprint();
   await geometry.writePolygons(

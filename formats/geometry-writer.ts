@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 import type { Coordinate, MeasuredPass, TrackPoint } from '../models';
-import { getAntimeridianCrossing, toBoundaryRings } from './antimeridian';
+import { getAntimeridianCrossing } from './antimeridian';
 import type { ExportSource, StreamedPolygon, WriteText } from './export-source';
 
 /** About 1 mm. */
@@ -26,7 +26,6 @@ type GeometryWriter = {
     feature: Delimiters,
     polygons: StreamedPolygon[],
   ) => Promise<void>;
-  writeBoundary: (feature: Delimiters) => Promise<void>;
   /** One line per segment of at least two points, cut at longitude 180. */
   writeTrack: (feature: Delimiters, pass: MeasuredPass) => Promise<void>;
 };
@@ -36,6 +35,7 @@ export const toPosition = ({ lat, lng }: Coordinate): Position => [lng, lat];
 export const formatPosition = (position: Position): string =>
   `${position[0].toFixed(DECIMAL_COUNT)},${position[1].toFixed(DECIMAL_COUNT)}`;
 
+/** `startFeature` writes the `start` of each feature that is not omitted. */
 export const createGeometryWriter = (
   source: ExportSource,
   syntax: GeometrySyntax,
@@ -120,15 +120,5 @@ export const createGeometryWriter = (
     }
   };
 
-  return {
-    writePolygons,
-    writeTrack,
-    writeBoundary: feature =>
-      writePolygons(
-        feature,
-        source.boundary
-          ? toBoundaryRings(source.boundary).map(ring => [() => [ring]])
-          : [],
-      ),
-  };
+  return { writePolygons, writeTrack };
 };

@@ -109,8 +109,9 @@ export const writeKml: ExportWriter = async (source, writeText) => {
     `${XML_DECLARATION}<kml xmlns="http://www.opengis.net/kml/2.2"><Document>` +
       buildXml({ name: source.name, open: 1, Style: SHARED_STYLES }),
   );
-  await geometry.writeBoundary(
+  await geometry.writePolygons(
     delimitPlacemark('boundary', labels.boundary, [source.landName]),
+    source.boundary,
   );
   const { areaM2, polygons } = await source.readFootprint();
   await geometry.writePolygons(

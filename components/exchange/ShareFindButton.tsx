@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { FindDetail } from '../../models/find';
 import { getGridReference } from '../../models/grid-reference';
-import { getFindName } from '../../translation/find-name';
+import { getFindTitle } from '../../translation/find-name';
 import { formatDate } from '../../translation/locale-formats';
 import { formatCoordinate } from '../../translation/measurements';
 import { useServices } from '../app/app-context';
@@ -41,7 +41,7 @@ export const ShareFindButton = ({
     });
 
   const shareFind = (positionLines: (string | null)[]): void => {
-    const title = `#${find.findNumber} ${getFindName(find)}`;
+    const title = getFindTitle(find);
     const text = compact([
       title,
       t('exchange.foundOn', { date: formatDate(new Date(find.foundAt)) }),

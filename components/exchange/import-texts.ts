@@ -4,12 +4,18 @@ import type { ImportSummary } from '../../services/exchange/types';
 import { i18n } from '../../translation';
 import { getFailureAdvice } from '../forms/failure-messages';
 
+/** The non-breaking space keeps the number with its noun. */
+const formatCount = (
+  name: 'events' | 'passes' | 'finds',
+  count: number,
+): string => i18n.t(`counts.${name}`, { count }).replace(' ', '\u00a0');
+
 /** "2 events, 3 passes and 7 finds". */
 export const describeAdditions = (summary: ImportSummary): string =>
   i18n.t('exchange.additions', {
-    events: i18n.t('counts.events', { count: summary.eventDates.length }),
-    passes: i18n.t('counts.passes', { count: summary.passCount }),
-    finds: i18n.t('counts.finds', { count: summary.findCount }),
+    events: formatCount('events', summary.eventDates.length),
+    passes: formatCount('passes', summary.passCount),
+    finds: formatCount('finds', summary.findCount),
   });
 
 /** One line for each reason that content is left out. */
@@ -45,7 +51,7 @@ export const appendOmissions = (
   const lines = listOmissions(summary);
   return lines.length === 0
     ? text
-    : `${text}\n\n${i18n.t('exchange.omittedList', { list: lines.join('; ') })}`;
+    : `${text}\n\n${i18n.t('exchange.omittedList', { list: lines.map(line => `• ${line}`).join('\n') })}`;
 };
 
 export const describeResult = (summary: ImportSummary): string =>

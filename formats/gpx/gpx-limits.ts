@@ -3,7 +3,7 @@ import { ImportError } from '../import-error';
 /** A season of weekly five-hour outings, at one point per second, has under 1,000,000 points. */
 const GPX_LIMITS = {
   /** In MB. */
-  size: 500,
+  size: 300,
   point: 2_000_000,
   waypoint: 20_000,
   /** A track counts once for each of its days. */

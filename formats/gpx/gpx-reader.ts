@@ -1,4 +1,5 @@
 import type { Coordinate } from '../../models';
+import { MAX_NOTE_LENGTH } from '../../models/validation';
 import { ImportError } from '../import-error';
 import {
   createXmlReader,
@@ -23,6 +24,9 @@ const TIME_PATTERN =
 /** The names that Apple Health, OsmAnd and OpenTracks give to a horizontal accuracy in meters. */
 const ACCURACY_NAMES = ['hAcc', 'accuracy', 'accuracy_horizontal'];
 const SPEED_NAMES = ['speed'];
+const MAX_TIME_MS = Date.UTC(9999, 0);
+/** In UTF-16 units; more than a find can hold. */
+const MAX_TEXT_LENGTH = 2 * MAX_NOTE_LENGTH + 2;
 
 /** A malformed coordinate or time is NaN, and an absent value is null. */
 export type GpxPoint = Coordinate & {
@@ -54,7 +58,7 @@ export type GpxListener = {
 const parseNumber = (text = ''): number =>
   text.trim() === '' ? NaN : Number(text.replace(',', '.'));
 
-/** A time without a zone is UTC, as GPX defines. Converters write the epoch, or earlier, for an unknown time. */
+/** A time without a zone is UTC, as GPX defines. Converters write the epoch or an extreme year for an unknown time. */
 const parseTimeMs = (text: string): number | null => {
   const match = TIME_PATTERN.exec(text);
   if (!match) {
@@ -65,7 +69,7 @@ const parseTimeMs = (text: string): number | null => {
   const timeMs = Date.parse(
     `${date}T${time}${seconds}.${`${fraction}000`.slice(0, 3)}${hours ? `${hours}:${minutes}` : 'Z'}`,
   );
-  return timeMs <= 0 ? null : timeMs;
+  return timeMs <= 0 || timeMs >= MAX_TIME_MS ? null : timeMs;
 };
 
 /** Apple writes −1 for an unknown value. */
@@ -82,12 +86,15 @@ const readPoint = (element: XmlElement): GpxPoint => ({
   accuracyM: readMeasurement(element, ACCURACY_NAMES),
 });
 
+const readText = (element: XmlElement, name: string): string =>
+  getChildText(element, name).slice(0, MAX_TEXT_LENGTH);
+
 const readWaypoint = (element: XmlElement): GpxWaypoint => ({
   ...readPoint(element),
-  name: getChildText(element, 'name'),
-  description: getChildText(element, 'desc'),
-  comment: getChildText(element, 'cmt'),
-  type: getChildText(element, 'type'),
+  name: readText(element, 'name'),
+  description: readText(element, 'desc'),
+  comment: readText(element, 'cmt'),
+  type: readText(element, 'type'),
   extension: parseFindExtension(findChild(element, 'extensions')),
 });
 
@@ -107,7 +114,8 @@ export const createGpxReader = (listener: GpxListener): XmlReader => {
       '/gpx/metadata/extensions': element =>
         listener.onEvents(parseEventExtensions(element)),
       '/gpx/wpt': element => listener.onWaypoint(readWaypoint(element)),
-      '/gpx/trk/name': ({ text }) => listener.onTrackName(text.trim()),
+      '/gpx/trk/name': ({ text }) =>
+        listener.onTrackName(text.trim().slice(0, MAX_TEXT_LENGTH)),
       '/gpx/trk/extensions': element =>
         listener.onTrackExtension(parsePassExtension(element)),
       '/gpx/trk/trkseg/trkpt': element =>

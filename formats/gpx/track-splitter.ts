@@ -13,6 +13,9 @@ import type { GpxPoint } from './gpx-reader';
 const MAX_STEP_M = 180;
 /** A walk that continues through midnight with no longer gap stays one pass. */
 const MAX_MIDNIGHT_GAP_MS = 3_600_000;
+const MAX_PASS_DURATION_MS = 86_400_000;
+/** Receivers also start a `trkseg` after a brief loss of signal. */
+const MIN_PAUSE_MS = 60_000;
 
 export type OmittedPointCounts = OmissionCounts & {
   /** Timed points that would each be a segment of their own. */
@@ -61,19 +64,20 @@ const isOnAnotherDay = (
 ): boolean =>
   timeMs !== null &&
   timeRange !== null &&
-  Math.abs(timeMs - timeRange.endMs) > MAX_MIDNIGHT_GAP_MS &&
+  (Math.abs(timeMs - timeRange.endMs) > MAX_MIDNIGHT_GAP_MS ||
+    timeMs - timeRange.startMs > MAX_PASS_DURATION_MS) &&
   toCalendarDate(timeMs) !== toCalendarDate(timeRange.startMs);
 
 const extendTimeRange = (
   part: TrackPart,
   timeMs: number,
-  isAfterPause: boolean,
+  isAfterSegmentEnd: boolean,
 ): void => {
   const { startMs, endMs } = part.timeRange ?? {
     startMs: timeMs,
     endMs: timeMs,
   };
-  if (isAfterPause && timeMs > endMs) {
+  if (isAfterSegmentEnd && timeMs - endMs >= MIN_PAUSE_MS) {
     part.pauses.push({
       startedAt: toTimestamp(endMs),
       endedAt: toTimestamp(timeMs),
@@ -93,7 +97,7 @@ export const createTrackSplitter = ({
 }: SplitterOptions): TrackSplitter => {
   const filter = createTrackFilter<LocationFix & { point: GpxPoint }>();
   let part: TrackPart | null = null;
-  let isAfterPause = false;
+  let isAfterSegmentEnd = false;
   /** The first point of a filtered segment, until a second one follows. */
   let pendingPoint: GpxPoint | null = null;
   let isolatedCount = 0;
@@ -105,16 +109,16 @@ export const createTrackSplitter = ({
     }
     if (
       isSegmentStart ||
-      isAfterPause ||
+      isAfterSegmentEnd ||
       !part.lastPoint ||
       getDistanceM(part.lastPoint, point) > MAX_STEP_M
     ) {
       part.segmentCount += 1;
     }
     if (point.timeMs !== null) {
-      extendTimeRange(part, point.timeMs, isAfterPause);
+      extendTimeRange(part, point.timeMs, isAfterSegmentEnd);
     }
-    isAfterPause = false;
+    isAfterSegmentEnd = false;
     part.pointCount += 1;
     part.firstPoint ??= point;
     part.lastPoint = point;
@@ -158,7 +162,7 @@ export const createTrackSplitter = ({
     },
     endSegment: () => {
       filter.endSegment();
-      isAfterPause = true;
+      isAfterSegmentEnd = true;
     },
     getOmittedCounts: () => ({
       ...filter.getOmissionCounts(),

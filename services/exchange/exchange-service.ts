@@ -21,6 +21,7 @@ export const createExchangeService = (
     shareFind: (find, options = {}) =>
       shareFiles(options, async directory => ({
         text: find.text,
+        mimeType: 'image/*',
         filePaths: await writePhotoCopies(
           files.fileSystem,
           find,

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit/object';
 import type { Land } from '../../models';
 import type { TileReader } from '../../geometry/types';
 import type { EventWithPasses } from '../../models/read-models';
@@ -8,7 +9,6 @@ import { readEvent } from '../storage/event-queries';
 import { readLand } from '../storage/land-queries';
 import { requireEntity } from '../storage/sql';
 import type { ExportTarget } from './types';
-import { omit } from 'es-toolkit/object';
 
 /** The entities that an export of one target holds. */
 export type ExportScope = {

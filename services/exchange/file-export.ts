@@ -20,6 +20,7 @@ import { writeTextFile } from '../files/text-files';
 import type { ServiceContext } from '../service-context';
 import { queryInPages } from '../storage/sql';
 import { createCancellableRunner } from './cancellable-runner';
+import { toBoundaryPolygons } from './export-boundary';
 import { readStreamedFootprint } from './export-footprint';
 import { readExportScope } from './export-scope';
 import type { ExportFormat, ExportTarget } from './types';
@@ -115,7 +116,7 @@ export const createFileExporter =
       ...locale,
       name: target.type === 'land' ? land.name : events[0].name,
       landName: land.name,
-      boundary: land.boundary,
+      boundary: land.boundary ? toBoundaryPolygons(land.boundary) : [],
       exportedAt: toTimestamp(nowMs),
       events,
       readFinds: async onFind => {

@@ -6,15 +6,10 @@ import {
 } from '../../formats/gpx/gpx-limits';
 import { createGpxScanner } from '../../formats/gpx/gpx-scanner';
 import type { GpxContents, PointListener } from '../../formats/gpx/gpx-scanner';
-import type { Computation } from '../../geometry/types';
 import type { FileDependencies, TaskOptions } from '../files/file-dependencies';
 import { readTextSlices } from '../files/text-files';
-import type { ServiceContext } from '../service-context';
-import { createCancellableRunner } from './cancellable-runner';
 
 const BYTES_PER_MB = 1e6;
-/** Characters that Hermes parses in a few milliseconds. */
-const STEP_LENGTH = 2048;
 
 type ScanOptions = TaskOptions & {
   onPoint?: PointListener;
@@ -28,19 +23,8 @@ export type GpxFile = {
   scanFile: (options: ScanOptions) => Promise<GpxContents>;
 };
 
-function* parseInSteps(
-  text: string,
-  parseText: (text: string) => void,
-): Computation<void> {
-  for (let offset = 0; offset < text.length; offset += STEP_LENGTH) {
-    parseText(text.slice(offset, offset + STEP_LENGTH));
-    yield;
-  }
-}
-
 /** Copies the file that the user picks to `path`, unless it is too large. Null on cancellation. */
-export const pickFile = async (
-  context: ServiceContext,
+export const copyPickedFile = async (
   { fileSystem, dialogs }: FileDependencies,
   path: string,
   { signal, onProgress }: TaskOptions,
@@ -69,10 +53,7 @@ export const pickFile = async (
         fileSystem,
         path,
         async text => {
-          await createCancellableRunner(
-            context,
-            options.signal,
-          )(parseInSteps(text, parseText));
+          parseText(text);
           await onSliceEnd();
         },
         options,

@@ -8,7 +8,7 @@ import { createTemporaryDirectory } from '../files/temporary-directory';
 import type { ServiceContext } from '../service-context';
 import { buildDefaultCenterUpdate } from '../storage/land-queries';
 import { createCancellableRunner } from './cancellable-runner';
-import { pickFile } from './gpx-file';
+import { copyPickedFile } from './gpx-file';
 import type { GpxFile } from './gpx-file';
 import { identifyEntities } from './import-identities';
 import type { ImportIdentities } from './import-identities';
@@ -128,12 +128,7 @@ export const createGpxPicker = (
     );
     let pendingImport: PendingImport | null = null;
     try {
-      const file = await pickFile(
-        context,
-        files,
-        `${path}/import.gpx`,
-        options,
-      );
+      const file = await copyPickedFile(files, `${path}/import.gpx`, options);
       pendingImport = file && {
         ...(await prepareImport(file, landId, options)),
         releaseFile: deleteDirectory,

@@ -6,12 +6,10 @@ import { toTimestamp } from '../../models/timestamp';
 import type { Database, SqlStatement } from '../dependencies';
 import type { ImportSession } from '../events/event-importer';
 import type { TaskOptions } from '../files/file-dependencies';
-import { buildFindInsert } from '../storage/find-queries';
+import { buildFindInserts } from '../storage/find-queries';
 import { queryInPages, SMALL_ROW_PAGE_SIZE } from '../storage/sql';
 import type { GpxFile } from './gpx-file';
 import type { ImportPlan, PlannedFind } from './import-plan';
-
-const FINDS_PER_STEP = 60;
 
 /** Reads `file` again, and stages the points of the planned passes. */
 export const stageTrackPoints = async (
@@ -56,9 +54,9 @@ function* buildInsertsInSteps(
   finds: PlannedFind[],
 ): Computation<SqlStatement[]> {
   const statements: SqlStatement[] = [];
-  for (const page of chunk(finds, FINDS_PER_STEP)) {
+  for (const page of chunk(finds, SMALL_ROW_PAGE_SIZE)) {
     yield;
-    statements.push(...page.flatMap(buildFindInsert));
+    statements.push(...buildFindInserts(page));
   }
   return statements;
 }

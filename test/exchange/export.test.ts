@@ -71,7 +71,7 @@ test('GeoJSON has the footprint as one polygon with its hole, and the app’s ar
   expect(booleanClockwise(boundary.geometry.coordinates[0][0])).toBe(false);
   expect(find).toMatchObject({
     geometry: { coordinates: [0.9, 52.2] },
-    properties: { name: '#1 Coin', event: 'Morning pass' },
+    properties: { name: 'Coin #1', event: 'Morning pass' },
   });
 });
 
@@ -153,9 +153,9 @@ test('KML is styled, and its balloons show markup as text', async () => {
     'innerBoundaryIs',
   ]);
   expect(Folder[1].Placemark).toMatchObject({
-    name: '#1 <i>Écu</i>',
+    name: '<i>Écu</i> #1',
     description: expect.stringMatching(
-      /^<b>#1 &lt;i&gt;Écu&lt;\/i&gt;<\/b><br>.*<br>&lt;img src=x&gt; ]]&gt;<br>&#36;\[name]$/,
+      /^<b>&lt;i&gt;Écu&lt;\/i&gt; #1<\/b><br>.*<br>&lt;img src=x&gt; ]]&gt;<br>&#36;\[name]$/,
     ),
     Style: { IconStyle: { color: 'ff0074a8' } },
     Point: { coordinates: '0.90000000,52.20000000' },

@@ -90,13 +90,13 @@ test('rejects a file above the size limit before copying it', async () => {
   const { files } = app.device.storage;
   files.queuedPicks.push({
     name: 'large.gpx',
-    bytes: { length: 501e6 } as Buffer,
+    bytes: { length: 301e6 } as Buffer,
   });
   await expect(app.exchange.pickGpxFile(app.landId)).rejects.toHaveProperty(
     'failure',
     {
       code: 'size-limit',
-      limit: 500,
+      limit: 300,
     },
   );
   expect(files.listTemporaryPaths()).toEqual([]);

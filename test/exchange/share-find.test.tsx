@@ -15,7 +15,10 @@ const openShareDialog = async (photoCount: number) => {
       .jpeg()
       .toBuffer(),
   );
-  app.device.storage.photoFiles.set(photos[0].localUri, jpeg.toString('latin1'));
+  app.device.storage.photoFiles.set(
+    photos[0].localUri,
+    jpeg.toString('latin1'),
+  );
   await pressButton(/Coin/);
   await pressButton('Share');
 };
@@ -30,15 +33,17 @@ test('a shared find has its position in the text on request, and never in a phot
   await openShareDialog(1);
   await pressButton(/^Without its position/);
   const { text, files } = await waitForShare();
-  expect(text).toMatch(/^#1 Coin\nFound on [^\n]*2026$/);
-  expect(files.map(file => file.name)).toEqual(['1 Coin (1).jpg']);
+  expect(text).toMatch(/^Coin #1\nFound on [^\n]*2026$/);
+  expect(files.map(file => file.name)).toEqual(['Coin 1 (1).jpg']);
   const { exif } = await app.runInAct(() => sharp(files[0].bytes).metadata());
   // The orientation alone takes 32 bytes.
   expect(exif.length).toBe(32);
 
   await pressButton('Share');
   await pressButton(/^With its exact position/);
-  expect((await waitForShare()).text).toMatch(/\n52\.20+, 0\.90+\nTL \d{5} \d{5}$/);
+  expect((await waitForShare()).text).toMatch(
+    /\n52\.20+, 0\.90+\nTL \d{5} \d{5}$/,
+  );
 });
 
 test('a photo whose metadata cannot be removed is omitted after a confirmation', async () => {

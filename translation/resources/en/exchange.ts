@@ -10,14 +10,14 @@ export const exchangeTexts = {
     formats: {
       kml: 'Google Earth (KML)',
       csv: 'Spreadsheet (CSV)',
-      gpx: 'GPS devices and apps (GPX)',
-      geojson: 'GIS software (GeoJSON)',
+      gpx: 'GPS apps (GPX)',
+      geojson: 'GIS (GeoJSON)',
     },
     formatContents: {
-      kml: 'Covered ground, tracks and finds',
-      csv: 'Finds with their grid references',
+      kml: 'Coverage, tracks and finds',
+      csv: 'Finds, with grid references',
       gpx: 'Tracks and finds',
-      geojson: 'Covered ground, tracks and finds',
+      geojson: 'Coverage, tracks and finds',
     },
     labels: {
       footprint: 'Covered ground',
@@ -42,9 +42,9 @@ export const exchangeTexts = {
     share: 'Share',
     shareTitle: 'Share this find',
     withoutPosition: 'Without its position',
-    withoutPositionDetail: 'Name, date, notes and photos',
+    withoutPositionDetail: 'Date, notes and photos',
     withPosition: 'With its exact position',
-    withPositionDetail: 'Adds the coordinates and grid reference',
+    withPositionDetail: 'Shows where you found it',
     foundOn: 'Found on {{date}}',
     sharing: 'Preparing the find',
     shareFailed: 'Couldn’t share',
@@ -65,7 +65,7 @@ export const exchangeTexts = {
     willAdd: 'This adds',
     additions: '{{events}}, {{passes}} and {{finds}}',
     dateRange: '{{first}} to {{last}}',
-    defaultDate: 'Whatever has no time in the file is dated {{date}}.',
+    defaultDate: 'Tracks and waypoints without a time are dated {{date}}.',
     importedTitle: 'Import finished',
     added: 'Added {{additions}}.',
     nothingTitle: 'Nothing to import',
@@ -73,7 +73,7 @@ export const exchangeTexts = {
     duplicateTitle: 'Already imported',
     duplicateMessage: 'This file’s tracks and finds are already in “{{name}}”.',
     omitted: 'Left out',
-    omittedList: 'Left out: {{list}}.',
+    omittedList: 'Left out:\n{{list}}',
     omissions: {
       routes_one: '1 route, which is a plan and not a walk',
       routes_other: '{{count, number}} routes, which are plans and not walks',
@@ -105,7 +105,7 @@ export const exchangeTexts = {
       'not-utf-8':
         'Its text isn’t in the UTF-8 encoding. Save it as UTF-8, then choose it again.',
       malformed:
-        'The file is damaged or incomplete. Export it again from the app that made it.\nLine {{line, number}}: {{cause}}.',
+        'The file is damaged or incomplete. Export it again from the app that made it.\n\nLine {{line, number}}: {{cause}}.',
       'size-limit':
         'It is larger than {{limit, number}} MB. Split it into smaller files.',
       'point-limit':
