@@ -55,7 +55,7 @@ export const EventMap = ({ event, land, markers }: Props): ReactElement => {
   const [isSheetExpanded, setIsSheetExpanded] = useState(false);
   const { selectedFindId, selectFind, addFindAt } = useEventFinds();
   const { hasEarlierFinds, dotMarkers, selectedMarker } = useEventMarkers(
-    land.id,
+    event,
     markers,
     options.areEarlierFindsShown,
     selectedFindId,

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
+import type { SearchEvent } from '../../models';
 import type { FindMarker } from '../../models/find';
-import { useServiceQuery } from '../app/queries';
+import { useLandMarkers } from '../lands/land-queries';
 
 export type EventMarkers = {
   hasEarlierFinds: boolean;
@@ -11,19 +12,21 @@ export type EventMarkers = {
 
 /** Adds the land's other finds to an event's own `markers`, without delaying the first paint. */
 export const useEventMarkers = (
-  landId: string,
+  { id: eventId, landId }: SearchEvent,
   markers: FindMarker[],
   areEarlierFindsShown: boolean,
   selectedFindId: string | null,
 ): EventMarkers => {
-  const { data: landMarkers } = useServiceQuery(
-    ['land-markers', landId],
-    ({ finds }) => finds.listLandMarkers(landId),
-  );
+  const landMarkers = useLandMarkers(landId).data;
+  // The two lists are read separately, so a deleted or moved find is briefly in only one, or in both.
   const earlierMarkers = useMemo(() => {
     const ownIds = new Set(markers.map(({ id }) => id));
-    return landMarkers?.filter(({ id }) => !ownIds.has(id)) ?? [];
-  }, [landMarkers, markers]);
+    return (
+      landMarkers?.filter(
+        marker => marker.eventId !== eventId && !ownIds.has(marker.id),
+      ) ?? []
+    );
+  }, [eventId, landMarkers, markers]);
   const isSelected = ({ id }: FindMarker): boolean => id === selectedFindId;
   const selectedEarlierMarkers = useMemo(
     () => earlierMarkers.filter(({ id }) => id === selectedFindId),
