@@ -1,3 +1,4 @@
+import { fromByteArray, toByteArray } from 'base64-js';
 import { Buffer } from 'buffer';
 import { throwIfAborted } from './cancellation';
 import type { FileSystem } from './file-dependencies';
@@ -11,7 +12,10 @@ export const readBytes = async (
   offset: number,
   length: number,
 ): Promise<Buffer> =>
-  Buffer.from(await fileSystem.readBase64(path, offset, length), 'base64');
+  Buffer.from(
+    toByteArray(await fileSystem.readBase64(path, offset, length))
+      .buffer as ArrayBuffer,
+  );
 
 /** Encodes one slice per JavaScript task. Creates the file even if `bytes` is empty. */
 export const appendBytes = async (
@@ -20,18 +24,13 @@ export const appendBytes = async (
   bytes: Uint8Array,
   signal?: AbortSignal,
 ): Promise<void> => {
-  const buffer = Buffer.from(
-    bytes.buffer as ArrayBuffer,
-    bytes.byteOffset,
-    bytes.length,
-  );
   let offset = 0;
   do {
     throwIfAborted(signal);
     await fileSystem.appendBase64(
       path,
-      buffer.toString('base64', offset, offset + WRITE_SLICE_BYTES),
+      fromByteArray(bytes.subarray(offset, offset + WRITE_SLICE_BYTES)),
     );
     offset += WRITE_SLICE_BYTES;
-  } while (offset < buffer.length);
+  } while (offset < bytes.length);
 };

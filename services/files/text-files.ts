@@ -1,7 +1,9 @@
-import { Buffer } from 'buffer';
 import { appendBytes, readBytes } from './binary-files';
 import { throwIfAborted } from './cancellation';
 import type { FileSystem, TaskOptions } from './file-dependencies';
+
+/** Hermes has a `TextEncoder`, which React Native's types omit, but no dependable `TextDecoder`. */
+declare const TextEncoder: new () => { encode: (text: string) => Uint8Array };
 
 /** Each slice is one native call, and so one JavaScript task. */
 const SLICE_BYTES = 8 * 1024;
@@ -54,7 +56,7 @@ export const writeTextFile = async <Result>(
   let bufferedLength = 0;
 
   const flushText = async (): Promise<void> => {
-    const bytes = Buffer.from(bufferedTexts.join(''), 'utf8');
+    const bytes = new TextEncoder().encode(bufferedTexts.join(''));
     bufferedTexts = [];
     bufferedLength = 0;
     await appendBytes(fileSystem, path, bytes, signal);
