@@ -66,7 +66,7 @@ export const useRestoreBackup = (): (() => Promise<void>) => {
                 confirmLabel: t('restore.restore'),
               });
               startStep(
-                t(isConfirmed ? 'restore.progress' : 'backup.cancelling'),
+                t(isConfirmed ? 'restore.progress' : 'backup.canceling'),
               );
               return isConfirmed;
             },

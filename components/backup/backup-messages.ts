@@ -9,6 +9,8 @@ import { i18n } from '../../translation';
 import { formatDate } from '../../translation/locale-formats';
 import { getFailureAdvice } from '../forms/failure-messages';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type DialogTexts = { title: string; message: string };
 
 const joinSentences = (...sentences: (string | false)[]): string =>
@@ -19,15 +21,17 @@ export const joinParagraphs = (...paragraphs: (string | false)[]): string =>
 /** "1 land, 2 events and 3 finds"; empty if every count is 0. */
 const formatCounts = ({
   lands,
+  boundaries,
   ...counts
 }: RestoreResult['addedCounts']): string => {
   const items = compact([
     lands > 0 && i18n.t('backup.lands', { count: lands }),
+    boundaries > 0 && i18n.t('backup.boundaries', { count: boundaries }),
     ...(['events', 'passes', 'finds', 'photos'] as const).map(
       name =>
         counts[name] > 0 && i18n.t(`counts.${name}`, { count: counts[name] }),
     ),
-  ]);
+  ]).map(item => item.replace(' ', NO_BREAK_SPACE));
   const last = items.pop() ?? '';
   return items.length === 0
     ? last
@@ -48,16 +52,15 @@ const describeContents = ({
     : i18n.t('backup.contents', {
         list: formatCounts({
           ...counts,
+          boundaries: 0,
           photos: counts.photos - missingPhotoCount,
         }),
       });
 
 export const describeSavedBackup = (contents: BackupContents): string =>
   joinParagraphs(
-    joinSentences(
-      describeContents(contents),
-      contents.counts.finds > 0 && i18n.t('backup.privacy'),
-    ),
+    describeContents(contents),
+    contents.counts.finds > 0 && i18n.t('backup.privacy'),
     contents.missingPhotoCount > 0 &&
       i18n.t('backup.unreadPhotos', { count: contents.missingPhotoCount }),
   );

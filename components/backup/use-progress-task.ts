@@ -28,7 +28,7 @@ export const useProgressTask = (): RunTask => {
     let shownPercent: number | null = null;
 
     const cancelTask = (): void => {
-      setProgressProps({ title: t('backup.cancelling'), progress: null });
+      setProgressProps({ title: t('backup.canceling'), progress: null });
       controller.abort();
     };
     const onProgress = (fraction: number): void => {

@@ -103,13 +103,13 @@ export const SettingsScreen = (): ReactElement => {
         value={values.keepScreenOn}
         onChange={keepScreenOn => updateValues({ keepScreenOn })}
       />
+      <BackupSection />
       <Button
         label={t('settings.locationPermission')}
         icon={ExternalLinkIcon}
         variant="outline"
         onPress={location.openDeviceSettings}
       />
-      <BackupSection />
       <Field label={t('settings.about')}>
         <AppText variant="strong">{t('settings.version', { version })}</AppText>
         <Caption>{t('settings.storage')}</Caption>

@@ -6,7 +6,7 @@ import { MAX_PHOTO_COUNT } from '../../models/find';
 import { logFailure } from '../concurrency/background-tasks';
 import { toFileUri } from '../files/paths';
 import {
-  buildFindInsert,
+  buildFindInserts,
   readPhotos,
   readSavedFileNames,
 } from '../storage/find-queries';
@@ -109,8 +109,12 @@ export const restoreFinds = (
       // The event may have moved to another land since the backup.
       const { landId } = await eventStore.requireEvent(eventId);
       const statements = [
-        ...newFinds.flatMap(find =>
-          buildFindInsert({ ...omit(find, ['photos']), eventId, landId }),
+        ...buildFindInserts(
+          newFinds.map(find => ({
+            ...omit(find, ['photos']),
+            eventId,
+            landId,
+          })),
         ),
         ...buildInserts('photos', rows),
       ];

@@ -5,6 +5,7 @@ import type { TaskOptions } from '../files/file-dependencies';
 import type { ServiceContext } from '../service-context';
 import { buildDirtyLandFlag } from '../storage/dirty-flags';
 import { buildLandInsert, readLand } from '../storage/land-queries';
+import { buildUpdate } from '../storage/sql';
 import {
   buildFindNumberReservation,
   countDuplicateFindNumbers,
@@ -17,6 +18,28 @@ import { readRecords } from './read-records';
 import type { RestoreContext } from './restore-context';
 import { restoreFinds } from './restore-finds';
 import type { RestoredRecords } from './types';
+
+const restoreLand = async (
+  { database, result }: RestoreContext,
+  land: RecordValue<'land'>,
+): Promise<void> => {
+  const storedLand = await readLand(database, land.id);
+  if (!storedLand) {
+    await database.executeBatch([
+      buildLandInsert(land),
+      buildDirtyLandFlag(land.id),
+    ]);
+    result.addedCounts.lands += 1;
+  } else if (!storedLand.boundary && land.boundary) {
+    await database.executeBatch([
+      buildUpdate('lands', land.id, {
+        boundaryJson: JSON.stringify(land.boundary),
+      }),
+      buildDirtyLandFlag(land.id),
+    ]);
+    result.addedCounts.boundaries += 1;
+  }
+};
 
 const importRecords = async (
   context: RestoreContext,
@@ -42,14 +65,7 @@ const importRecords = async (
       case 'land':
         await commitPendingRecords();
         landId = value.id;
-        if (!(await readLand(database, landId))) {
-          await database.executeBatch([
-            buildLandInsert(value),
-            buildDirtyLandFlag(landId),
-          ]);
-          result.addedCounts.lands += 1;
-        }
-        return;
+        return restoreLand(context, value);
       case 'event':
         await commitPendingRecords();
         eventId = value.id;
@@ -83,7 +99,14 @@ export const restoreRecords = async (
   options: TaskOptions,
 ): Promise<RestoredRecords> => {
   const result = {
-    addedCounts: { lands: 0, events: 0, passes: 0, finds: 0, photos: 0 },
+    addedCounts: {
+      lands: 0,
+      boundaries: 0,
+      events: 0,
+      passes: 0,
+      finds: 0,
+      photos: 0,
+    },
     missingPhotoCount: 0,
     excessPhotoCount: 0,
   };

@@ -19,8 +19,8 @@ export type RestoreOptions = TaskOptions & {
 };
 
 export type RestoredRecords = {
-  /** `passes` includes those that only gained points. */
-  addedCounts: Omit<RecordCounts, 'points'>;
+  /** `passes` includes those that only gained points. `boundaries` omits those of added lands. */
+  addedCounts: Omit<RecordCounts, 'points'> & { boundaries: number };
   /** Photos whose file neither the backup nor the phone has. */
   missingPhotoCount: number;
   /** Photos of finds that already have the maximum. */

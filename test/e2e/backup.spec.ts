@@ -58,7 +58,9 @@ test('backs up a land with a photo, resets, restores, and shows the same summary
   await preview.pressButton('Close');
   await pickBackup(archive);
   await expect(
-    preview.getText(/It holds 1 land, 1 event, 1 pass, 1 find and 1 photo/),
+    preview.getText(
+      /It holds 1\sland, 1\sevent, 1\spass, 1\sfind and 1\sphoto/,
+    ),
   ).toBeVisible();
   await preview.pressButton('Restore');
   await expect(preview.getText('Backup restored')).toBeVisible();

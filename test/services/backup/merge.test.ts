@@ -1,4 +1,5 @@
 import { toTimestamp } from '../../../models/timestamp';
+import { toCoordinate } from '../../fakes/scripted-fixes';
 import { expectConsistentStorage } from '../storage-invariants';
 import {
   createTestApp,
@@ -127,6 +128,25 @@ test('adds a deleted pass to the event that is recording, which continues', asyn
     passCount: 2,
     distanceM: expect.closeTo(40, 0),
   });
+});
+
+test('adds a boundary to a land that has none, and never replaces one', async () => {
+  const [corners, editedCorners] = [20, 30].map(sideM => [
+    toCoordinate([0, 0]),
+    toCoordinate([sideM, 0]),
+    toCoordinate([0, sideM]),
+  ]);
+  await app.boundaries.setBoundary(app.landId, corners);
+  const archive = await saveBackup(app);
+  await app.boundaries.setBoundary(app.landId, editedCorners);
+  await restoreBackup(app, archive);
+  expect((await app.getLand()).boundary).toEqual(editedCorners);
+
+  await app.boundaries.setBoundary(app.landId, null);
+  await restoreBackup(app, archive);
+  await app.waitForIdle();
+  expect((await app.getLand()).boundary).toEqual(corners);
+  expect(await app.boundaries.getCoverage(app.landId)).not.toBeNull();
 });
 
 test('never gives a find more than ten photos', async () => {

@@ -36,6 +36,7 @@ test('restores every field of every record of a version 1 backup', async () => {
   const app = await createEmptyApp();
   expect((await restoreBackup(app, archive))?.addedCounts).toEqual({
     lands: 2,
+    boundaries: 0,
     events: 3,
     passes: 3,
     finds: 6,

@@ -12,6 +12,7 @@ const ZIP_OPTIONS = { useWebWorkers: false };
 
 export const ZERO_COUNTS = {
   lands: 0,
+  boundaries: 0,
   events: 0,
   passes: 0,
   finds: 0,
