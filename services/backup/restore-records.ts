@@ -45,7 +45,7 @@ const importRecords = async (
   context: RestoreContext,
   options: TaskOptions,
 ): Promise<void> => {
-  const { database, dependencies, backup, result } = context;
+  const { dependencies, backup } = context;
   const pendingFinds: RecordValue<'find'>[] = [];
   let pendingEvent: EventRestorer | null = null;
   let landId = '';

@@ -199,3 +199,23 @@ test('a pass and finds that span many pages are restored whole', async () => {
   expect(await target.countRows('track_points')).toBeGreaterThan(500);
   expect(await readUserData(target)).toEqual(await readUserData(source));
 });
+
+test('a land with imported timed and untimed GPX tracks is restored whole', async () => {
+  const source = await createTestApp();
+  const formatTrack = (isTimed: boolean) =>
+    `<trk><trkseg>${[1, 2, 3].map(index => `<trkpt lat="52.2000${2 * index}" lon="0.9">${isTimed ? `<time>2020-05-01T09:00:0${2 * index}Z</time>` : ''}</trkpt>`).join('')}</trkseg></trk>`;
+  source.device.storage.files.queuedPicks.push({
+    name: 'walks.gpx',
+    bytes: Buffer.from(
+      `<gpx version="1.1"><wpt lat="52.2" lon="0.9"/>${formatTrack(true)}${formatTrack(false)}</gpx>`,
+    ),
+  });
+  await (await source.exchange.pickGpxFile(source.landId))?.commitImport(1.5);
+  const target = await createEmptyApp();
+  await source.waitForIdle();
+
+  expect(await restoreBackup(target, await saveBackup(source))).toMatchObject({
+    addedCounts: { passes: 2, finds: 1 },
+  });
+  expect(await readUserData(target)).toEqual(await readUserData(source));
+});
