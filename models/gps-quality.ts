@@ -1,5 +1,8 @@
 import type { LocationFix } from '.';
-import { createPlausibilityFilter } from './plausibility-filter';
+import {
+  createPlausibilityFilter,
+  MAX_WALKING_SPEED_MPS,
+} from './plausibility-filter';
 import { getDistanceM } from './track-distance';
 import { hasUsableAccuracy } from './track-filter';
 
@@ -41,13 +44,29 @@ export const getCurrentFix = (
     ? latestFix
     : null;
 
-/** The detector takes each fix in turn. An outlier is a jump that its accuracy does not explain. */
+const isReportedMotion = (from: LocationFix, to: LocationFix): boolean => {
+  const speedMps = to.speedMps ?? 0;
+  const elapsedS = (to.timestampMs - from.timestampMs) / 1000;
+  return (
+    speedMps > MAX_WALKING_SPEED_MPS &&
+    getDistanceM(from, to) <= speedMps * elapsedS + to.accuracyM
+  );
+};
+
+/** The detector takes each fix in turn. An outlier is a jump that neither its accuracy nor its speed explains. */
 export const createOutlierDetector = (): ((fix: LocationFix) => boolean) => {
   const filter = createPlausibilityFilter<LocationFix>();
+  let previousFix: LocationFix | null = null;
   return fix => {
-    if (!hasUsableAccuracy(fix) || filter.addFix(fix).length > 0) {
+    if (!hasUsableAccuracy(fix)) {
       return false;
     }
-    return getDistanceM(filter.getReferenceFix() ?? fix, fix) > fix.accuracyM;
+    const isMoving = previousFix !== null && isReportedMotion(previousFix, fix);
+    previousFix = fix;
+    return (
+      filter.addFix(fix).length === 0 &&
+      !isMoving &&
+      getDistanceM(filter.getReferenceFix() ?? fix, fix) > fix.accuracyM
+    );
   };
 };

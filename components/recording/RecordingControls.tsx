@@ -66,15 +66,15 @@ export const RecordingControls = ({
     state => state.activeRecording?.eventId === event.id,
   );
   const startRecording = useStartRecording(event, onRecordingStart);
-  const offerDriveTrim = useDriveOffer(event.id);
+  const offerDriveTrim = useSingleFlight(useDriveOffer(event.id));
   const hasOpenPass = event.passes.some(pass => pass.endedAt === null);
 
   const openSummary = (): void =>
     navigation.navigate('EventSummary', { eventId: event.id });
-  const stopEvent = useSingleFlight(async () => {
+  const stopEvent = async (): Promise<void> => {
     await recording.stopEvent(event.id);
     await offerDriveTrim();
-  });
+  };
   const finishEvent = useSingleFlight(async () => {
     const isConfirmed = await showDialog({
       title: t('recording.finishTitle'),
@@ -114,7 +114,7 @@ export const RecordingControls = ({
         <CommandButton
           label={t('recording.pause')}
           icon={PauseIcon}
-          widthRatio={1.05}
+          widthRatio={1}
           isPrimary={isRecording}
           disabled={!isRecording}
           onPress={() => recording.pauseEvent(event.id)}
@@ -126,13 +126,13 @@ export const RecordingControls = ({
           disabled={!isRecording && !isStarting && !hasOpenPass}
           onPress={stopEvent}
         />
-        <CommandButton {...finalCommand} widthRatio={1.6} />
+        <CommandButton {...finalCommand} widthRatio={1.7} />
       </View>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  commands: { flexDirection: 'row', gap: 6 },
+  commands: { flexDirection: 'row', gap: 5 },
   hint: { marginVertical: -4 },
 });

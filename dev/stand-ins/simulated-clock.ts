@@ -11,21 +11,21 @@ const HOUR_MS = 3_600_000;
 export const createSimulatedClock = (): Clock => {
   let offsetMs = Number(localStorage.getItem(OFFSET_STORAGE_KEY));
   let realMs = Date.now();
+  let speed = 1;
   let isFrozen = false;
 
   const advanceTime = (): void => {
     const elapsedMs = Date.now() - realMs;
-    const { playbackSpeed } = controlStore.getState();
     realMs += elapsedMs;
-    if (
-      playbackSpeed > 1 &&
-      elapsedMs > 0 &&
-      (recorderStore.getState().isRecording || isWalkerMoving())
-    ) {
-      offsetMs += elapsedMs * (playbackSpeed - 1);
+    if (speed > 1 && elapsedMs > 0) {
+      offsetMs += elapsedMs * (speed - 1);
       localStorage.setItem(OFFSET_STORAGE_KEY, String(offsetMs));
     }
+    const isPlaying = recorderStore.getState().isRecording || isWalkerMoving();
+    speed = isPlaying ? controlStore.getState().playbackSpeed : 1;
   };
+  controlStore.subscribe(advanceTime);
+  recorderStore.subscribe(advanceTime);
 
   return {
     getTimeMs: () => {

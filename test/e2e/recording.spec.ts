@@ -16,6 +16,44 @@ test('with an empty database and default controls, Record grows a footprint', as
   expect(await preview.readMetric('Distance')).toBeGreaterThan(4);
 });
 
+test('the commands keep their positions, and the app says when it records nothing', async ({
+  page,
+  preview,
+}) => {
+  const readCommandBoxes = () =>
+    Promise.all(
+      ['Record', 'Pause', 'Stop', 'Finish event'].map(name =>
+        preview.getButton(name).boundingBox(),
+      ),
+    );
+  await preview.createLand();
+  await preview.createEvent();
+  await preview.setControl('Background', 'denied');
+  await preview.setControl('GPS error', '2 m');
+  await preview.setControl('Playback speed', '100');
+  const plannedBoxes = await readCommandBoxes();
+  await preview.pressButton('Record');
+  await expect(page.getByText(/^Recording only while/)).toBeVisible();
+  expect(await readCommandBoxes()).toEqual(plannedBoxes);
+
+  await preview.setControl('Signal', 'none');
+  await expect(page.getByRole('alert')).toContainText('not recorded: no GPS');
+  await preview.setControl('Playback speed', '20');
+  await preview.setControl('Signal', 'good');
+  for (const [speedMps, expectedTitle] of [
+    ['3.4', 'Too fast to record'],
+    ['14', 'In a vehicle: not mapping'],
+  ]) {
+    await preview.setControl('Speed (m/s)', speedMps);
+    await expect(preview.getText(expectedTitle)).toBeVisible();
+  }
+  await preview.setControl('Walks', 'never');
+  await expect(preview.getText('Waiting after a drive')).toBeVisible();
+  await preview.pressButton('Pause');
+  await expect(preview.getText('Record resumes pass 1')).toBeVisible();
+  expect(await readCommandBoxes()).toEqual(plannedBoxes);
+});
+
 test('a reload in mid-recording leaves the event paused with every point', async ({
   page,
   preview,

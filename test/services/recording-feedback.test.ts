@@ -156,6 +156,8 @@ describe('the fix that may position a find', () => {
   test.each([
     [{ accuracyM: 25, ageMs: 4999 }, true, 'good'],
     [{ jumpM: 3.5 }, true, 'good'],
+    [{ jumpM: 14, speedMps: 14 }, true, 'good'],
+    [{ jumpM: 80, speedMps: 14 }, false, 'good'],
     [{ jumpM: 80 }, false, 'good'],
     [{ delayMs: 30_000 }, false, 'good'],
     [{ ageMs: 5000 }, false, 'good'],
@@ -170,6 +172,7 @@ describe('the fix that may position a find', () => {
       const {
         accuracyM = 4,
         jumpM = 0,
+        speedMps = 0,
         delayMs = 0,
         ageMs = 0,
         clockOffsetMs = 0,
@@ -180,6 +183,7 @@ describe('the fix that may position a find', () => {
       await app.device.walkLine([0, 0], [5, 0]);
       const fix = createFix([5, jumpM], clock.getTimeMs() + 1000, {
         accuracyM,
+        speedMps,
       });
       clock.advanceTime(1000 + delayMs);
       location.emitFix(fix);

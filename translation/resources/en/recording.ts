@@ -49,7 +49,7 @@ export const recordingTexts = {
     driveMessage:
       'The time since then won’t count. You can undo this with Trim.',
     driveAndWalkMessage:
-      'This also leaves out the {{distance}} recorded after that, so keep the whole pass if you drove on to search elsewhere. You can undo this with Trim.',
+      'The {{distance}} recorded after the drive would be left out too. Keep the whole pass if you drove on to search elsewhere. You can undo this with Trim.',
     driveConfirm: 'End pass there',
     driveDismiss: 'Keep whole pass',
     driveFailed: 'Couldn’t end the pass there',
