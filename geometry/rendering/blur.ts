@@ -16,7 +16,28 @@ const MIN_VISIBLE_SHARE = 0.15;
 /** A lone track is drawn with as much color as a solid line of this width. */
 const LONE_TRACK_WIDTH_DP = 0.9;
 const MAX_LONE_TRACK_CELL_COUNT = 3;
-const TOLERANCE_CELL_RATIO = 0.25;
+const TOLERANCE_DP = 0.5;
+const MAX_TOLERANCE_CELL_RATIO = 0.38;
+
+/** Averages each cell with its occupied neighbors, so that lanes and cells form no moiré pattern. */
+function* smoothGrid(grid: CoverageGrid): Computation<CoverageGrid> {
+  const { width, shares, occupiedIndexes } = grid;
+  const smoothedShares = new Float32Array(shares.length);
+  yield* mapInSteps(
+    occupiedIndexes,
+    () => 1,
+    index => {
+      const share = shares[index];
+      const neighborSum =
+        (shares[index - 1] || share) +
+        (shares[index + 1] || share) +
+        (shares[index - width] || share) +
+        (shares[index + width] || share);
+      smoothedShares[index] = (2 * share + neighborSum) / 6;
+    },
+  );
+  return { ...grid, shares: smoothedShares };
+}
 
 /** Raises the share of cells in narrow strips, which would be too faint to see. */
 function* widenLoneTracks(
@@ -54,6 +75,7 @@ function* widenLoneTracks(
 /** Marching squares around the cells at `indexes`, whose shares reach `threshold`. */
 const traceCells = (
   { origin, cellSize, width, height, shares }: CoverageGrid,
+  measuredShares: Float32Array,
   indexes: number[],
   threshold: number,
 ): Computation<Ring[]> => {
@@ -64,7 +86,11 @@ const traceCells = (
     // Ground ends sooner in an edge cell that is emptier than the next cell inward.
     const offset =
       shares[outer] === 0
-        ? clamp(share / shares[2 * inner - outer] - 0.5, -0.25, 0.5)
+        ? clamp(
+            measuredShares[inner] / measuredShares[2 * inner - outer] - 0.5,
+            -0.25,
+            0.5,
+          )
         : (share - threshold) / (share - shares[outer]);
     const isHorizontal = Math.abs(outer - inner) === 1;
     const signedOffset = outer > inner ? offset : -offset;
@@ -77,17 +103,22 @@ const traceCells = (
   });
 };
 
-/** The ground's extent as up to three nested contours, in ascending share. Modifies `grid`. */
+/** The ground's extent as up to three nested contours, in ascending share. */
 export function* buildBlur(
-  grid: CoverageGrid | null,
+  measuredGrid: CoverageGrid | null,
   unitsPerDp: number,
 ): Computation<Contour[]> {
-  if (!grid) {
+  if (!measuredGrid) {
     return [];
   }
+  const grid = yield* smoothGrid(measuredGrid);
   const { origin, cellSize, shares, occupiedIndexes } = grid;
   const meanCellSize = cellSize * Math.sqrt(getXScale(origin.y));
   yield* widenLoneTracks(grid, meanCellSize / unitsPerDp);
+  const tolerance = Math.min(
+    TOLERANCE_DP * unitsPerDp,
+    MAX_TOLERANCE_CELL_RATIO * meanCellSize,
+  );
   const contours: Contour[] = [];
   for (const [bandIndex, threshold] of BAND_THRESHOLDS.entries()) {
     const nextThreshold = BAND_THRESHOLDS[bandIndex + 1] ?? Infinity;
@@ -100,9 +131,9 @@ export function* buildBlur(
           meanBy(bandIndexes, index => shares[index]),
         ),
         rings: yield* simplifyRings(
-          yield* traceCells(grid, indexes, threshold),
+          yield* traceCells(grid, measuredGrid.shares, indexes, threshold),
           getBoundingRect([]),
-          () => TOLERANCE_CELL_RATIO * meanCellSize,
+          () => tolerance,
         ),
       });
     }

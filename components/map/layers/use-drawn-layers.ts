@@ -28,8 +28,6 @@ export const useDrawnLayers = (
   useLayoutEffect(() => drawing.dispose, [drawing]);
   useLayoutEffect(() => drawing.setLayers(layers), [drawing, layers]);
   useLayoutEffect(() => drawing.setViewport(viewport), [drawing, viewport]);
-  return toDrawnLayers(
-    layers,
-    useSyncExternalStore(drawing.subscribe, drawing.getShapes),
-  );
+  const shapes = useSyncExternalStore(drawing.subscribe, drawing.getShapes);
+  return useMemo(() => toDrawnLayers(layers, shapes), [layers, shapes]);
 };
