@@ -82,8 +82,6 @@ export const GridShapesView = ({
   const height = layout.height + 2 * MARGIN_DP;
   const center = toScreenPoint(rasterCamera.center, camera, layout);
   const transform = [
-    // Leaves a flat view as it is, and gives it a compositor layer.
-    { perspective: 1000 },
     { translateX: center.x - layout.width / 2 },
     { translateY: center.y - layout.height / 2 },
     { rotate: `${rasterCamera.headingDeg - camera.headingDeg}deg` },
@@ -107,5 +105,7 @@ const styles = StyleSheet.create({
     top: -MARGIN_DP,
     left: -MARGIN_DP,
     pointerEvents: 'none',
+    // Gives the view a compositor layer.
+    backfaceVisibility: 'hidden',
   },
 });
