@@ -15,7 +15,7 @@ import { createGridGestures } from './grid-gesture';
 import type { GridGestureEvent } from './grid-gesture';
 import { GridLines } from './GridLines';
 import { GridMarkers } from './GridMarkers';
-import { GridShapes } from './GridShapes';
+import { GridShapesView } from './GridShapesView';
 
 type Props = Omit<MapSurfaceProps, 'onReady'> & {
   /** SVG content beneath the grid, north-up, with the camera's centre at (0, 0). */
@@ -92,7 +92,6 @@ export const GridMap = ({
                   camera={camera}
                   radiusDp={Math.ceil(Math.hypot(layout.width, layout.height))}
                 />
-                <GridShapes camera={camera} layers={overlays.layers} />
               </G>
               {positionPoint && (
                 <Circle
@@ -106,6 +105,11 @@ export const GridMap = ({
                 />
               )}
             </Svg>
+            <GridShapesView
+              camera={camera}
+              layout={layout}
+              layers={overlays.layers}
+            />
           </View>
         </GestureDetector>
         <GridMarkers
