@@ -26,6 +26,7 @@ export const RecordingNotices = ({
 }: Props): ReactElement | null => {
   const { store } = useServices().recording;
   const interruption = useStore(store, state => state.interruption);
+  const isRecording = useStore(store, state => state.activeRecording !== null);
   const interruptionNotice = useInterruptionNotice(interruption, openEventId);
   const accessNotice = useAccessNotice();
   const isOwnInterruption = interruption?.eventId === openEventId;
@@ -37,10 +38,11 @@ export const RecordingNotices = ({
     // "Saved up to" is true during a write error only if no point awaits its write.
     interruption?.isRestored && accessOrInterruptionNotice,
     useWriteErrorNotice(),
-    accessOrInterruptionNotice,
+    !isRecording && accessOrInterruptionNotice,
     useMissedTimeNotice(),
     useAfterDriveNotice(openEventId),
     useForegroundOnlyNotice(openEventId),
+    interruptionNotice,
   ]).at(0);
   return notice ? <Banner {...notice} style={bannerStyle} /> : null;
 };

@@ -36,8 +36,10 @@ export const loadInterruptionStore = async (
     'interruption',
     storedInterruptionSchema,
   );
-  const recordedPassIds = new Set<string>();
-  eventStore.newPoints.subscribe(([{ passId }]) => recordedPassIds.add(passId));
+  let hasRecordedPoints = false;
+  eventStore.newPoints.subscribe(() => {
+    hasRecordedPoints = true;
+  });
   const restoredEventId = storedValue.getValue()?.eventId;
   if (restoredEventId) {
     await eventStore.loadEvent(restoredEventId);
@@ -71,7 +73,7 @@ export const loadInterruptionStore = async (
         ...fields,
         eventName: event.name,
         landId: event.landId,
-        isRestored: !recordedPassIds.has(passId),
+        isRestored: !hasRecordedPoints,
       };
     },
     clearInterruption,

@@ -32,7 +32,7 @@ export type Interruption = {
   landId: string;
   /** Null if the pass has no point. */
   lastPointAt: Timestamp | null;
-  /** True if an earlier process recorded the pass, so that none of its points awaits a write. */
+  /** True until this process records a point, so while no point can await a write. */
   isRestored: boolean;
 };
 

@@ -42,7 +42,7 @@ test('the commands keep their positions, and the app says when it records nothin
   await preview.setControl('Signal', 'good');
   for (const [speedMps, expectedTitle] of [
     ['3.4', 'Too fast to record'],
-    ['14', 'In a vehicle: not mapping'],
+    ['14', 'In a vehicle'],
   ]) {
     await preview.setControl('Speed (m/s)', speedMps);
     await expect(preview.getText(expectedTitle)).toBeVisible();

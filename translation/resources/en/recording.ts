@@ -77,7 +77,7 @@ export const recordingTexts = {
     useCurrentPosition: 'Use current position',
     weak: 'Signal too weak to record',
     'too-fast': 'Too fast to record',
-    driving: 'In a vehicle: not mapping',
+    driving: 'In a vehicle',
     'after-drive': 'Waiting after a drive',
     unavailable: 'No GPS',
     denied:
