@@ -25,8 +25,6 @@ export type IndexedTrack = {
 export type SplitTrack = {
   keptLines: Coordinate[][];
   trimmedLines: Coordinate[][];
-  /** The first and the last kept point; null if none is kept. */
-  endpoints: Record<TrimEdge, Coordinate> | null;
   keptDistanceM: number;
 };
 
@@ -96,7 +94,6 @@ export const splitTrack = (
     return {
       keptLines: [],
       trimmedLines: sliceLines(track, 0, coordinates.length),
-      endpoints: null,
       keptDistanceM: 0,
     };
   }
@@ -106,7 +103,6 @@ export const splitTrack = (
       ...sliceLines(track, 0, firstIndex + 1),
       ...sliceLines(track, lastIndex, coordinates.length),
     ],
-    endpoints: { start: coordinates[firstIndex], end: coordinates[lastIndex] },
     keptDistanceM: distancesM[lastIndex] - distancesM[firstIndex],
   };
 };

@@ -28,21 +28,18 @@ type Props = {
   markers: FindMarker[];
 };
 
-/** The kept points, with each trimmed line that is not too distant. */
+/** The kept lines, with each trimmed line that is not too distant. */
 const getTrimBounds = ({
   keptLines,
   trimmedLines,
-  endpoints,
 }: SplitTrack): Bounds | null => {
   const trimmedBounds = compact(trimmedLines.map(getCoordinateBounds));
-  if (!endpoints) {
+  if (keptLines.length === 0) {
     return trimmedBounds.length === 0
       ? null
       : trimmedBounds.reduce(unionBounds);
   }
-  const frame = compact(
-    [...keptLines, Object.values(endpoints)].map(getCoordinateBounds),
-  ).reduce(unionBounds);
+  const frame = compact(keptLines.map(getCoordinateBounds)).reduce(unionBounds);
   return trimmedBounds
     .map(bounds => extendFrame(frame, bounds))
     .reduce(unionBounds, frame);
@@ -51,7 +48,7 @@ const getTrimBounds = ({
 export const TrimMap = memo(({ split, origin, activeEdge, markers }: Props) => {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { keptLines, trimmedLines, endpoints } = split;
+  const { keptLines, trimmedLines } = split;
   const [bounds, setBounds] = useState(() => getTrimBounds(split));
   useEffect(() => {
     const timeoutId = setTimeout(
@@ -86,7 +83,9 @@ export const TrimMap = memo(({ split, origin, activeEdge, markers }: Props) => {
       ]}
       dotMarkers={markers}
       hasFitButton
-      pin={endpoints?.[activeEdge]}
+      pin={
+        activeEdge === 'start' ? keptLines[0]?.[0] : keptLines.at(-1)?.at(-1)
+      }
       pinLabel={t(`trim.${activeEdge}.label`)}
       style={styles.map}
     />
