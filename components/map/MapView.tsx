@@ -60,7 +60,12 @@ export const MapView = ({
           <>
             {props.buttons}
             {props.hasFitButton && (
-              <FitButton onPress={() => setFitPressCount(fitPressCount + 1)} />
+              <FitButton
+                onPress={() => {
+                  props.onFollowEnd?.();
+                  setFitPressCount(fitPressCount + 1);
+                }}
+              />
             )}
           </>
         }
