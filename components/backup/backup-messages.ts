@@ -83,6 +83,7 @@ export const describePickedBackup = (
 
 export const describeRestoreResult = ({
   addedCounts,
+  divergedPassCount,
   missingPhotoCount,
   excessPhotoCount,
   duplicateNumberCount,
@@ -101,6 +102,8 @@ export const describeRestoreResult = ({
     message:
       joinParagraphs(
         changes,
+        divergedPassCount > 0 &&
+          i18n.t('restore.divergedPasses', { count: divergedPassCount }),
         missingPhotoCount > 0 &&
           i18n.t('restore.missingPhotos', { count: missingPhotoCount }),
         excessPhotoCount > 0 &&

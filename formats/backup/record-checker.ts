@@ -1,7 +1,12 @@
 import { findKey } from 'es-toolkit/object';
 import { BackupError } from './backup-error';
 import { createZeroCounts, RECORDS_FILE_NAME } from './version-1';
-import type { BackupRecord, RecordCounts, RecordType } from './version-1';
+import type {
+  BackupRecord,
+  PointRow,
+  RecordCounts,
+  RecordType,
+} from './version-1';
 
 /** The types that may directly precede each type. A land may follow any. */
 const PREDECESSORS: Partial<Record<RecordType, (RecordType | null)[]>> = {
@@ -16,13 +21,13 @@ type RecordChecker = {
   checkRecord: (record: BackupRecord, lineNumber: number) => void;
   counts: RecordCounts;
   /** Omits a pass without points. */
-  lastSequenceByPassId: Map<string, number>;
+  lastRowByPassId: Map<string, PointRow>;
 };
 
 /** Checks the rules that span fields and records, which the schema of one field cannot. */
 export const createRecordChecker = (): RecordChecker => {
   const counts = createZeroCounts();
-  const lastSequenceByPassId = new Map<string, number>();
+  const lastRowByPassId = new Map<string, PointRow>();
   const usedKeys = new Set<string>();
   let previousType: RecordType | null = null;
   let passId = '';
@@ -30,9 +35,10 @@ export const createRecordChecker = (): RecordChecker => {
   const addUniqueKey = (namespace: string, key: string): boolean =>
     usedKeys.size < usedKeys.add(`${namespace} ${key}`).size;
 
-  const addNextSequence = (sequence: number): boolean => {
-    const lastSequence = lastSequenceByPassId.get(passId) ?? sequence - 1;
-    lastSequenceByPassId.set(passId, sequence);
+  const addNextRow = (row: PointRow): boolean => {
+    const [, sequence] = row;
+    const [, lastSequence = sequence - 1] = lastRowByPassId.get(passId) ?? [];
+    lastRowByPassId.set(passId, row);
     return sequence === lastSequence + 1;
   };
 
@@ -65,9 +71,7 @@ export const createRecordChecker = (): RecordChecker => {
         };
       case 'points':
         counts.points += value.length;
-        return {
-          sequence: value.every(([, sequence]) => addNextSequence(sequence)),
-        };
+        return { sequence: value.every(addNextRow) };
       case 'find':
         counts.finds += 1;
         counts.photos += value.photos.length;
@@ -84,7 +88,7 @@ export const createRecordChecker = (): RecordChecker => {
 
   return {
     counts,
-    lastSequenceByPassId,
+    lastRowByPassId,
     checkRecord: (record, lineNumber) => {
       const validity = {
         parent: PREDECESSORS[record.type]?.includes(previousType) ?? true,

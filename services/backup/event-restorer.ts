@@ -39,10 +39,9 @@ export const createEventRestorer = async (
   ): Promise<StagedPass | null> => {
     const { status, passes } = await eventStore.requireEvent(eventId);
     const storedPass = passes.find(({ id }) => id === pass.id);
-    if (
-      !storedPass ||
-      (status === 'recording' && storedPass.endedAt === null)
-    ) {
+    const [lastBackupId, lastBackupSequence] =
+      backup.lastRowByPassId.get(pass.id) ?? [];
+    if (!storedPass || lastBackupSequence === undefined) {
       return null;
     }
     const { firstSequence, pointCount } = await readPointRange(
@@ -52,20 +51,24 @@ export const createEventRestorer = async (
       null,
     );
     const lastSequence = firstSequence + pointCount - 1;
-    if ((backup.lastSequenceByPassId.get(pass.id) ?? 0) <= lastSequence) {
-      return null;
-    }
-    const [lastPoint] = await eventStore.readPoints(pass.id, {
-      firstSequence: lastSequence,
+    const [storedPoint] = await eventStore.readPoints(pass.id, {
+      firstSequence: Math.min(lastSequence, lastBackupSequence),
       pointCount: 1,
     });
+    if (
+      lastBackupSequence <= lastSequence ||
+      (status === 'recording' && storedPass.endedAt === null)
+    ) {
+      result.divergedPassCount += Number(storedPoint?.id !== lastBackupId);
+      return null;
+    }
     return {
       pass: {
         ...(storedPass.endedAt === null ? pass : closePausedPass(pass)),
         eventId,
         trim: storedPass.trim ?? pass.trim,
       },
-      unmatchedPointId: lastPoint?.id ?? null,
+      unmatchedPointId: storedPoint?.id ?? null,
     };
   };
 
@@ -111,6 +114,7 @@ export const createEventRestorer = async (
       const passes = stagedPasses
         .filter(({ unmatchedPointId }) => unmatchedPointId === null)
         .map(({ pass }) => pass);
+      result.divergedPassCount += stagedPasses.length - passes.length;
       if (events.length + passes.length > 0) {
         await session.addEntities({ events, passes });
         result.addedCounts.events += events.length;

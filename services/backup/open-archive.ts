@@ -8,7 +8,7 @@ import {
   MANIFEST_FILE_NAME,
   RECORDS_FILE_NAME,
 } from '../../formats/backup/version-1';
-import type { Manifest } from '../../formats/backup/version-1';
+import type { Manifest, PointRow } from '../../formats/backup/version-1';
 import { isStorageFullError } from '../errors';
 import { readBytes } from '../files/binary-files';
 import { throwIfAborted } from '../files/cancellation';
@@ -38,7 +38,7 @@ export type OpenBackup = {
   /** The files of `directory`. */
   fileNames: Set<string>;
   missingPhotoCount: number;
-  lastSequenceByPassId: Map<string, number>;
+  lastRowByPassId: Map<string, PointRow>;
 };
 
 const isZipPrefix = async (
@@ -145,7 +145,7 @@ export const openArchive = async (
     throw new BackupError({ code: 'truncated' }, `no ${RECORDS_FILE_NAME}`);
   }
 
-  const { checkRecord, counts, lastSequenceByPassId } = createRecordChecker();
+  const { checkRecord, counts, lastRowByPassId } = createRecordChecker();
   let missingPhotoCount = 0;
   await readRecords(
     files.fileSystem,
@@ -171,6 +171,6 @@ export const openArchive = async (
     manifest,
     fileNames,
     missingPhotoCount,
-    lastSequenceByPassId,
+    lastRowByPassId,
   };
 };

@@ -107,6 +107,7 @@ export const restoreRecords = async (
       finds: 0,
       photos: 0,
     },
+    divergedPassCount: 0,
     missingPhotoCount: 0,
     excessPhotoCount: 0,
   };

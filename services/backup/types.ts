@@ -21,6 +21,8 @@ export type RestoreOptions = TaskOptions & {
 export type RestoredRecords = {
   /** `passes` includes those that only gained points. `boundaries` omits those of added lands. */
   addedCounts: Omit<RecordCounts, 'points'> & { boundaries: number };
+  /** Passes that were left out because the phone has another continuation of them. */
+  divergedPassCount: number;
   /** Photos whose file neither the backup nor the phone has. */
   missingPhotoCount: number;
   /** Photos of finds that already have the maximum. */

@@ -53,7 +53,7 @@ export type Archiver = {
 };
 
 /** `sizeBytes` is null if the document provider does not report it. */
-export type PickedFile = { name: string; sizeBytes: number | null };
+type PickedFile = { name: string; sizeBytes: number | null };
 
 export type SharedContent = {
   /** Files in `temporaryDirectory`. The recipient sees their base names. */

@@ -44,6 +44,10 @@ export const backupTexts = {
     redrawing: 'Covered ground can take a while to appear.',
     nothingAddedTitle: 'Nothing to add',
     nothingAdded: 'This phone already has everything in this backup.',
+    divergedPasses_one:
+      '1 pass was continued differently on this phone, and stays as it is here.',
+    divergedPasses_other:
+      '{{count, number}} passes were continued differently on this phone, and stay as they are here.',
     missingPhotos_one:
       '1 photo is missing from the file, and can’t be restored.',
     missingPhotos_other:
