@@ -3,7 +3,7 @@ import type { AppStateStatus } from 'react-native';
 import type { AppStateSource } from '../services/dependencies';
 import { skipRepeatedValues } from './skip-repeated-values';
 
-// iOS is `inactive` under a permission prompt, Control Centre or the app switcher. The app is
+// iOS is `inactive` under a permission prompt, Control Center or the app switcher. The app is
 // still on screen then, and a foreground-only recording must continue.
 const isInForeground = (status: AppStateStatus): boolean =>
   status !== 'background';

@@ -23,7 +23,7 @@ import { CommandButton } from './CommandButton';
 import { useDriveOffer } from './use-drive-offer';
 import { useStartRecording } from './use-start-recording';
 
-/** Says whether Record resumes a pass or starts one; a long pause changes the answer. */
+/** Says whether Record resumes a pass or starts one, which depends on the length of the pause. */
 const RecordHint = ({
   passes,
   isStarting,

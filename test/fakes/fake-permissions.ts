@@ -14,7 +14,7 @@ export const createFakePermissions = () => {
     /** What a check reports. */
     location: createGrants(),
     /** What the user chooses when a `requestable` permission is requested. */
-    answers: createGrants(),
+    responses: createGrants(),
     photoSources: { camera: true, library: true },
     requestCounts: { foreground: 0, background: 0 },
     notificationRequestCount: 0,
@@ -23,17 +23,17 @@ export const createFakePermissions = () => {
   };
 
   const requestLocation = (permission: keyof LocationPermissions) => {
-    const { location, answers } = controls;
+    const { location, responses } = controls;
     controls.requestCounts[permission] += 1;
-    const answer =
+    const response =
       location[permission] === 'requestable'
-        ? answers[permission]
+        ? responses[permission]
         : location[permission];
     // As on Android, a check after a denial reports `requestable` again.
-    if (answer !== 'denied') {
-      Object.assign(location, { [permission]: answer });
+    if (response !== 'denied') {
+      Object.assign(location, { [permission]: response });
     }
-    return { ...location, [permission]: answer };
+    return { ...location, [permission]: response };
   };
 
   const createClient = ({ guardCall }: FakeProcess): PermissionClient => ({

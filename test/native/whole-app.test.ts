@@ -11,12 +11,9 @@ const testingLibrary = require('@testing-library/react-native');
 const { createElement } = require('react');
 const { AppRegistry, Linking, Vibration } = require('react-native');
 const { App } = require('../../App');
-const {
-  enterText,
-  findButton,
-  pressButton,
-} = require('../support/app-harness');
+const harness = require('../support/app-harness');
 
+const { enterText, findButton } = harness;
 const { act, render, waitFor } = testingLibrary;
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');
@@ -32,7 +29,13 @@ const runInAct = action =>
   act(async () => {
     await action();
     await services.waitForIdle();
+    await phone.waitForDatabase();
   });
+
+const pressButton = async name => {
+  await harness.pressButton(name);
+  await act(phone.waitForDatabase);
+};
 
 const walkLine = (from, to) => runInAct(() => phone.walkLine(from, to));
 const setAppState = status => runInAct(() => phone.setAppState(status));
@@ -40,7 +43,6 @@ const setAppState = status => runInAct(() => phone.setAppState(status));
 const killApp = async () => {
   view.unmount();
   await setAppState('background');
-  await phone.waitForDatabase();
   phone.killProcess();
 };
 

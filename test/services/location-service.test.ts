@@ -49,12 +49,12 @@ describe('permissions', () => {
     ['foreground', 'requestForegroundAccess', 'access'],
     ['background', 'requestBackgroundAccess', 'backgroundAccess'],
   ] as const)(
-    'a %s refusal is remembered across launches',
+    'a %s denial is remembered across launches',
     async (permission, method, key) => {
       const { app, device, getLocationState } = await createAppWith({
         [permission]: 'requestable',
       });
-      device.permissions.answers[permission] = 'denied';
+      device.permissions.responses[permission] = 'denied';
       await Promise.all([app.location[method](), app.location[method]()]);
       await app.relaunchApp();
       await app.location[method]();
@@ -63,15 +63,15 @@ describe('permissions', () => {
     },
   );
 
-  test('an expired one-time grant is requested again, despite an earlier refusal', async () => {
+  test('an expired one-time grant is requested again, despite an earlier denial', async () => {
     const { app, device, getLocationState, changePermissions } =
       await createAppWith({ foreground: 'requestable' });
-    device.permissions.answers.foreground = 'denied';
+    device.permissions.responses.foreground = 'denied';
     await app.location.requestForegroundAccess();
     await changePermissions({ foreground: 'granted' });
     device.permissions.location.foreground = 'requestable';
     await app.relaunchApp();
-    device.permissions.answers.foreground = 'granted';
+    device.permissions.responses.foreground = 'granted';
     await app.location.requestForegroundAccess();
     expect(getLocationState().access).toBe('granted');
   });
