@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { FindMarker } from '../../models/find';
 import type { LandDetail } from '../../models/read-models';
 import { useServiceQuery } from '../app/queries';
+import { shareMarkers } from '../map/markers/share-markers';
 
 /** The data is null for a deleted land, and for a null `landId`. */
 export const useLand = (
@@ -12,6 +13,8 @@ export const useLand = (
   );
 
 export const useLandMarkers = (landId: string): UseQueryResult<FindMarker[]> =>
-  useServiceQuery(['land-markers', landId], ({ finds }) =>
-    finds.listLandMarkers(landId),
+  useServiceQuery(
+    ['land-markers', landId],
+    ({ finds }) => finds.listLandMarkers(landId),
+    { structuralSharing: shareMarkers },
   );
