@@ -4,26 +4,30 @@ import { getXScale } from './tile-grid';
 import type { GridPoint, GridRect } from './tile-grid';
 import type { Computation } from './types';
 
-/** The distance, in units of y, that a simplified path may pass from `point`. 0 retains it. */
-type ToleranceFunction<Point> = (point: Point) => number;
-
 /** Bounds the quadratic worst case of Douglas–Peucker, which parallel lanes approach. */
 const MAX_RUN_LENGTH = 200;
 const STEP_VERTEX_COUNT = 600;
 
 /**
- * Douglas–Peucker simplification. Unlike Turf's and Clipper's, it measures ground distance and
- * takes a tolerance per vertex, which keeps chunk borders fixed and thin strips uncrossed.
+ * Douglas–Peucker simplification within `tolerance` units of y. Unlike Turf's and Clipper's, it
+ * measures ground distance and retains the vertices on `border`, so that adjacent cells still meet.
  */
-export const simplifyPath = <Point extends GridPoint>(
-  points: Point[],
-  getTolerance: ToleranceFunction<Point>,
-): Point[] => {
+export const simplifyPath = (
+  points: GridPoint[],
+  border: GridRect | null,
+  tolerance: number,
+): GridPoint[] => {
   const xScale = getXScale(points[0].y);
-  const weights = points.map(point => {
-    const tolerance = getTolerance(point);
-    return 1 / (tolerance * tolerance);
-  });
+  const weight = 1 / (tolerance * tolerance);
+  const weights = points.map(({ x, y }) =>
+    border &&
+    (x === border.minX ||
+      x === border.maxX ||
+      y === border.minY ||
+      y === border.maxY)
+      ? Infinity
+      : weight,
+  );
   const simplified = [points[0]];
   const simplifyRange = (
     startIndex: number,
@@ -63,16 +67,12 @@ export const simplifyPath = <Point extends GridPoint>(
   return simplified;
 };
 
-/** Retains the vertices on the border of `rect`, and omits rings that collapse. */
-export function* simplifyRings<Point extends GridPoint>(
-  rings: Point[][],
-  { minX, minY, maxX, maxY }: GridRect,
-  getTolerance: ToleranceFunction<Point>,
+/** `simplifyPath` for each ring. Omits rings that collapse. */
+export function* simplifyRings(
+  rings: Ring[],
+  border: GridRect | null,
+  tolerance: number | (() => number),
 ): Computation<Ring[]> {
-  const getBorderTolerance = (point: Point): number =>
-    point.x === minX || point.x === maxX || point.y === minY || point.y === maxY
-      ? 0
-      : getTolerance(point);
   const simplifiedRings: Ring[] = [];
   let simplified: Ring = [];
   let ringIndex = 0;
@@ -82,7 +82,13 @@ export function* simplifyRings<Point extends GridPoint>(
     const run = ring.slice(startIndex, startIndex + MAX_RUN_LENGTH);
     startIndex = (startIndex + run.length) % ring.length;
     run.push(ring[startIndex]);
-    simplified = simplified.concat(simplifyPath(run, getBorderTolerance));
+    simplified = simplified.concat(
+      simplifyPath(
+        run,
+        border,
+        typeof tolerance === 'number' ? tolerance : tolerance(),
+      ),
+    );
     simplified.pop();
     if (startIndex === 0) {
       if (getRingArea(simplified) * getRingArea(ring) > 0) {

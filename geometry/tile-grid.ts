@@ -40,12 +40,9 @@ export const toCoordinate = ({ x, y }: GridPoint): Coordinate => ({
 });
 
 /** The x of consecutive points is continuous across the antimeridian. */
-export const toGridPath = (
-  coordinates: Coordinate[],
-  referenceLng: number = coordinates[0].lng,
-): GridPoint[] =>
+export const toGridPath = (coordinates: Coordinate[]): GridPoint[] =>
   coordinates.map(({ lat, lng }) =>
-    toGridPoint(unwrapLongitude(lng, referenceLng), lat),
+    toGridPoint(unwrapLongitude(lng, coordinates[0].lng), lat),
   );
 
 /** The multiple of `WORLD_SIZE` that brings `x` nearest to `referenceX`. */

@@ -10,10 +10,11 @@ import { createLayout, getTilePolygons } from './drawing';
 
 export type Screen = { camera: MapCamera; layout: MapLayout };
 
-/** The ground that a layer must show. */
 export type Ground = {
+  /** The ground that a layer must show. */
   polygons: RenderPolygon[];
-  subtracted?: RenderPolygon[];
+  /** The ground of a layer above it. What is drawn there counts only in `underlaidPercent`. */
+  upperPolygons?: RenderPolygon[];
 };
 
 /** A percentage of too few pixels to be meaningful is undefined. */
@@ -25,6 +26,8 @@ export type DrawingError = {
   coverageErrorPoints?: number;
   /** Pixels darker than fully covered ground, relative to the covered ones. */
   overdrawnPercent?: number;
+  /** Of the pixels of `upperPolygons`, those that this layer paints too. */
+  underlaidPercent?: number;
 };
 
 const PIXELS_PER_DP = 2;
@@ -74,14 +77,14 @@ const toPercent = (count: number, total: number): number | undefined =>
 /** Rasterizes `chunks` one polygon over another, as a native map does, and compares with `ground`. */
 export const measureDrawingError = (
   chunks: RenderChunk[],
-  { polygons, subtracted = [] }: Ground,
+  { polygons, upperPolygons = [] }: Ground,
   screen: Screen,
 ): DrawingError => {
   const width = screen.layout.width * PIXELS_PER_DP;
   const height = screen.layout.height * PIXELS_PER_DP;
   const ground = new Uint8Array(width * height);
   scanPolygons(polygons, screen, (start, end) => ground.fill(1, start, end));
-  scanPolygons(subtracted, screen, (start, end) => ground.fill(0, start, end));
+  const upperGround = new Uint8Array(width * height);
   const alphas = new Float32Array(width * height);
   for (const chunk of chunks) {
     const alpha = getBandAlpha(LAYER_ALPHA, chunk.band);
@@ -100,11 +103,23 @@ export const measureDrawingError = (
     overdrawn: 0,
     occupied: 0,
     error: 0,
+    upper: 0,
+    underlaid: 0,
   };
+  scanPolygons(upperPolygons, screen, (start, end) => {
+    total.upper += end - start;
+    for (let index = start; index < end; index++) {
+      total.underlaid += alphas[index] / LAYER_ALPHA;
+    }
+    ground.fill(0, start, end);
+    upperGround.fill(1, start, end);
+    alphas.fill(0, start, end);
+  });
   const addSquare = (left: number, top: number): void => {
     const right = Math.min(width, left + SQUARE_SIZE_PX);
     const bottom = Math.min(height, top + SQUARE_SIZE_PX);
     let groundCount = 0;
+    let upperCount = 0;
     let paintedGapCount = 0;
     let drawnCount = 0;
     for (let row = top; row < bottom; row++) {
@@ -116,12 +131,13 @@ export const measureDrawingError = (
         const drawn = alphas[index] / LAYER_ALPHA;
         drawnCount += drawn;
         groundCount += ground[index];
+        upperCount += upperGround[index];
         paintedGapCount += ground[index] ? 0 : drawn;
         total.overdrawn += drawn > 1.01 ? 1 : 0;
       }
     }
     const pixelCount = (right - left) * (bottom - top);
-    total.gap += groundCount > 0 ? pixelCount - groundCount : 0;
+    total.gap += groundCount > 0 ? pixelCount - groundCount - upperCount : 0;
     total.paintedGap += paintedGapCount;
     total.ground += groundCount;
     total.blank += Math.max(0, groundCount - drawnCount + paintedGapCount);
@@ -138,6 +154,7 @@ export const measureDrawingError = (
     blankGroundPercent: toPercent(total.blank, total.ground),
     coverageErrorPoints: toPercent(total.error, total.occupied),
     overdrawnPercent: toPercent(total.overdrawn, total.ground),
+    underlaidPercent: toPercent(total.underlaid, total.upper),
   };
 };
 

@@ -8,23 +8,20 @@ import {
   parseRings,
   toMultiPolygon,
 } from '../multi-polygon';
-import { coversRect, unionRegions } from './ring-union';
+import { coversRect, overlayRings, unionRegions } from './ring-union';
 import {
   countClosedVertices,
   fillSmallestHoles,
   getRingArea,
-  mapRings,
   sumRingAreas,
   translateRings,
 } from '../rings';
 import type { Ring } from '../rings';
 import {
-  getBoundingRect,
   getCellRect,
   getTileKey,
   getWrapOffset,
   indexTiles,
-  intersectsRect,
 } from '../tile-grid';
 import type {
   Computation,
@@ -110,21 +107,9 @@ function* mergeIntoTile(
     addedRegions.length === 1
       ? addedRegions[0]
       : yield* unionRegions(addedRegions, tileRect);
-  // Rings away from the added ones, which are most of a tile's holes, bypass Clipper.
-  const addedRects = yield* mapRings(
-    addedRings.filter(ring => getRingArea(ring) > 0),
-    getBoundingRect,
-  );
-  const affectedRings: Ring[] = [];
-  const unaffectedRings: Ring[] = [];
-  yield* mapRings(existingRings, ring => {
-    const rect = getBoundingRect(ring);
-    const isAffected = addedRects.some(added => intersectsRect(added, rect));
-    (isAffected ? affectedRings : unaffectedRings).push(ring);
-  });
-  const union = yield* unionRegions([affectedRings, addedRings], tileRect);
-  return sumRingAreas(union) > sumRingAreas(affectedRings)
-    ? yield* createTile(tileIndex, unaffectedRings.concat(union))
+  const union = yield* overlayRings(existingRings, addedRings, tileRect);
+  return sumRingAreas(union) > sumRingAreas(existingRings)
+    ? yield* createTile(tileIndex, union)
     : null;
 }
 
@@ -176,9 +161,15 @@ export function* unionTiles(
     }
     regions.push(rings);
   }
+  const rect = getCellRect(tiles[0]);
+  const [largest, ...others] = regions.sort(
+    (first, second) => second.length - first.length,
+  );
+  const addedRings =
+    others.length === 1 ? others[0] : yield* unionRegions(others, rect);
   return yield* createTile(
     tiles[0],
-    yield* unionRegions(regions, getCellRect(tiles[0])),
+    yield* overlayRings(largest, addedRings, rect),
   );
 }
 
@@ -192,8 +183,9 @@ export function* subtractTile(
   }
   const rings = yield* parseRings(tile.geoJson);
   const subtractedRings = yield* parseRings(subtractedTile.geoJson);
-  const difference = yield* unionRegions(
-    [rings, subtractedRings.map(ring => ring.reverse())],
+  const difference = yield* overlayRings(
+    rings,
+    subtractedRings.map(ring => ring.reverse()),
     getCellRect(tile),
   );
   return yield* createTile(

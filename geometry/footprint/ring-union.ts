@@ -8,6 +8,7 @@ import {
   translateRings,
 } from '../rings';
 import type { Ring } from '../rings';
+import { getBoundingRect, intersectsRect } from '../tile-grid';
 import type { GridRect } from '../tile-grid';
 import type { Computation } from '../types';
 
@@ -15,13 +16,38 @@ import type { Computation } from '../types';
 const MAX_CLIPPER_VERTEX_COUNT = 300;
 const MIN_SPLIT_SIZE = 512;
 
+/**
+ * `ring` relative to the south-west corner of `rect`, which keeps Clipper's arithmetic out of
+ * BigInt. A vertex that lies with both its neighbors beyond one side cannot affect `rect`, and is omitted.
+ */
+const toLocalRing = (
+  ring: Ring,
+  { minX, minY, maxX, maxY }: GridRect,
+): Ring => {
+  const localRing: Ring = [];
+  let previous = ring[0];
+  for (let index = 0; index < ring.length; index++) {
+    const { x, y } = ring[index];
+    const next = ring[index + 1 < ring.length ? index + 1 : 0];
+    const isBeyond =
+      (x < minX && previous.x < minX && next.x < minX) ||
+      (x > maxX && previous.x > maxX && next.x > maxX) ||
+      (y < minY && previous.y < minY && next.y < minY) ||
+      (y > maxY && previous.y > maxY && next.y > maxY);
+    if (index === 0 || !isBeyond) {
+      localRing.push({ x: x - minX, y: y - minY });
+      previous = ring[index];
+    }
+  }
+  return localRing;
+};
+
 const clipToRect = (rings: Ring[], rect: GridRect): Ring[] => {
   const width = rect.maxX - rect.minX;
   const height = rect.maxY - rect.minY;
   const clipper = new Clipper64();
   clipper.preserveCollinear = false;
-  // Local coordinates keep Clipper's arithmetic out of BigInt.
-  clipper.addSubject(translateRings(rings, -rect.minX, -rect.minY));
+  clipper.addSubject(rings.map(ring => toLocalRing(ring, rect)));
   clipper.addClip([
     [
       { x: 0, y: 0 },
@@ -122,4 +148,28 @@ export function* unionRegions(
   }
   const secondHalf = yield* unionRegions(regions.slice(middleIndex), rect);
   return yield* unionRings(firstHalf.concat(secondHalf), rect);
+}
+
+/**
+ * The region `rings`, which lies in `rect`, with the region `overlay` added, or subtracted if its
+ * rings are reversed. Rings away from `overlay`, which are most of a tile's holes, bypass Clipper.
+ */
+export function* overlayRings(
+  rings: Ring[],
+  overlay: Ring[],
+  rect: GridRect,
+): Computation<Ring[]> {
+  const overlayRects = overlay.map(getBoundingRect);
+  const affectedRings: Ring[] = [];
+  const unaffectedRings: Ring[] = [];
+  yield* mapRings(rings, ring => {
+    const ringRect = getBoundingRect(ring);
+    const isAffected = overlayRects.some(other =>
+      intersectsRect(other, ringRect),
+    );
+    (isAffected ? affectedRings : unaffectedRings).push(ring);
+  });
+  return unaffectedRings.concat(
+    yield* unionRings(affectedRings.concat(overlay), rect),
+  );
 }

@@ -2,7 +2,7 @@ import { clamp, meanBy } from 'es-toolkit/math';
 import { mapInSteps } from '../computation';
 import type { Ring } from '../rings';
 import { simplifyRings } from '../simplification';
-import { getBoundingRect, getXScale } from '../tile-grid';
+import { getXScale } from '../tile-grid';
 import type { Computation } from '../types';
 import type { CoverageGrid } from './coverage-grid';
 import { traceMask } from './mask-tracing';
@@ -132,8 +132,8 @@ export function* buildBlur(
         ),
         rings: yield* simplifyRings(
           yield* traceCells(grid, measuredGrid.shares, indexes, threshold),
-          getBoundingRect([]),
-          () => tolerance,
+          null,
+          tolerance,
         ),
       });
     }

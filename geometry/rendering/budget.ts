@@ -1,43 +1,28 @@
-import type { Computation } from '../types';
-import { joinPolygons } from './polygon-joining';
-import { createChunk, getRenderCost, listShapes } from './shapes';
-import type { LayerShapes, RenderChunk, RenderCost } from './shapes';
+import { sum } from 'es-toolkit/math';
+import { getRenderCost, listShapes } from './shapes';
+import type { LayerShapes, RenderCost } from './shapes';
 
 /** For all the layers of one map together. */
 export const MAP_BUDGET: RenderCost = {
   overlayCount: 500,
   vertexCount: 100_000,
 };
+/** A layer with less of the budget has too little to give up. */
+const MIN_REDUCIBLE_SHARE = 0.2;
 
-/** A chunk stays joined, so that a count near the budget does not remount it repeatedly. */
-const joinedChunks = new WeakMap<RenderChunk, RenderChunk>();
-
-const substituteJoinedChunks = (layers: LayerShapes[]): LayerShapes[] =>
-  layers.map(({ chunks, lines }) => ({
-    chunks: chunks.map(chunk => joinedChunks.get(chunk) ?? chunk),
-    lines,
-  }));
-
-/** Joins the polygons of the most fragmented chunks until the overlays fit. Omits nothing. */
-export function* fitOverlayBudget(
+/** The indexes of the layers that are worth reducing, costliest first. Empty if `layers` fit the budget. */
+export const findCostlyLayers = (
   layers: LayerShapes[],
-): Computation<LayerShapes[]> {
-  const current = substituteJoinedChunks(layers);
-  let { overlayCount } = getRenderCost(listShapes(current));
-  if (overlayCount <= MAP_BUDGET.overlayCount) {
-    return current;
-  }
-  const chunks = current
-    .flatMap(layer => layer.chunks)
-    .sort((first, second) => second.polygons.length - first.polygons.length);
-  for (const chunk of chunks) {
-    if (overlayCount > MAP_BUDGET.overlayCount && chunk.polygons.length > 1) {
-      joinedChunks.set(
-        chunk,
-        createChunk([yield* joinPolygons(chunk.polygons)], chunk),
-      );
-      overlayCount -= chunk.polygons.length - 1;
-    }
-  }
-  return substituteJoinedChunks(layers);
-}
+  measure: keyof RenderCost,
+): number[] => {
+  const costs = layers.map(
+    layer => getRenderCost(listShapes([layer]))[measure],
+  );
+  return sum(costs) <= MAP_BUDGET[measure]
+    ? []
+    : Array.from(costs.keys())
+        .filter(
+          index => costs[index] >= MIN_REDUCIBLE_SHARE * MAP_BUDGET[measure],
+        )
+        .sort((first, second) => costs[second] - costs[first]);
+};

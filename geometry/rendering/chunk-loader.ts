@@ -6,6 +6,7 @@ import { getCellRect, getTileKey } from '../tile-grid';
 import type { GridRect } from '../tile-grid';
 import type { Computation, FootprintTile, TileReader } from '../types';
 import { createLruCache } from './lru-cache';
+import { splitByFrameQuota } from './mounting';
 import { createChunk, getRenderCost } from './shapes';
 import type { DrawRequest, RenderChunk } from './shapes';
 import { countBytes, createTileCache } from './tile-cache';
@@ -13,14 +14,14 @@ import type { TileCache } from './tile-cache';
 import type { TileNode } from './tile-tree';
 import { getCellLevel, isRectVisible } from './viewport';
 
-const SETTLED_CHUNK_SIZE_DP = 448;
 const ACTIVE_CHUNK_SIZE_DP = 112;
 /** Ground is active while it holds one of this many latest tile changes: about two minutes' walk. */
 const ACTIVE_REVISION_COUNT = 64;
 const MAX_CHUNK_TILE_COUNT = 1024;
-/** About 4,700 vertices, which a surface can mount in one frame. */
-const MAX_CHUNK_BYTE_COUNT = 128_000;
 const MAX_HIDDEN_VERTEX_COUNT = 30_000;
+
+/** A cell that is larger on screen, or has more tile data, is drawn in quadrants. */
+export type CellLimits = { sizeDp: number; byteCount: number };
 
 type ChunkLoader = {
   tiles: TileCache;
@@ -31,28 +32,30 @@ type ChunkLoader = {
   ) => Promise<RenderChunk[]>;
 };
 
-function* buildChunk(
+function* buildChunks(
   tiles: FootprintTile[],
   cell: GridRect,
   tolerance: number,
-): Computation<RenderChunk> {
+): Computation<RenderChunk[]> {
   const rings = yield* simplifyRings(
     yield* stitchTiles(tiles),
     cell,
-    () => tolerance,
+    tolerance,
   );
-  return createChunk(yield* toRenderPolygons(yield* groupRings(rings)), {
-    cell,
-  });
+  const polygons = yield* toRenderPolygons(yield* groupRings(rings));
+  return splitByFrameQuota(polygons).map(part => createChunk(part, { cell }));
 }
 
-export const createChunkLoader = (reader: TileReader): ChunkLoader => {
+export const createChunkLoader = (
+  reader: TileReader,
+  limits: CellLimits,
+): ChunkLoader => {
   const tileCache = createTileCache(reader);
   const { root } = tileCache;
   const chunkCache = createLruCache<
     string,
-    { chunk: RenderChunk; revision: number }
-  >(({ chunk }) => 1 + chunk.vertexCount);
+    { chunks: RenderChunk[]; revision: number }
+  >(({ chunks }) => 1 + getRenderCost(chunks).vertexCount);
   const oversizedNodes = new Set<TileNode>();
 
   const loadChunks: ChunkLoader['loadChunks'] = async (
@@ -64,7 +67,7 @@ export const createChunkLoader = (reader: TileReader): ChunkLoader => {
     const shouldSplit = (node: TileNode): boolean => {
       const isActive =
         node.revision > Math.max(0, root.revision - ACTIVE_REVISION_COUNT);
-      const sizeDp = isActive ? ACTIVE_CHUNK_SIZE_DP : SETTLED_CHUNK_SIZE_DP;
+      const sizeDp = isActive ? ACTIVE_CHUNK_SIZE_DP : limits.sizeDp;
       return (
         node.level > 0 &&
         (node.level > Math.round(getCellLevel(view, sizeDp)) ||
@@ -86,25 +89,25 @@ export const createChunkLoader = (reader: TileReader): ChunkLoader => {
       const key = `${getTileKey(node)}:${node.level}:${tolerance}`;
       const cached = chunkCache.get(key);
       if (cached?.revision === node.revision) {
-        chunks.push(cached.chunk);
+        chunks.push(...cached.chunks);
         continue;
       }
       const tiles = await tileCache.loadTiles(node);
-      if (node.level > 0 && sumBy(tiles, countBytes) > MAX_CHUNK_BYTE_COUNT) {
+      if (node.level > 0 && sumBy(tiles, countBytes) > limits.byteCount) {
         oversizedNodes.add(node);
         stack.push(node);
         continue;
       }
-      const chunk = await run(buildChunk(tiles, cell, tolerance));
-      chunkCache.set(key, { chunk, revision: node.revision });
-      chunks.push(chunk);
+      const built = await run(buildChunks(tiles, cell, tolerance));
+      chunkCache.set(key, { chunks: built, revision: node.revision });
+      chunks.push(...built);
       onProgress(chunks);
     }
     tileCache.evictTiles();
     chunkCache.trim(
       getRenderCost(chunks).vertexCount + MAX_HIDDEN_VERTEX_COUNT,
     );
-    return chunks.filter(chunk => chunk.vertexCount > 0);
+    return chunks;
   };
 
   return { tiles: tileCache, loadChunks };

@@ -5,6 +5,7 @@ import { getTileKey, TILE_SIZE, UNITS_PER_METER } from '../tile-grid';
 import type { Computation, TileChange, TileSource } from '../types';
 import { buildBlur } from './blur';
 import { createChunkLoader } from './chunk-loader';
+import type { CellLimits } from './chunk-loader';
 import { createCoverageGrid, sampleCell } from './coverage-grid';
 import { parseOutlineChunks } from './outline-format';
 import { createBandChunks } from './shapes';
@@ -24,6 +25,10 @@ const MAX_BLUR_TILE_DP = 6.3;
 const MAX_NARROW_SWATH_TILE_COUNT = 600;
 /** A blur covers whole blocks of 2^5 × 2^5 cells, so that a small pan leaves it unchanged. */
 const BLUR_BLOCK_LEVEL_COUNT = 5;
+/** About 4,700 vertices, so that even a cell with one polygon can be mounted in one frame. */
+const CELL_LIMITS: CellLimits = { sizeDp: 448, byteCount: 128_000 };
+/** Larger cells cut narrow lanes into fewer polygons. */
+const FALLBACK_CELL_LIMITS: CellLimits = { sizeDp: 640, byteCount: 1_000_000 };
 
 type FootprintLayerOptions = {
   tileSource: TileSource;
@@ -67,14 +72,11 @@ const getTolerance = (
     isReduced ? 4 : 1,
   );
 
-/** Draws the true shape wherever the swath is at least 1 dp wide, and may draw a blur elsewhere. */
-export const createFootprintLayer = ({
-  tileSource,
-  subtractedSource,
-  outlineGeoJson,
-  swathM,
-}: FootprintLayerOptions): LayerSource => {
-  let loader = createChunkLoader(tileSource);
+const createSource = (
+  { tileSource, subtractedSource, swathM }: FootprintLayerOptions,
+  cellLimits: CellLimits,
+): LayerSource => {
+  let loader = createChunkLoader(tileSource, cellLimits);
   let blur: { root: TileNode; key: string; chunks: RenderChunk[] } | null =
     null;
 
@@ -109,7 +111,7 @@ export const createFootprintLayer = ({
       (method: 'replaceTiles' | 'invalidateTiles') =>
       (change: TileChange): void => {
         if (change.type === 'reset') {
-          loader = createChunkLoader(tileSource);
+          loader = createChunkLoader(tileSource, cellLimits);
         } else {
           loader.tiles[method](change.tiles);
         }
@@ -123,10 +125,6 @@ export const createFootprintLayer = ({
   };
 
   return {
-    initialShapes: {
-      chunks: outlineGeoJson === null ? [] : parseOutlineChunks(outlineGeoJson),
-      lines: [],
-    },
     drawShapes: async request => ({
       chunks: await drawChunks(request),
       lines: [],
@@ -134,3 +132,18 @@ export const createFootprintLayer = ({
     subscribe,
   };
 };
+
+/** Draws the true shape wherever the swath is at least 1 dp wide, and may draw a blur elsewhere. */
+export const createFootprintLayer = (
+  options: FootprintLayerOptions,
+): LayerSource => ({
+  ...createSource(options, CELL_LIMITS),
+  initialShapes: {
+    chunks:
+      options.outlineGeoJson === null
+        ? []
+        : parseOutlineChunks(options.outlineGeoJson),
+    lines: [],
+  },
+  fallback: createSource(options, FALLBACK_CELL_LIMITS),
+});

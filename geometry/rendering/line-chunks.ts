@@ -81,7 +81,8 @@ export function* drawLines(
       if (chunk.drawn?.tolerance !== tolerance) {
         const coordinates = simplifyPath(
           toGridPath(chunk.coordinates),
-          () => tolerance,
+          null,
+          tolerance,
         ).map(toCoordinate);
         chunk.drawn = {
           tolerance,

@@ -1,14 +1,12 @@
-import { maxBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createComputationRunner, yieldWithTimer } from '../computation';
 import type { Viewport } from '../types';
-import { fitOverlayBudget, MAP_BUDGET } from './budget';
+import { findCostlyLayers } from './budget';
 import { createJobScheduler } from './job-scheduler';
 import { addLoadedChunks, createMountFrame } from './mounting';
-import { getRenderCost, listShapes, NO_SHAPES } from './shapes';
-import type { LayerShapes, LayerSource } from './shapes';
+import { NO_SHAPES } from './shapes';
+import type { LayerShapes, LayerSource, RenderCost } from './shapes';
 import { isRectVisible, toGridView } from './viewport';
 import type { GridView } from './viewport';
 
@@ -33,6 +31,8 @@ export type MapRenderer = {
 type Layer = {
   key: string;
   source: LayerSource;
+  /** `source`, or its fallback. */
+  activeSource: LayerSource;
   /** What will be mounted. */
   target: LayerShapes;
   /** The view in which the layer last had to give up vertices. */
@@ -89,43 +89,46 @@ export const createMapRenderer = ({
   };
 
   const requestMount = createJob(async () => {
-    const fittedLayers = layers;
-    const targets = await run(
-      fitOverlayBudget(layers.map(({ target }) => target)),
-    );
     const frame = createMountFrame();
-    publishShapes((layer, mounted) => {
-      const target = targets[fittedLayers.indexOf(layer)] ?? mounted;
-      return {
-        chunks: frame.advanceShapes(mounted.chunks, target.chunks),
-        lines: frame.advanceShapes(mounted.lines, target.lines),
-      };
-    });
+    publishShapes(({ target }, mounted) => ({
+      chunks: frame.advanceShapes(mounted.chunks, target.chunks),
+      lines: frame.advanceShapes(mounted.lines, target.lines),
+    }));
     if (frame.isFull() && currentView) {
       await waitForFrame();
       requestMount();
     }
   });
 
-  /** Reduces the layer with the most vertices if `shapes` for `changedLayer` exceed the budget. */
-  const enforceVertexBudget = (
+  const activateSource = (layer: Layer, source: LayerSource): void => {
+    layer.unsubscribe?.();
+    layer.activeSource = source;
+    layer.unsubscribe = source.subscribe?.(layer.requestDraw);
+    layer.requestDraw();
+  };
+
+  /** Reduces the costliest layer that can be reduced, if `shapes` for `changedLayer` exceed the budget. */
+  const enforceBudget = (
     changedLayer: Layer,
     shapes: LayerShapes,
     view: GridView,
   ): void => {
-    const countVertices = (layer: Layer): number =>
-      getRenderCost(
-        listShapes([layer === changedLayer ? shapes : layer.target]),
-      ).vertexCount;
-    if (sumBy(layers, countVertices) > MAP_BUDGET.vertexCount) {
-      const largest = maxBy(
-        layers.filter(layer => !isReducedIn(layer, view)),
-        countVertices,
-      );
-      if (largest) {
-        largest.reducedView = view;
-        largest.requestDraw();
-      }
+    const targets = layers.map(layer =>
+      layer === changedLayer ? shapes : layer.target,
+    );
+    const findLayers = (measure: keyof RenderCost): Layer[] =>
+      findCostlyLayers(targets, measure).map(index => layers[index]);
+    const fragmented = findLayers('overlayCount').find(
+      layer => layer.activeSource.fallback,
+    );
+    const detailed = findLayers('vertexCount').find(
+      layer => !isReducedIn(layer, view),
+    );
+    if (fragmented?.activeSource.fallback) {
+      activateSource(fragmented, fragmented.activeSource.fallback);
+    } else if (detailed) {
+      detailed.reducedView = view;
+      detailed.requestDraw();
     }
   };
 
@@ -134,11 +137,13 @@ export const createMapRenderer = ({
     if (!view || !layers.includes(layer)) {
       return;
     }
+    const source = layer.activeSource;
     const isReduced = isReducedIn(layer, view);
     // A drawing survives a pan, because a continuous gesture would otherwise never publish.
     const assertCurrent = (): void => {
       if (
         !layers.includes(layer) ||
+        source !== layer.activeSource ||
         !isSimilarView(currentView, view, 1) ||
         isReduced !== isReducedIn(layer, view)
       ) {
@@ -146,14 +151,15 @@ export const createMapRenderer = ({
       }
     };
     const setTarget = (drawn: LayerShapes, target: LayerShapes): void => {
-      enforceVertexBudget(layer, drawn, view);
+      assertCurrent();
+      enforceBudget(layer, drawn, view);
       assertCurrent();
       if (target !== layer.target) {
         layer.target = target;
         requestMount();
       }
     };
-    const shapes = await layer.source.drawShapes({
+    const shapes = await source.drawShapes({
       view,
       isReduced,
       run: computation => run(computation, assertCurrent),
@@ -171,12 +177,12 @@ export const createMapRenderer = ({
     const layer: Layer = {
       key,
       source,
+      activeSource: source,
       target: source.initialShapes ?? previous?.target ?? NO_SHAPES,
       reducedView: null,
       requestDraw: createJob(() => drawLayer(layer)),
     };
-    layer.unsubscribe = source.subscribe?.(layer.requestDraw);
-    layer.requestDraw();
+    activateSource(layer, source);
     return layer;
   };
 

@@ -1,10 +1,36 @@
 import { difference } from 'es-toolkit/array';
-import { getRenderCost } from './shapes';
+import type { RenderPolygon } from '../types';
+import { countPolygonVertices, getRenderCost } from './shapes';
 import type { LayerShapes, RenderChunk, RenderCost, Shape } from './shapes';
 import { isRectVisible } from './viewport';
 
 /** What a surface is given to mount in one frame. */
 const FRAME_QUOTA: RenderCost = { overlayCount: 50, vertexCount: 4000 };
+/** More than this takes too long to mount in one frame, even to avoid a flicker. */
+const MAX_EXCHANGED_VERTEX_COUNT = 6000;
+
+const exceedsQuota = ({ overlayCount, vertexCount }: RenderCost): boolean =>
+  overlayCount > FRAME_QUOTA.overlayCount ||
+  vertexCount > FRAME_QUOTA.vertexCount;
+
+/** Groups of `polygons` that each fit one frame, or hold a single polygon. */
+export const splitByFrameQuota = (
+  polygons: RenderPolygon[],
+): RenderPolygon[][] => {
+  const groups: RenderPolygon[][] = [];
+  let group: RenderPolygon[] = [];
+  let vertexCount = Infinity;
+  polygons.forEach(polygon => {
+    vertexCount += countPolygonVertices(polygon);
+    if (exceedsQuota({ overlayCount: group.length + 1, vertexCount })) {
+      group = [];
+      groups.push(group);
+      vertexCount = countPolygonVertices(polygon);
+    }
+    group.push(polygon);
+  });
+  return groups;
+};
 
 const hasCell = (shape: Shape): shape is Required<RenderChunk> =>
   'cell' in shape && shape.cell !== undefined;
@@ -17,10 +43,8 @@ export const addLoadedChunks = (
   current: LayerShapes,
   loaded: RenderChunk[],
 ): LayerShapes => {
-  const added = difference(loaded, current.chunks).filter(
-    chunk =>
-      chunk.vertexCount > 0 &&
-      current.chunks.every(other => other.cell && !sharesGround(chunk, other)),
+  const added = difference(loaded, current.chunks).filter(chunk =>
+    current.chunks.every(other => other.cell && !sharesGround(chunk, other)),
   );
   return added.length === 0
     ? current
@@ -38,8 +62,8 @@ type MountFrame = {
 };
 
 /**
- * Chunks of the same ground are exchanged in one frame, so that it is never blank or drawn twice.
- * Other obsolete shapes stay until all of the target is mounted.
+ * Chunks of the same ground are exchanged in one frame, so that it is not drawn twice.
+ * An obsolete shape stays until everything that may replace it is mounted.
  */
 export const createMountFrame = (): MountFrame => {
   const used: RenderCost = { overlayCount: 0, vertexCount: 0 };
@@ -50,10 +74,7 @@ export const createMountFrame = (): MountFrame => {
     const isFirst = used.overlayCount === 0;
     used.overlayCount += cost.overlayCount;
     used.vertexCount += cost.vertexCount;
-    isFull =
-      !isFirst &&
-      (used.overlayCount > FRAME_QUOTA.overlayCount ||
-        used.vertexCount > FRAME_QUOTA.vertexCount);
+    isFull = !isFirst && exceedsQuota(used);
     return !isFull;
   };
 
@@ -67,14 +88,19 @@ export const createMountFrame = (): MountFrame => {
     while (pending.length > 0) {
       const [next] = pending;
       const replaced = obsolete.find(shape => sharesGround(shape, next));
-      const group = replaced
+      const replacements = replaced
         ? pending.filter(shape => sharesGround(shape, replaced))
         : [next];
+      const group =
+        getRenderCost(replacements).vertexCount <= MAX_EXCHANGED_VERTEX_COUNT
+          ? replacements
+          : [next];
       if (!reserveQuota(group)) {
         break;
       }
       added.push(...group);
-      pending = replaced ? difference(pending, group) : pending.slice(1);
+      pending =
+        group.length > 1 ? difference(pending, group) : pending.slice(1);
     }
     const removed = obsolete.filter(
       shape =>

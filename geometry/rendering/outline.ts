@@ -85,7 +85,7 @@ function* buildTrueOutline(
   for (const toleranceDp of TOLERANCES_DP) {
     const tolerance = Math.min(toleranceDp * unitsPerDp, meanWidth / 3);
     const geoJson = yield* serializeWithinLimit(
-      [{ share: 1, rings: yield* simplifyRings(rings, rect, () => tolerance) }],
+      [{ share: 1, rings: yield* simplifyRings(rings, rect, tolerance) }],
       tolerance,
     );
     if (geoJson) {

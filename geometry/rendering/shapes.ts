@@ -15,7 +15,7 @@ export type RenderChunk = {
   polygons: RenderPolygon[];
   vertexCount: number;
   band: CoverageBand;
-  /** The quadtree cell whose whole footprint the chunk draws, if there is one. */
+  /** The quadtree cell that the polygons were cut to, if any. */
   cell?: GridRect;
 };
 
@@ -42,6 +42,8 @@ export type LayerSource = {
   initialShapes?: LayerShapes;
   drawShapes: (request: DrawRequest) => Promise<LayerShapes>;
   subscribe?: (onChange: () => void) => () => void;
+  /** Needs fewer polygons. Replaces this source for good once the map exceeds its overlay budget. */
+  fallback?: LayerSource;
 };
 
 /** `overlayCount` counts polygons and lines, each of which is a native view. */
@@ -55,16 +57,16 @@ let keyCount = 0;
 /** Never repeats, because a native overlay that keeps its key may keep stale geometry. */
 export const createShapeKey = (): string => `shape-${++keyCount}`;
 
+export const countPolygonVertices = ({ outer, holes }: RenderPolygon): number =>
+  outer.length + countVertices(holes);
+
 export const createChunk = (
   polygons: RenderPolygon[],
   { band = FULL_COVERAGE, cell }: Partial<RenderChunk> = {},
 ): RenderChunk => ({
   key: createShapeKey(),
   polygons,
-  vertexCount: sumBy(
-    polygons,
-    ({ outer, holes }) => outer.length + countVertices(holes),
-  ),
+  vertexCount: sumBy(polygons, countPolygonVertices),
   band,
   cell,
 });

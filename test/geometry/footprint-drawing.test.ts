@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit/array';
+import { difference, uniq } from 'es-toolkit/array';
 import { generateTrack, offsetCoordinate } from '../../dev/scenarios';
 import { buildStoredGround } from '../../dev/scenarios/memory-map';
 import { MAP_BUDGET } from '../../geometry/rendering/budget';
@@ -78,18 +78,43 @@ describe('two visits of two hours in diagonal lanes 2 m apart', () => {
       );
       expect(getRenderCost(added).vertexCount).toBeLessThan(6000);
       const { chunks } = layers.find(({ key }) => key === 'footprint');
-      const countOverlaps = ({ cell }) =>
-        chunks.filter(chunk => isRectVisible(chunk.cell, cell)).length;
+      const cells = uniq(chunks.map(chunk => chunk.cell));
+      const countOverlaps = chunk =>
+        cells.filter(cell => isRectVisible(chunk.cell, cell)).length;
       expect(Math.max(...chunks.map(countOverlaps))).toBe(1);
       expect(map.getLayer().chunks.map(countOverlaps)).not.toContain(0);
     });
   });
 
-  it("removes the other events' color from ground as it is walked again", async () => {
-    const map = createMapFixture(ground);
+  it("draws the other events' color under neither stored nor new ground of a short visit", async () => {
+    const map = createMapFixture(
+      await buildStoredGround(
+        [track.slice(3550, 3650)],
+        [earlierTrack.slice(3000, 4200)],
+        1.5,
+      ),
+    );
     await map.moveCamera(earlierTrack[3600], 20);
     await map.addLine(earlierTrack.slice(3550, 3650));
-    expectTrueShape(map.measureError('other-events'));
+    const error = map.measureError('other-events');
+    expectTrueShape(error);
+    expect(error.underlaidPercent).toBeLessThan(2);
+  });
+
+  it('cuts narrow lanes into fewer polygons when they exceed the overlay budget', async () => {
+    const narrowGround = await buildStoredGround([track], [], 0.3);
+    const countOverlays = async () => {
+      const map = createMapFixture(narrowGround);
+      await map.moveCamera(center, 18, 45);
+      expect(map.measureError().coverageErrorPoints).toBeLessThan(3);
+      return map.getCost().overlayCount;
+    };
+    jest.replaceProperty(
+      MAP_BUDGET,
+      'overlayCount',
+      (await countOverlays()) - 1,
+    );
+    expect(await countOverlays()).toBeLessThan(MAP_BUDGET.overlayCount);
   });
 
   it('blurs a layer over the vertex budget only if its swath is under 1 dp', async () => {

@@ -14,7 +14,7 @@ import { ORIGIN, yieldToMicrotasks } from './support';
 
 export const CENTER = offsetCoordinate(ORIGIN, 30, 30);
 /** Only the middle of the screen is rasterized, which keeps the tests quick. */
-export const RASTER_LAYOUT = createLayout(200, 200);
+const RASTER_LAYOUT = createLayout(200, 200);
 
 /** The app's drawing on a phone screen. */
 export const createDrawingFixture = (services = {}) => {
@@ -66,7 +66,7 @@ export const createMapFixture = ground => {
           ? { polygons }
           : {
               polygons: getTilePolygons(map.land.getTiles()),
-              subtracted: polygons,
+              upperPolygons: polygons,
             },
         { camera: fixture.camera, layout: RASTER_LAYOUT },
       );

@@ -42,24 +42,37 @@ const getSourceInputs = (layer: MapLayer): unknown[] => {
   }
 };
 
+const createFootprintSource = (
+  { scope, outlineGeoJson, swathM }: Extract<MapLayer, { type: 'footprint' }>,
+  { footprints: { getTileSource } }: DrawingServices,
+): LayerSource => {
+  const options = { tileSource: getTileSource(scope), outlineGeoJson, swathM };
+  if (scope.type !== 'other-events') {
+    return createFootprintLayer(options);
+  }
+  const { eventId, landId } = scope;
+  return {
+    ...createFootprintLayer({
+      ...options,
+      subtractedSource: getTileSource({ type: 'event', eventId }),
+    }),
+    // An event over earlier ground cuts it into thousands of fragments. The land's union shows the
+    // same ground around the event in few polygons, and tints the event's own.
+    fallback: createFootprintLayer({
+      tileSource: getTileSource({ type: 'land', landId }),
+      outlineGeoJson: null,
+      swathM,
+    }),
+  };
+};
+
 const createSource = (
   layer: MapLayer,
   { services, onError }: MapDrawingOptions,
 ): LayerSource => {
   switch (layer.type) {
     case 'footprint':
-      return createFootprintLayer({
-        tileSource: services.footprints.getTileSource(layer.scope),
-        subtractedSource:
-          layer.scope.type === 'other-events'
-            ? services.footprints.getTileSource({
-                type: 'event',
-                eventId: layer.scope.eventId,
-              })
-            : undefined,
-        outlineGeoJson: layer.outlineGeoJson,
-        swathM: layer.swathM,
-      });
+      return createFootprintSource(layer, services);
     case 'path':
       return createPathLayer(onPoints =>
         services.passes.watchPoints(layer.pass, onPoints, onError),
