@@ -7,7 +7,9 @@ const LONG_NAME =
 
 const listSmallTargets = page =>
   page
-    .locator('[role=button], [role=radio], div[role=switch]')
+    .locator(
+      '[role=button], [role=radio], [role=tab], [role=slider], div[role=switch]',
+    )
     .filter({ visible: true })
     .evaluateAll(elements =>
       elements
@@ -68,10 +70,12 @@ for (const [colorScheme, width, height] of [
     await preview.enterText('Name', LONG_NAME);
     await checkSteps([
       ['Save', 'Planned'],
-      ['Record', 'Pause'],
+      ['Record', 'Recording'],
       ['Map style', 'Hybrid'],
       ['Close', 'Pause'],
       ['Add find', 'New find'],
+      ['Place on the map', 'Place pin here'],
+      ['Back', 'New find'],
     ]);
     await preview.addPhotos('Photo library', ['gold', 'teal']);
     await checkScreen('Marker icon');
@@ -83,6 +87,9 @@ for (const [colorScheme, width, height] of [
       ['Finish', 'Covered area'],
       ['Photo 1 of 2', 'Photo 1 of 2'],
       ['Close', 'Covered area'],
+      ['More for pass 1', 'Trim'],
+      ['Trim', /^Keeps/],
+      ['Back', 'Covered area'],
       ['Back to map', 'Finished'],
     ]);
     await preview.setControl('Foreground', 'denied');
@@ -92,7 +99,17 @@ for (const [colorScheme, width, height] of [
       [/^More for/, 'Delete'],
       ['Delete', /This also removes/],
       ['Cancel', 'New event'],
-      ['Coin', 'Edit'],
+      ['Expand map', 'Draw boundary'],
+      ['Draw boundary', /^No corners yet/],
+      ['Back', 'Draw boundary'],
+      ['Back', '1 event'],
+      ['Land options', 'Import GPX'],
+      ['Import GPX', 'Choose file'],
+      ['Back', '1 event'],
+      ['Back', 'Lands'],
+      ['All finds', '#1'],
+      [/^Coin #1/, 'Edit'],
+      ['Share', 'Share this find'],
     ]);
   });
 }
