@@ -10,14 +10,14 @@ export const MARKER_SIZES_DP = {
   selected: 44,
   full: 30,
   dot: 12,
-  stack: 17,
+  stack: 15,
   count: 24,
 };
 export const MAX_CLUSTER_COUNT = 150;
 export const MAX_COVERED_SHARE = 0.1;
 
-/** Markers that are too many for dots usually lie on a small part of the map, so they get less. */
-const MERGED_BUDGET_SHARE = 0.65;
+/** Markers that need a count usually lie on a small part of the map, so they get less of it. */
+const COUNTED_BUDGET_SHARE = 0.65;
 /** The part of the budget that `markers` may use on a map that also has `dotMarkers`. */
 const PRIMARY_BUDGET_SHARE = 0.6;
 /** Dots merge within this distance, give or take 19% between two zoom steps. */
@@ -144,7 +144,10 @@ function* clusterWithinBudget<Marker extends IdentifiedCoordinate>(
       }
       const clusters = groups.map(group => createCluster(group));
       const maxAreaDp2 =
-        budget.areaDp2 * (step === firstStep ? 1 : MERGED_BUDGET_SHARE);
+        budget.areaDp2 *
+        (clusters.some(({ variant }) => variant === 'count')
+          ? COUNTED_BUDGET_SHARE
+          : 1);
       if (clusters.length <= 1 || getCoveredAreaDp2(clusters) <= maxAreaDp2) {
         return clusters;
       }

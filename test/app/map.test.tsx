@@ -132,7 +132,7 @@ describe('location', () => {
       foreground: 'requestable',
       background: 'requestable',
     };
-    permissions.answers = { foreground: 'granted', background: 'denied' };
+    permissions.responses = { foreground: 'granted', background: 'denied' };
     await app.launchOnEventMap();
     expect(permissions.requestCounts).toMatchObject({
       foreground: 1,

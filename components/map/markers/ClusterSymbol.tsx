@@ -89,13 +89,7 @@ const ClusterDisc = ({
       );
     case 'count':
       return (
-        <View
-          style={[
-            commonStyles.centered,
-            styles.count,
-            { borderColor: markerColor },
-          ]}
-        >
+        <View style={[commonStyles.centered, styles.count]}>
           <AppText
             variant="badge"
             allowFontScaling={false}
@@ -154,7 +148,8 @@ const styles = StyleSheet.create({
   upperDot: { position: 'absolute', bottom: 0, left: 0 },
   count: {
     ...getCircleStyle(MARKER_SIZES_DP.count),
-    borderWidth: 2,
+    borderWidth: 1,
+    borderColor: MAP_COLORS.cluster,
     backgroundColor: MAP_COLORS.markerRing,
   },
   countText: {
