@@ -53,6 +53,7 @@ const StepButton = ({
       disabled={!isEnabled}
       style={[
         styles.button,
+        useIsNarrow() && styles.narrowButton,
         direction < 0 ? styles.decrement : styles.increment,
       ]}
       onPress={() => emitSteps(1)}
@@ -126,8 +127,9 @@ const useStyles = createThemedStyles(theme => ({
     bottom: 0,
     width: '50%',
     justifyContent: 'center',
-    paddingHorizontal: '5%',
+    paddingHorizontal: 10,
   },
+  narrowButton: { paddingHorizontal: 2 },
   decrement: { left: 0, alignItems: 'flex-start' },
   increment: { right: 0, alignItems: 'flex-end' },
 }));
