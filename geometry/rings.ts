@@ -47,11 +47,6 @@ export const translateRings = (
         ring.map(({ x, y }) => ({ x: x + offsetX, y: y + offsetY })),
       );
 
-type MeasuredRing = { ring: Ring; area: number };
-
-const measureRings = (rings: Ring[]): Computation<MeasuredRing[]> =>
-  mapRings(rings, ring => ({ ring, area: getRingArea(ring) }));
-
 const containsRing = (outer: Ring, hole: Ring): boolean => {
   for (let index = 0; index < hole.length; index++) {
     const result = pointInPolygon(hole[index], outer);
@@ -67,7 +62,10 @@ const containsPoint = (rect: GridRect, { x, y }: GridPoint): boolean =>
 
 /** Assigns each hole to the smallest outer ring that contains it. */
 export function* groupRings(rings: Ring[]): Computation<GridPolygon[]> {
-  const measuredRings = yield* measureRings(rings);
+  const measuredRings = yield* mapRings(rings, ring => ({
+    ring,
+    area: getRingArea(ring),
+  }));
   const outers = yield* mapRings(
     measuredRings
       .filter(({ area }) => area > 0)
@@ -88,55 +86,6 @@ export function* groupRings(rings: Ring[]): Computation<GridPolygon[]> {
         ?.polygon.push(ring),
   );
   return outers.map(({ polygon }) => polygon);
-}
-
-type HoleFillLimits = {
-  /** Filling stops at this vertex count, which includes each ring's closing vertex. */
-  targetVertexCount: number;
-  /** Filling stops before the covered area grows by more than this fraction. */
-  maxAreaGrowth: number;
-};
-
-export const countClosedVertices = (rings: Ring[]): number =>
-  countVertices(rings) + rings.length;
-
-/** Removes holes in ascending order of area, with the islands inside them. */
-export function* fillSmallestHoles(
-  rings: Ring[],
-  { targetVertexCount, maxAreaGrowth }: HoleFillLimits,
-): Computation<Ring[]> {
-  const measuredRings = yield* measureRings(rings);
-  const outers = measuredRings.filter(({ area }) => area > 0);
-  const holes = measuredRings
-    .filter(({ area }) => area < 0)
-    .sort((first, second) => second.area - first.area);
-  yield;
-  const removedRings = new Set<Ring>();
-  let vertexCount = countClosedVertices(rings);
-  let remainingArea = maxAreaGrowth * sumBy(measuredRings, ({ area }) => area);
-  const removeRing = ({ ring, area }: MeasuredRing): void => {
-    if (!removedRings.has(ring)) {
-      removedRings.add(ring);
-      vertexCount -= ring.length + 1;
-      remainingArea += area;
-    }
-  };
-  yield* mapInSteps(
-    holes,
-    () => 1 + outers.length / 10,
-    hole => {
-      if (vertexCount > targetVertexCount && -hole.area <= remainingArea) {
-        removeRing(hole);
-        outers
-          .filter(
-            ({ ring, area }) =>
-              area < -hole.area && containsRing(hole.ring, ring),
-          )
-          .forEach(removeRing);
-      }
-    },
-  );
-  return rings.filter(ring => !removedRings.has(ring));
 }
 
 /** Transforms every ring and retains the grouping. */

@@ -8,8 +8,6 @@ import type {
 } from '../../geometry/types';
 import type { Coordinate } from '../../models';
 
-export { getMetersPerDp } from '../../geometry/mercator';
-
 export const createLayout = (width: number, height: number): MapLayout => ({
   width,
   height,

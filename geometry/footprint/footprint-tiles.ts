@@ -9,13 +9,7 @@ import {
   toMultiPolygon,
 } from '../multi-polygon';
 import { coversRect, overlayRings, unionRegions } from './ring-union';
-import {
-  countClosedVertices,
-  fillSmallestHoles,
-  getRingArea,
-  sumRingAreas,
-  translateRings,
-} from '../rings';
+import { getRingArea, sumRingAreas, translateRings } from '../rings';
 import type { Ring } from '../rings';
 import {
   getCellRect,
@@ -73,16 +67,18 @@ function* createTile(
   const multiPolygon = yield* toMultiPolygon(rings, EXACT_DECIMAL_COUNT);
   const geoJson = JSON.stringify(multiPolygon);
   yield;
-  if (geoJson.length > MAX_TILE_BYTE_COUNT) {
-    const reducedRings = yield* fillSmallestHoles(rings, {
-      targetVertexCount:
-        (countClosedVertices(rings) * MAX_TILE_BYTE_COUNT) / geoJson.length -
-        10,
-      maxAreaGrowth: Infinity,
-    });
-    if (reducedRings.length < rings.length) {
-      return yield* createTile({ x, y }, reducedRings);
-    }
+  if (geoJson.length > MAX_TILE_BYTE_COUNT && rings.length > 1) {
+    // An island is smaller than its hole, so it never outlasts it.
+    const largerRings = rings
+      .map(ring => ({ ring, size: Math.abs(getRingArea(ring)) }))
+      .sort((first, second) => first.size - second.size)
+      .slice(
+        Math.ceil(
+          (rings.length * (1 - MAX_TILE_BYTE_COUNT / geoJson.length)) / 2,
+        ),
+      )
+      .map(({ ring }) => ring);
+    return yield* createTile({ x, y }, largerRings);
   }
   return { x, y, geoJson, areaM2: area(multiPolygon) };
 }

@@ -1,13 +1,12 @@
-import { sumBy } from 'es-toolkit/math';
+import { chunk } from 'es-toolkit/array';
+import { clamp, sumBy } from 'es-toolkit/math';
 import { stitchTiles } from '../footprint/tile-stitching';
-import { groupRings, toRenderPolygons } from '../rings';
+import { countVertices, groupRings, toRenderPolygons } from '../rings';
 import { simplifyRings } from '../simplification';
 import { getCellRect, getTileKey } from '../tile-grid';
 import type { GridRect } from '../tile-grid';
 import type { Computation, FootprintTile, TileReader } from '../types';
-import { createLruCache } from './lru-cache';
-import { splitByFrameQuota } from './mounting';
-import { createChunk, getRenderCost } from './shapes';
+import { createChunk, FRAME_QUOTA, getRenderCost } from './shapes';
 import type { DrawRequest, RenderChunk } from './shapes';
 import { countBytes, createTileCache } from './tile-cache';
 import type { TileCache } from './tile-cache';
@@ -18,10 +17,13 @@ const ACTIVE_CHUNK_SIZE_DP = 112;
 /** Ground is active while it holds one of this many latest tile changes: about two minutes' walk. */
 const ACTIVE_REVISION_COUNT = 64;
 const MAX_CHUNK_TILE_COUNT = 1024;
-const MAX_HIDDEN_VERTEX_COUNT = 30_000;
+/** Above this, only the visible cells stay cached. */
+const MAX_CACHED_VERTEX_COUNT = 70_000;
 
 /** A cell that is larger on screen, or has more tile data, is drawn in quadrants. */
 export type CellLimits = { sizeDp: number; byteCount: number };
+
+type DrawnCell = { chunks: RenderChunk[]; revision: number };
 
 type ChunkLoader = {
   tiles: TileCache;
@@ -31,6 +33,9 @@ type ChunkLoader = {
     tolerance: number,
   ) => Promise<RenderChunk[]>;
 };
+
+const listChunks = (cells: Map<string, DrawnCell>): RenderChunk[] =>
+  Array.from(cells.values()).flatMap(({ chunks }) => chunks);
 
 function* buildChunks(
   tiles: FootprintTile[],
@@ -43,7 +48,14 @@ function* buildChunks(
     tolerance,
   );
   const polygons = yield* toRenderPolygons(yield* groupRings(rings));
-  return splitByFrameQuota(polygons).map(part => createChunk(part, { cell }));
+  const partLength = clamp(
+    Math.floor(
+      (polygons.length * FRAME_QUOTA.vertexCount) / (countVertices(rings) + 1),
+    ),
+    1,
+    FRAME_QUOTA.overlayCount,
+  );
+  return chunk(polygons, partLength).map(part => createChunk(part, { cell }));
 }
 
 export const createChunkLoader = (
@@ -52,17 +64,14 @@ export const createChunkLoader = (
 ): ChunkLoader => {
   const tileCache = createTileCache(reader);
   const { root } = tileCache;
-  const chunkCache = createLruCache<
-    string,
-    { chunks: RenderChunk[]; revision: number }
-  >(({ chunks }) => 1 + getRenderCost(chunks).vertexCount);
+  let cachedCells = new Map<string, DrawnCell>();
   const oversizedNodes = new Set<TileNode>();
 
   const loadChunks: ChunkLoader['loadChunks'] = async (
     { view, run, onProgress },
     tolerance,
   ) => {
-    const chunks: RenderChunk[] = [];
+    const visibleCells = new Map<string, DrawnCell>();
 
     const shouldSplit = (node: TileNode): boolean => {
       const isActive =
@@ -87,9 +96,9 @@ export const createChunkLoader = (
         continue;
       }
       const key = `${getTileKey(node)}:${node.level}:${tolerance}`;
-      const cached = chunkCache.get(key);
+      const cached = cachedCells.get(key);
       if (cached?.revision === node.revision) {
-        chunks.push(...cached.chunks);
+        visibleCells.set(key, cached);
         continue;
       }
       const tiles = await tileCache.loadTiles(node);
@@ -98,16 +107,18 @@ export const createChunkLoader = (
         stack.push(node);
         continue;
       }
-      const built = await run(buildChunks(tiles, cell, tolerance));
-      chunkCache.set(key, { chunks: built, revision: node.revision });
-      chunks.push(...built);
-      onProgress(chunks);
+      const chunks = await run(buildChunks(tiles, cell, tolerance));
+      const drawnCell = { chunks, revision: node.revision };
+      cachedCells.set(key, drawnCell);
+      onProgress(listChunks(visibleCells.set(key, drawnCell)));
     }
-    tileCache.evictTiles();
-    chunkCache.trim(
-      getRenderCost(chunks).vertexCount + MAX_HIDDEN_VERTEX_COUNT,
-    );
-    return chunks;
+    if (
+      getRenderCost(listChunks(cachedCells)).vertexCount >
+      MAX_CACHED_VERTEX_COUNT
+    ) {
+      cachedCells = visibleCells;
+    }
+    return listChunks(visibleCells);
   };
 
   return { tiles: tileCache, loadChunks };

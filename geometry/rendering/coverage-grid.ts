@@ -33,7 +33,7 @@ const SCAN_LINE_SPACING = TILE_SIZE / SCAN_LINE_COUNT;
 /** Less is rounding error. */
 const MIN_AREA_M2 = 0.005;
 
-export const toAreaM2 = (area: number, y: number): number =>
+const toAreaM2 = (area: number, y: number): number =>
   (area * getXScale(y)) / UNITS_PER_METER ** 2;
 
 export const sampleCell = (

@@ -1,4 +1,4 @@
-import { clamp, sum, sumBy } from 'es-toolkit/math';
+import { sum, sumBy } from 'es-toolkit/math';
 import { containsCoordinate } from '../bounds';
 import { mapInSteps } from '../computation';
 import type { ComputationRunner } from '../computation';
@@ -101,10 +101,9 @@ function* buildBlurredOutline(
   tiles: FootprintTile[],
   view: GridView,
 ): Computation<string | null> {
-  let level = clamp(
+  let level = Math.max(
     Math.ceil(getCellLevel(view, MIN_BLUR_CELL_DP)),
     tiles.length > 0 ? MIN_BLUR_LEVEL : 0,
-    Infinity,
   );
   const samples: CoverageSample[] =
     level < 0 ? [] : summaries.map(summary => sampleCell(summary, TILE_SIZE));

@@ -1,15 +1,12 @@
 import type { Coordinate } from '../../models';
 import { mapInSteps } from '../computation';
-import { mapRings } from '../rings';
-import { simplifyRings } from '../simplification';
-import { getBoundingRect, toCoordinate, toGridPath } from '../tile-grid';
+import { getBoundingRect, toGridPath } from '../tile-grid';
 import type { GridRect } from '../tile-grid';
-import type { Computation, RenderPolygon } from '../types';
+import type { RenderPolygon } from '../types';
 import { drawLines } from './line-chunks';
 import { createChunk } from './shapes';
-import type { LayerShapes, LayerSource, RenderChunk } from './shapes';
-import { isRectVisible, MAX_TOLERANCE_DP, roundTolerance } from './viewport';
-import type { GridView } from './viewport';
+import type { LayerSource, RenderChunk } from './shapes';
+import { isRectVisible } from './viewport';
 
 type ShapeLayerOptions = {
   polygons: RenderPolygon[];
@@ -22,92 +19,47 @@ type ShapeLayerOptions = {
 const MAX_OUTLINED_POLYGON_COUNT = 80;
 
 type DrawnPolygon = {
-  tolerance: number;
+  rect: GridRect;
   chunk: RenderChunk;
   closedRings: Coordinate[][];
 };
 
-const rectsByPolygon = new WeakMap<RenderPolygon, GridRect>();
 const drawnPolygons = new WeakMap<RenderPolygon, DrawnPolygon>();
 
-/** In descending size. */
-function* findVisiblePolygons(
-  polygons: RenderPolygon[],
-  view: GridView,
-): Computation<RenderPolygon[]> {
-  const measured = yield* mapInSteps(
-    polygons.filter(({ outer }) => outer.length > 2),
-    polygon => (rectsByPolygon.has(polygon) ? 1 : polygon.outer.length),
-    polygon => {
-      const rect =
-        rectsByPolygon.get(polygon) ??
-        getBoundingRect(toGridPath(polygon.outer));
-      rectsByPolygon.set(polygon, rect);
-      return {
-        polygon,
-        rect,
-        size: rect.maxX - rect.minX + rect.maxY - rect.minY,
-      };
-    },
-  );
-  return measured
-    .filter(({ rect }) => isRectVisible(rect, view.rect))
-    .sort((first, second) => second.size - first.size)
-    .map(({ polygon }) => polygon);
-}
-
-function* drawPolygon(
-  polygon: RenderPolygon,
-  tolerance: number,
-): Computation<DrawnPolygon> {
-  const [outer, ...holes] = yield* mapRings(
-    [polygon.outer, ...polygon.holes],
-    toGridPath,
-  );
-  const [simplifiedOuter = outer] = yield* simplifyRings(
-    [outer],
-    null,
-    tolerance,
-  );
-  const rings = yield* mapRings(
-    [simplifiedOuter, ...(yield* simplifyRings(holes, null, tolerance))],
-    ring => ring.map(toCoordinate),
-  );
-  const drawn = {
-    tolerance,
-    chunk: createChunk([{ outer: rings[0], holes: rings.slice(1) }]),
-    closedRings: rings.map(ring => ring.concat(ring[0])),
+const drawPolygon = (polygon: RenderPolygon): DrawnPolygon => {
+  const { outer, holes } = polygon;
+  const drawn = drawnPolygons.get(polygon) ?? {
+    rect: getBoundingRect(toGridPath(outer)),
+    chunk: createChunk([polygon]),
+    closedRings: [outer, ...holes].map(ring => ring.concat(ring[0])),
   };
   drawnPolygons.set(polygon, drawn);
   return drawn;
-}
+};
 
-function* drawShapes(
-  { polygons, lines, isFilled, isOutlined }: ShapeLayerOptions,
-  view: GridView,
-): Computation<LayerShapes> {
-  const tolerance = roundTolerance(MAX_TOLERANCE_DP * view.unitsPerDp);
-  const visible = yield* findVisiblePolygons(polygons, view);
-  const outlinedCount = isFilled ? MAX_OUTLINED_POLYGON_COUNT : visible.length;
-  const drawn: DrawnPolygon[] = [];
-  for (const polygon of visible) {
-    const cached = drawnPolygons.get(polygon);
-    drawn.push(
-      cached?.tolerance === tolerance
-        ? cached
-        : yield* drawPolygon(polygon, tolerance),
-    );
-  }
-  const outlines = drawn
-    .slice(0, isOutlined ? outlinedCount : 0)
-    .flatMap(polygon => polygon.closedRings);
-  return {
-    chunks: isFilled ? drawn.map(polygon => polygon.chunk) : [],
-    lines: yield* drawLines(outlines.concat(lines), view),
-  };
-}
+const getSize = ({ rect }: DrawnPolygon): number =>
+  rect.maxX - rect.minX + rect.maxY - rect.minY;
 
-/** Given polygons and lines, culled and simplified. Results are cached by the identity of each. */
+/** Given polygons and lines, culled to the view. Results are cached by the identity of each. */
 export const createShapeLayer = (options: ShapeLayerOptions): LayerSource => ({
-  drawShapes: ({ view, run }) => run(drawShapes(options, view)),
+  drawShapes: async ({ view, run }) => {
+    const { polygons, lines, isFilled, isOutlined } = options;
+    const drawn = await run(
+      mapInSteps(
+        polygons.filter(({ outer }) => outer.length > 2),
+        ({ outer }) => outer.length,
+        drawPolygon,
+      ),
+    );
+    const visible = drawn
+      .filter(({ rect }) => isRectVisible(rect, view.rect))
+      .sort((first, second) => getSize(second) - getSize(first));
+    const outlines = (isOutlined ? visible : [])
+      .slice(0, isFilled ? MAX_OUTLINED_POLYGON_COUNT : Infinity)
+      .flatMap(({ closedRings }) => closedRings);
+    return {
+      chunks: isFilled ? visible.map(({ chunk }) => chunk) : [],
+      lines: await run(drawLines(outlines.concat(lines), view)),
+    };
+  },
 });

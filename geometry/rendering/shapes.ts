@@ -49,6 +49,8 @@ export type LayerSource = {
 /** `overlayCount` counts polygons and lines, each of which is a native view. */
 export type RenderCost = { overlayCount: number; vertexCount: number };
 
+/** What a surface is given to mount in one frame. */
+export const FRAME_QUOTA: RenderCost = { overlayCount: 50, vertexCount: 4000 };
 export const NO_SHAPES: LayerShapes = { chunks: [], lines: [] };
 const FULL_COVERAGE: CoverageBand = { share: 1, lowerShare: 0 };
 
@@ -57,16 +59,16 @@ let keyCount = 0;
 /** Never repeats, because a native overlay that keeps its key may keep stale geometry. */
 export const createShapeKey = (): string => `shape-${++keyCount}`;
 
-export const countPolygonVertices = ({ outer, holes }: RenderPolygon): number =>
-  outer.length + countVertices(holes);
-
 export const createChunk = (
   polygons: RenderPolygon[],
   { band = FULL_COVERAGE, cell }: Partial<RenderChunk> = {},
 ): RenderChunk => ({
   key: createShapeKey(),
   polygons,
-  vertexCount: sumBy(polygons, countPolygonVertices),
+  vertexCount: sumBy(
+    polygons,
+    ({ outer, holes }) => outer.length + countVertices(holes),
+  ),
   band,
   cell,
 });

@@ -1,8 +1,8 @@
+import { sumBy } from 'es-toolkit/math';
 import { mapInSteps } from '../computation';
 import type { ComputationRunner } from '../computation';
 import { getCellRect, getTileKey } from '../tile-grid';
 import type { FootprintTile, TileIndex, TileReader } from '../types';
-import { createLruCache } from './lru-cache';
 import { createTileTree, findNodes, insertTile } from './tile-tree';
 import type { TileNode } from './tile-tree';
 
@@ -19,26 +19,27 @@ export type TileCache = {
   invalidateTiles: (indexes: TileIndex[]) => void;
   updateTree: (run: ComputationRunner) => Promise<void>;
   loadTiles: (node: TileNode) => Promise<FootprintTile[]>;
-  evictTiles: () => void;
 };
 
 export const countBytes = (tile: FootprintTile): number => tile.geoJson.length;
 
 export const createTileCache = (reader: TileReader): TileCache => {
   const root = createTileTree();
-  const contents = createLruCache<string, FootprintTile>(countBytes);
+  const contents = new Map<string, FootprintTile>();
   const pendingChanges = new Map<string, FootprintTile | TileIndex>();
   let isListed = false;
-
-  const evictTiles = (): void => contents.trim(MAX_CACHED_BYTE_COUNT);
+  let readByteCount = 0;
 
   const readTiles = async (indexes: TileIndex[]): Promise<FootprintTile[]> => {
     if (indexes.length === 0) {
       return [];
     }
-    evictTiles();
+    if (readByteCount > MAX_CACHED_BYTE_COUNT) {
+      contents.clear();
+      readByteCount = 0;
+    }
     const tiles = await reader.readTiles(indexes);
-    tiles.forEach(tile => contents.set(getTileKey(tile), tile));
+    readByteCount += sumBy(tiles, countBytes);
     return tiles;
   };
 
@@ -59,13 +60,16 @@ export const createTileCache = (reader: TileReader): TileCache => {
     await runForEach(changes, change => {
       if ('geoJson' in change) {
         changedTiles.push(change);
-        contents.set(getTileKey(change), change);
       } else if (findNodes(root, 0, getCellRect(change)).length > 0) {
         staleIndexes.push(change);
       }
     });
-    await runForEach(changedTiles.concat(await readTiles(staleIndexes)), tile =>
-      insertTile(root, tile, root.revision + 1),
+    await runForEach(
+      changedTiles.concat(await readTiles(staleIndexes)),
+      tile => {
+        insertTile(root, tile, root.revision + 1);
+        contents.set(getTileKey(tile), tile);
+      },
     );
     // A change stays pending if the update has failed, or if it has been superseded meanwhile.
     changes
@@ -84,7 +88,9 @@ export const createTileCache = (reader: TileReader): TileCache => {
         missingIndexes.push({ x, y });
       }
     });
-    return cachedTiles.concat(await readTiles(missingIndexes));
+    const tiles = cachedTiles.concat(await readTiles(missingIndexes));
+    tiles.forEach(tile => contents.set(getTileKey(tile), tile));
+    return tiles;
   };
 
   return {
@@ -97,6 +103,5 @@ export const createTileCache = (reader: TileReader): TileCache => {
       ),
     updateTree,
     loadTiles,
-    evictTiles,
   };
 };

@@ -1,7 +1,7 @@
 import { difference, uniq } from 'es-toolkit/array';
 import { generateTrack, offsetCoordinate } from '../../dev/scenarios';
 import { buildStoredGround } from '../../dev/scenarios/memory-map';
-import { MAP_BUDGET } from '../../geometry/rendering/budget';
+import { MAP_BUDGET } from '../../components/map/layers/budget';
 import { getRenderCost, listShapes } from '../../geometry/rendering/shapes';
 import { isRectVisible } from '../../geometry/rendering/viewport';
 import { CENTER, createMapFixture, expectTrueShape } from './layer-fixture';

@@ -1,10 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { createFootprintLayer } from '../../../geometry/rendering/footprint-layer';
-import { createMapRenderer } from '../../../geometry/rendering/map-renderer';
-import type {
-  MapRenderer,
-  MapRendererOptions,
-} from '../../../geometry/rendering/map-renderer';
+import { createMapRenderer } from './map-renderer';
+import type { MapRenderer, MapRendererOptions } from './map-renderer';
 import { createPathLayer } from '../../../geometry/rendering/path-layer';
 import { createShapeLayer } from '../../../geometry/rendering/shape-layer';
 import { NO_SHAPES } from '../../../geometry/rendering/shapes';

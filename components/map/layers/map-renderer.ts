@@ -1,14 +1,24 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { createComputationRunner, yieldWithTimer } from '../computation';
-import type { Viewport } from '../types';
+import {
+  createComputationRunner,
+  yieldWithTimer,
+} from '../../../geometry/computation';
+import type { Viewport } from '../../../geometry/types';
 import { findCostlyLayers } from './budget';
 import { createJobScheduler } from './job-scheduler';
 import { addLoadedChunks, createMountFrame } from './mounting';
-import { NO_SHAPES } from './shapes';
-import type { LayerShapes, LayerSource, RenderCost } from './shapes';
-import { isRectVisible, toGridView } from './viewport';
-import type { GridView } from './viewport';
+import { NO_SHAPES } from '../../../geometry/rendering/shapes';
+import type {
+  LayerShapes,
+  LayerSource,
+  RenderCost,
+} from '../../../geometry/rendering/shapes';
+import {
+  isRectVisible,
+  toGridView,
+} from '../../../geometry/rendering/viewport';
+import type { GridView } from '../../../geometry/rendering/viewport';
 
 export type MapRendererOptions = {
   /** The layer keeps its shapes, and is drawn again at the next change of viewport or content. */
@@ -64,7 +74,12 @@ export const createMapRenderer = ({
   waitForFrame = yieldToEventLoop,
 }: MapRendererOptions): MapRenderer => {
   const store = createStore<Record<string, LayerShapes>>(() => ({}));
-  const run = createComputationRunner(yieldToEventLoop);
+  /** Set after heavy work, so that mounting does not lengthen the same task. */
+  let shouldDeferMount = false;
+  const run = createComputationRunner(() => {
+    shouldDeferMount = true;
+    return yieldToEventLoop();
+  });
   const { createJob, waitUntilIdle } = createJobScheduler(error => {
     if (!(error instanceof DrawCanceledError)) {
       onError(error);
@@ -89,13 +104,16 @@ export const createMapRenderer = ({
   };
 
   const requestMount = createJob(async () => {
+    if (shouldDeferMount) {
+      await waitForFrame();
+    }
     const frame = createMountFrame();
     publishShapes(({ target }, mounted) => ({
       chunks: frame.advanceShapes(mounted.chunks, target.chunks),
       lines: frame.advanceShapes(mounted.lines, target.lines),
     }));
+    shouldDeferMount = frame.isFull();
     if (frame.isFull() && currentView) {
-      await waitForFrame();
       requestMount();
     }
   });

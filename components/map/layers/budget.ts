@@ -1,6 +1,9 @@
 import { sum } from 'es-toolkit/math';
-import { getRenderCost, listShapes } from './shapes';
-import type { LayerShapes, RenderCost } from './shapes';
+import { getRenderCost, listShapes } from '../../../geometry/rendering/shapes';
+import type {
+  LayerShapes,
+  RenderCost,
+} from '../../../geometry/rendering/shapes';
 
 /** For all the layers of one map together. */
 export const MAP_BUDGET: RenderCost = {

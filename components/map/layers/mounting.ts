@@ -1,36 +1,15 @@
 import { difference } from 'es-toolkit/array';
-import type { RenderPolygon } from '../types';
-import { countPolygonVertices, getRenderCost } from './shapes';
-import type { LayerShapes, RenderChunk, RenderCost, Shape } from './shapes';
-import { isRectVisible } from './viewport';
+import { FRAME_QUOTA, getRenderCost } from '../../../geometry/rendering/shapes';
+import type {
+  LayerShapes,
+  RenderChunk,
+  RenderCost,
+  Shape,
+} from '../../../geometry/rendering/shapes';
+import { isRectVisible } from '../../../geometry/rendering/viewport';
 
-/** What a surface is given to mount in one frame. */
-const FRAME_QUOTA: RenderCost = { overlayCount: 50, vertexCount: 4000 };
 /** More than this takes too long to mount in one frame, even to avoid a flicker. */
 const MAX_EXCHANGED_VERTEX_COUNT = 6000;
-
-const exceedsQuota = ({ overlayCount, vertexCount }: RenderCost): boolean =>
-  overlayCount > FRAME_QUOTA.overlayCount ||
-  vertexCount > FRAME_QUOTA.vertexCount;
-
-/** Groups of `polygons` that each fit one frame, or hold a single polygon. */
-export const splitByFrameQuota = (
-  polygons: RenderPolygon[],
-): RenderPolygon[][] => {
-  const groups: RenderPolygon[][] = [];
-  let group: RenderPolygon[] = [];
-  let vertexCount = Infinity;
-  polygons.forEach(polygon => {
-    vertexCount += countPolygonVertices(polygon);
-    if (exceedsQuota({ overlayCount: group.length + 1, vertexCount })) {
-      group = [];
-      groups.push(group);
-      vertexCount = countPolygonVertices(polygon);
-    }
-    group.push(polygon);
-  });
-  return groups;
-};
 
 const hasCell = (shape: Shape): shape is Required<RenderChunk> =>
   'cell' in shape && shape.cell !== undefined;
@@ -74,7 +53,10 @@ export const createMountFrame = (): MountFrame => {
     const isFirst = used.overlayCount === 0;
     used.overlayCount += cost.overlayCount;
     used.vertexCount += cost.vertexCount;
-    isFull = !isFirst && exceedsQuota(used);
+    isFull =
+      !isFirst &&
+      (used.overlayCount > FRAME_QUOTA.overlayCount ||
+        used.vertexCount > FRAME_QUOTA.vertexCount);
     return !isFull;
   };
 
