@@ -88,7 +88,7 @@ function* traceRegions(mask: Mask, { rect }: RasterFrame): Computation<Ring[]> {
   return yield* simplifyRings(
     rings.map(ring => smoothRing(ring, rect)),
     rect,
-    () => OUTLINE_TOLERANCE,
+    OUTLINE_TOLERANCE,
   );
 }
 
