@@ -7,7 +7,7 @@ export type Quantity = { value: number; unit: Unit; fractionDigits: number };
 
 type UnitScale = {
   smallUnit: Unit;
-  /** Size of `smallUnit` in metres or square metres. */
+  /** Size of `smallUnit` in meters or square meters. */
   smallUnitSize: number;
   largeUnit: Unit;
   smallUnitsPerLargeUnit: number;

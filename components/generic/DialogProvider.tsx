@@ -9,8 +9,8 @@ import type { DialogProps } from './Dialog';
 import { MenuList } from './MenuList';
 import type { MenuItem } from './MenuRow';
 import { ProgressBar } from './ProgressBar';
-import { ProgressContext } from './ProgressDialog';
-import type { ProgressDialogProps } from './ProgressDialog';
+import { ProgressContext } from './progress-context';
+import type { ProgressDialogProps } from './progress-context';
 import { TouchClearance } from './TouchClearance';
 import { useRequiredContext } from './use-required-context';
 

@@ -62,11 +62,11 @@ export const commonTexts = {
     'open-failed':
       'Your saved data couldn’t be opened. Nothing has been changed.',
     'migration-failed':
-      'Your saved data couldn’t be prepared for this version, and has been left as it was. Check that your phone has free storage.',
+      'Your saved data couldn’t be prepared for this version, and has been left as it was.',
     'newer-schema':
       'Your data was saved by a newer version of Swathmap, and has been left as it was. Update the app to open it.',
     'recovery-failed':
-      'Your last recording couldn’t be restored yet. Nothing is lost. Check that your phone has free storage.',
+      'Your last recording couldn’t be restored yet. Nothing is lost.',
   },
   form: {
     name: 'Name',
