@@ -1,11 +1,19 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  QueryCache,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
+import { logError } from '../../services/errors';
 import { useServices } from './app-context';
 import { CURRENT_QUERY_KEY } from './queries';
 
 const createQueryClient = (): QueryClient =>
   new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, query) => logError(`read ${query.queryHash}`, error),
+    }),
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, gcTime: 0 },
     },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { isStorageFullError } from '../../services/errors';
 import { StartupError } from '../../services/startup-error';
 import { commonStyles, createThemedStyles } from '../../stylesheets/theme';
 import { NavigationBar } from '../app/NavigationBar';
@@ -17,9 +18,13 @@ export const FailureScreen = ({
 }: FallbackProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const advice = isStorageFullError(error) ? ` ${t('errors.storageFull')}` : '';
   const text =
     error instanceof StartupError
-      ? { title: t('startup.title'), message: t(`startup.${error.reason}`) }
+      ? {
+          title: t('startup.title'),
+          message: t(`startup.${error.reason}`) + advice,
+        }
       : { title: t('errors.renderTitle'), message: t('errors.renderMessage') };
   return (
     <View style={styles.screen}>

@@ -174,6 +174,8 @@ export const setUpApp = () => {
   };
 
   beforeEach(() => {
+    // The services and the map run on real timers, so they also render between two calls of `act`.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     Object.assign(app, createFakeMap(), {
       device: createFakeDevice(),
       view: null,
