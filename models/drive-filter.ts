@@ -12,6 +12,9 @@ const MAX_DRIVE_SPEED_MPS = 60;
 const MIN_FAST_FIX_COUNT = 3;
 const MIN_WALK_DURATION_MS = 180_000;
 const MIN_WALK_EXTENT_M = 20;
+/** Lanes in a plot that is smaller than `MIN_WALK_EXTENT_M` are a walk too. */
+const MIN_WALK_DISTANCE_M = 60;
+const MIN_WALKING_SPEED_MPS = 0.3;
 
 /** In `after-drive`, accepted fixes are withheld until they amount to a walk. */
 export type MotionState = 'walking' | 'too-fast' | 'driving' | 'after-drive';
@@ -31,6 +34,8 @@ type PendingWalk<Fix> = {
   durationMs: number;
   /** The greatest distance from a segment's start, which drift does not add up to. */
   extentM: number;
+  /** The distance covered at a reported walking speed. */
+  distanceM: number;
 };
 
 const extendWalk = <Fix extends LocationFix>(
@@ -43,6 +48,9 @@ const extendWalk = <Fix extends LocationFix>(
   } else {
     walk.durationMs += fix.timestampMs - previousFix.timestampMs;
     walk.extentM = Math.max(walk.extentM, getDistanceM(walk.segmentStart, fix));
+    if ((fix.speedMps ?? 0) >= MIN_WALKING_SPEED_MPS) {
+      walk.distanceM += getDistanceM(previousFix, fix);
+    }
   }
   walk.fixes.push({ fix, isSegmentStart: walk.segmentStart === fix });
 };
@@ -95,6 +103,7 @@ export const createDriveFilter = <
         segmentStart: null,
         durationMs: 0,
         extentM: 0,
+        distanceM: 0,
       };
     }
   };
@@ -107,7 +116,7 @@ export const createDriveFilter = <
     fixes.forEach(fix => extendWalk(walk, fix));
     if (
       walk.durationMs < MIN_WALK_DURATION_MS ||
-      walk.extentM < MIN_WALK_EXTENT_M
+      (walk.extentM < MIN_WALK_EXTENT_M && walk.distanceM < MIN_WALK_DISTANCE_M)
     ) {
       return [];
     }

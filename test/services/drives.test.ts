@@ -70,6 +70,17 @@ test('the next field is stored from its first step after 3 minutes, despite an o
   expect(await stopAndReadMetrics()).toMatchObject(matchSegments(50, 230));
 });
 
+test('lanes in a garden of 10 m are stored after a drive', async () => {
+  await travelEast(500, 10);
+  for (let northM = 0; northM < 10; northM += 1) {
+    const [fromM, toM] = northM % 2 ? [510, 500] : [500, 510];
+    await app.device.walkLine([fromM, northM], [toM, northM + 1], {
+      stepM: 0.5,
+    });
+  }
+  expect((await stopAndReadMetrics()).distanceM).toBeGreaterThan(90);
+});
+
 test('Pause and Record end the wait', async () => {
   await travelEast(500, 10);
   await app.recording.pauseEvent(app.eventId);
