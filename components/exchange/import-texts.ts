@@ -51,7 +51,7 @@ export const appendOmissions = (
   const lines = listOmissions(summary);
   return lines.length === 0
     ? text
-    : `${text}\n\n${i18n.t('exchange.omittedList', { list: lines.map(line => `• ${line}`).join('\n') })}`;
+    : `${text}\n\n${i18n.t('exchange.omittedList', { list: lines.join('\n• '), count: lines.length })}`;
 };
 
 export const describeResult = (summary: ImportSummary): string =>

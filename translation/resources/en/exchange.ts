@@ -73,7 +73,8 @@ export const exchangeTexts = {
     duplicateTitle: 'Already imported',
     duplicateMessage: 'This file’s tracks and finds are already in “{{name}}”.',
     omitted: 'Left out',
-    omittedList: 'Left out:\n{{list}}',
+    omittedList_one: 'Left out: {{list}}.',
+    omittedList_other: 'Left out:\n• {{list}}',
     omissions: {
       routes_one: '1 route, which is a plan and not a walk',
       routes_other: '{{count, number}} routes, which are plans and not walks',
