@@ -33,6 +33,7 @@ export type Viewport = {
   zoom: number;
 };
 
+/** Holes run in the opposite direction to `outer`. */
 export type RenderPolygon = { outer: Coordinate[]; holes: Coordinate[][] };
 
 /** A computation that yields wherever it may be suspended. Each step takes a few milliseconds on Hermes. */

@@ -19,19 +19,22 @@ type OriginProps = { originX: number; originY: number };
 
 type FillProps = OriginProps & { chunks: RenderChunk[]; fillColor?: string };
 
-/** One path per color: separate paths would show antialiasing seams between chunks. */
+/**
+ * One path per band: separate paths would show antialiasing seams between chunks. With the nonzero
+ * rule, a chunk and its replacement can overlap unseen.
+ */
 const FilledPaths = memo(({ chunks, fillColor, originX, originY }: FillProps) =>
-  Object.entries(
-    groupBy(chunks, chunk => getBandColor(fillColor, chunk.band)),
-  ).map(([fill, shapes]) => (
-    <Path
-      key={fill}
-      d={getPathData(shapes, { x: originX, y: originY })}
-      fill={fill}
-      fillRule="evenodd"
-      stroke="none"
-    />
-  )),
+  Object.entries(groupBy(chunks, chunk => chunk.band.share)).map(
+    ([share, bandChunks]) => (
+      <Path
+        key={share}
+        d={getPathData(bandChunks, { x: originX, y: originY })}
+        fill={getBandColor(fillColor, bandChunks[0].band)}
+        fillRule="nonzero"
+        stroke="none"
+      />
+    ),
+  ),
 );
 
 const StrokedPath = memo(
