@@ -1,7 +1,9 @@
 import { maxBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { inRange, sumBy } from 'es-toolkit/math';
 import type { Bounds, Coordinate } from '../models';
+import { getDistanceM } from '../models/track-distance';
 import {
+  getBoundsCenter,
   getBoundsGapM,
   getCoordinateBounds,
   getDiagonalM,
@@ -147,8 +149,11 @@ export const extendFrame = (frame: Bounds, context: Bounds | null): Bounds => {
 
 /** A position beyond this distance from a frame does not affect it. */
 const NEARBY_DISTANCE_M = 200;
-/** Follow starts by itself within this distance of the frame. */
-const AUTO_FOLLOW_DISTANCE_M = 25;
+/** An empty event on a longer land opens on the position alone. */
+const MAX_OPENING_LAND_DIAGONAL_M = 1000;
+/** Follow starts by itself within this distance of the frame's center, or this share of its diagonal. */
+const AUTO_FOLLOW_DISTANCE_M = 35;
+const AUTO_FOLLOW_SHARE = 0.15;
 
 export type EventFrameInput = {
   /** The frame of the event's footprint and finds. */
@@ -158,28 +163,43 @@ export type EventFrameInput = {
   position: Coordinate | null;
 };
 
-/** `canFollow` means that a camera centered on the position can show `bounds` at a useful scale. */
+/** The event's ground, else the land's, together with a position that is near. */
 export const getEventFrame = ({
   eventBounds,
   boundaryBounds,
   landBounds,
   position,
-}: EventFrameInput): { bounds: Bounds | null; canFollow: boolean } => {
+}: EventFrameInput): Bounds | null => {
   const positionBounds = getPointBounds(position);
   const bounds = eventBounds
     ? extendFrame(eventBounds, boundaryBounds)
-    : (landBounds ?? positionBounds);
-  if (!bounds || !position || !positionBounds) {
-    return { bounds, canFollow: false };
+    : landBounds;
+  if (
+    !bounds ||
+    !positionBounds ||
+    getBoundsGapM(bounds, positionBounds) > NEARBY_DISTANCE_M
+  ) {
+    return bounds ?? positionBounds;
   }
-  const distanceM = getDistanceToBoundsM(position, bounds);
-  if (distanceM > NEARBY_DISTANCE_M) {
-    return { bounds, canFollow: false };
-  }
-  return eventBounds
-    ? {
-        bounds: extendFrame(bounds, positionBounds),
-        canFollow: distanceM <= AUTO_FOLLOW_DISTANCE_M,
-      }
-    : { bounds: unionBounds(bounds, positionBounds), canFollow: true };
+  return (eventBounds ? extendFrame : unionBounds)(bounds, positionBounds);
 };
+
+/** Like `getEventFrame`, but an empty event opens on a user at a land that is a point or is very large. */
+export const getOpeningFrame = (input: EventFrameInput): Bounds | null => {
+  const { eventBounds, landBounds, position } = input;
+  const isLandOmitted =
+    !eventBounds &&
+    landBounds &&
+    position &&
+    getDistanceToBoundsM(position, landBounds) <= NEARBY_DISTANCE_M &&
+    !inRange(getDiagonalM(landBounds), 1, MAX_OPENING_LAND_DIAGONAL_M);
+  return getEventFrame(isLandOmitted ? { ...input, landBounds: null } : input);
+};
+
+/** Whether a camera centered on `position` can show `frame` without making it much smaller. */
+export const canFollowInFrame = (
+  position: Coordinate,
+  frame: Bounds,
+): boolean =>
+  getDistanceM(position, getBoundsCenter(frame)) <=
+  Math.max(AUTO_FOLLOW_DISTANCE_M, AUTO_FOLLOW_SHARE * getDiagonalM(frame));

@@ -111,6 +111,7 @@ export const EventMap = ({ event, land, markers }: Props): ReactElement => {
           !isSheetExpanded && (
             <EventMapButtons
               camera={camera}
+              hasSelectedFind={selectedMarker !== null}
               mapHeightDp={mapHeightDp}
               options={options}
               onChange={updateOptions}

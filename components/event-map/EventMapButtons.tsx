@@ -21,10 +21,13 @@ import type { MapOptions, UpdateMapOptions } from './use-map-options';
 const MIN_HEIGHT_WITH_LABEL_DP = 220;
 /** On a lower map the buttons form one row, in which a third would reach the center. */
 const MIN_HEIGHT_WITH_ALL_BUTTONS_DP = 196;
+/** On a lower map they form two columns, which would cover a selected find. */
+const MIN_HEIGHT_WITH_ONE_COLUMN_DP = 316;
 
 type Props = {
   camera: EventCamera;
   options: MapOptions;
+  hasSelectedFind: boolean;
   mapHeightDp: number;
   onChange: UpdateMapOptions;
 };
@@ -33,6 +36,7 @@ type Props = {
 export const EventMapButtons = ({
   camera,
   options,
+  hasSelectedFind,
   mapHeightDp,
   onChange,
 }: Props): ReactElement => {
@@ -40,7 +44,11 @@ export const EventMapButtons = ({
   const isBlocked = useStore(useServices().location.store, state =>
     isAccessBlocked(state.access),
   );
-  const hasRoomForAll = mapHeightDp >= MIN_HEIGHT_WITH_ALL_BUTTONS_DP;
+  const hasRoomForAll =
+    mapHeightDp >=
+    (hasSelectedFind
+      ? MIN_HEIGHT_WITH_ONE_COLUMN_DP
+      : MIN_HEIGHT_WITH_ALL_BUTTONS_DP);
   const isFollowing = camera.followMode !== 'off';
   return (
     <>

@@ -1,6 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 import { getCoordinateBounds } from '../../geometry/bounds';
-import { getEventFrame } from '../../geometry/framing';
+import {
+  canFollowInFrame,
+  getEventFrame,
+  getOpeningFrame,
+} from '../../geometry/framing';
 import type { Bounds, Coordinate } from '../../models';
 import type { EventDetail, LandDetail } from '../../models/read-models';
 import { logError } from '../../services/errors';
@@ -72,10 +76,8 @@ export const useEventCamera = ({
   useNextPosition(
     position === null,
     firstPosition => {
-      const { canFollow } = getEventFrame({
-        ...frameInput,
-        position: firstPosition,
-      });
+      const frame = getOpeningFrame({ ...frameInput, position: firstPosition });
+      const canFollow = frame && canFollowInFrame(firstPosition, frame);
       const defaultMode =
         event.status === 'recording' ? 'on' : canFollow ? 'fitted' : 'off';
       const isDefaultApplied =
@@ -106,13 +108,14 @@ export const useEventCamera = ({
     };
   }, [eventId, passes, selectedPassId]);
 
+  const getFrame = fitRequestCount === 0 ? getOpeningFrame : getEventFrame;
   const followMode = passBounds ? 'off' : (chosenMode ?? 'off');
   const chooseMode = (mode: FollowMode): void => {
     setPassBounds(null);
     setChosenMode(mode);
   };
   return {
-    bounds: passBounds ?? getEventFrame({ ...frameInput, position }).bounds,
+    bounds: passBounds ?? getFrame({ ...frameInput, position }),
     fitRequestCount,
     followMode,
     toggleFollow: () => chooseMode(followMode === 'off' ? 'on' : 'off'),

@@ -14,6 +14,7 @@ import type { FollowMode } from './map-view-props';
 const MIN_FOLLOW_ZOOM = 17.5;
 /** Follow zooms out this far, about a kilometer, to keep the selection in view. */
 const MIN_SELECTION_ZOOM = 14;
+const SELECTION_ZOOM_MARGIN = 0.25;
 const ZOOM_TOLERANCE = 0.02;
 
 export type CameraInput = FitArea & {
@@ -112,7 +113,10 @@ export const createCameraController = (
         camera.center,
       );
       if (zoom >= MIN_SELECTION_ZOOM) {
-        return { ...camera, zoom: Math.min(zoom, camera.zoom) };
+        return {
+          ...camera,
+          zoom: Math.min(zoom - SELECTION_ZOOM_MARGIN, camera.zoom),
+        };
       }
       if (!isNewSelection) {
         return camera;

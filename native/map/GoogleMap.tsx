@@ -10,6 +10,7 @@ import {
 } from '../../components/map/camera';
 import type { MapCamera } from '../../components/map/camera';
 import type { MapSurfaceProps } from '../../components/map/map-surface';
+import { logError } from '../../services/errors';
 import { fromLatLng, toLatLng } from './coordinates';
 import { GoogleClusters, GooglePin, GooglePosition } from './GoogleMarkers';
 import { GoogleLayers } from './GoogleShapes';
@@ -36,6 +37,7 @@ export const GoogleMap = ({
   const mapRef = useRef<NativeMapView>(null);
   const movementRef = useRef({
     count: 0,
+    jumpCount: 0,
     isGesture: false,
     isPinch: false,
     isReadingCamera: false,
@@ -51,13 +53,17 @@ export const GoogleMap = ({
   useImperativeHandle(
     ref,
     () => ({
-      moveCamera: (changes, isAnimated) =>
-        isAnimated
-          ? mapRef.current?.animateCamera(toNativeCamera(changes), {
-              duration: CAMERA_ANIMATION_MS,
-            })
-          : // `animateCamera` reads a duration of 0 as 500 ms.
-            mapRef.current?.setCamera(toNativeCamera(changes)),
+      moveCamera: (changes, isAnimated) => {
+        if (isAnimated) {
+          mapRef.current?.animateCamera(toNativeCamera(changes), {
+            duration: CAMERA_ANIMATION_MS,
+          });
+        } else {
+          movementRef.current.jumpCount += 1;
+          // `animateCamera` reads a duration of 0 as 500 ms.
+          mapRef.current?.setCamera(toNativeCamera(changes));
+        }
+      },
     }),
     [],
   );
@@ -65,10 +71,19 @@ export const GoogleMap = ({
   // Region events carry neither zoom nor heading.
   const reportCamera = async (): Promise<void> => {
     movementRef.current.isReadingCamera = true;
-    // `getCamera` rejects once the native view is detached, when there is nothing to report.
-    const camera = await mapRef.current?.getCamera().catch(() => null);
+    const { jumpCount } = movementRef.current;
+    const camera = await mapRef.current?.getCamera().catch(error => {
+      // A rejection is expected once the map has been unmounted.
+      if (mapRef.current) {
+        logError('read the camera', error);
+      }
+    });
     movementRef.current.isReadingCamera = false;
-    if (camera?.zoom !== undefined) {
+    // A camera that was read before the latest jump would undo it.
+    if (
+      camera?.zoom !== undefined &&
+      jumpCount === movementRef.current.jumpCount
+    ) {
       props.onCameraChange({
         center: fromLatLng(camera.center),
         zoom: camera.zoom,

@@ -24,10 +24,12 @@ const isInView = offsetM =>
     layout: app.map.props.layout,
     controlRects: [],
   });
-const waitUntilInView = (...offsets) =>
-  waitFor(() =>
+const waitUntilInView = async (...offsets) => {
+  await app.runInAct(() => delay(0));
+  await waitFor(() =>
     expect(offsets.filter(offsetM => !isInView(offsetM))).toEqual([]),
   );
+};
 const getCenterDistanceM = offsetM =>
   getDistanceM(app.map.camera.center, toCoordinate(offsetM));
 const getSwitch = name => screen.getByRole('switch', { name });
@@ -76,12 +78,12 @@ test('an empty event opens on the land from home, and the fit button returns the
 
 test('Follow starts on a saved event at a zoom that keeps its ground in view', async () => {
   const { earlierEventId } = await createVisitedLand();
-  await app.createFind(earlierEventId, 'tool', [150, 0]);
+  await app.createFind(earlierEventId, 'tool', [190, 0]);
   await app.openEvent('Last year');
-  await app.emitPosition([0, 0]);
+  await app.emitPosition([120, 10]);
   expect(getSwitch('Follow')).toBeChecked();
-  expect(getCenterDistanceM([0, 0])).toBeLessThan(0.01);
-  await waitUntilInView([150, 0], [0, 40]);
+  expect(getCenterDistanceM([120, 10])).toBeLessThan(0.01);
+  await waitUntilInView([190, 0], [0, 40]);
 
   await app.startRecording();
   expect(app.map.camera.zoom).toBe(19);
@@ -180,6 +182,16 @@ test('an earlier find is a dot with a full touch target, and is walked to withou
     fireEvent(screen.getByLabelText('Earlier finds'), 'valueChange', false),
   );
   expect(listVariants()).toEqual(['full']);
+});
+
+test('a second find from one hole is shown in full above the position', async () => {
+  const { eventId } = await app.launchOnEventMap();
+  await app.emitPosition([0, 0]);
+  await app.createFind(eventId, 'trash', [0, 0]);
+  await app.createFind(eventId, 'coin', [0, 0]);
+  await pressButton('Coin');
+  expect(listVariants()).toEqual(['stack', 'full']);
+  expect(await findButton(/^Trash #1/)).toBeOnTheScreen();
 });
 
 test('a distant find opened from the land is in view, although Follow is the default while recording', async () => {

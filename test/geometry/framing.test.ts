@@ -6,7 +6,12 @@ import {
   getDiagonalM,
   getDistanceToBoundsM,
 } from '../../geometry/bounds';
-import { getEventFrame, getFrameBounds } from '../../geometry/framing';
+import {
+  canFollowInFrame,
+  getEventFrame,
+  getFrameBounds,
+  getOpeningFrame,
+} from '../../geometry/framing';
 import { TILE_SIZE, toGridPoint } from '../../geometry/tile-grid';
 import { createLine, EXTREME_ORIGINS, ORIGIN } from './support';
 
@@ -108,11 +113,11 @@ describe('getFrameBounds', () => {
   });
 });
 
-describe('getEventFrame', () => {
+describe('the opening frame', () => {
   const patch = getSquareBounds(0, 30);
-  const getFrame = (distanceM, input) => {
+  const getFrame = (distanceM, input, getBounds = getOpeningFrame) => {
     const position = offsetCoordinate(ORIGIN, -distanceM, 10);
-    const frame = getEventFrame({
+    const bounds = getBounds({
       eventBounds: null,
       boundaryBounds: null,
       landBounds: null,
@@ -120,8 +125,9 @@ describe('getEventFrame', () => {
       ...input,
     });
     return {
-      ...frame,
-      hasPosition: getDistanceToBoundsM(position, frame.bounds) < 0.001,
+      bounds,
+      canFollow: canFollowInFrame(position, bounds),
+      hasPosition: getDistanceToBoundsM(position, bounds) < 0.001,
     };
   };
 
@@ -147,7 +153,7 @@ describe('getEventFrame', () => {
       bounds: patch,
       canFollow: false,
     });
-    expect(getFrame(150, { landBounds: patch })).toMatchObject({
+    expect(getFrame(10, { landBounds: patch })).toMatchObject({
       hasPosition: true,
       canFollow: true,
     });
@@ -155,6 +161,20 @@ describe('getEventFrame', () => {
       hasPosition: true,
       canFollow: true,
     });
+  });
+
+  it('does not allow Follow at the corner of a large field', () => {
+    expect(getFrame(0, { eventBounds: getSquareBounds(0, 150) })).toMatchObject(
+      { hasPosition: true, canFollow: false },
+    );
+  });
+
+  it('of an empty event on a very large land is the position, until the land is requested', () => {
+    const landBounds = getSquareBounds(0, 3000);
+    expect(getDiagonalM(getFrame(0, { landBounds }).bounds)).toBe(0);
+    expect(getFrame(0, { landBounds }, getEventFrame).bounds).toEqual(
+      landBounds,
+    );
   });
 
   it('has the boundary unless the event would become a dot', () => {

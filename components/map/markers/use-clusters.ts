@@ -51,12 +51,20 @@ const useClusterComputation = (
   return immediateClusters ?? deferredClusters;
 };
 
-const createSelectedCluster = (marker: FindMarker): FindCluster => ({
-  key: 'selected',
-  coordinate: marker,
-  markers: [marker],
-  variant: 'selected',
-});
+/** Draws `marker` on top as `variant`. A merged cluster that contains it stays beneath. */
+const emphasizeMarker = (
+  clusters: FindCluster[],
+  marker: FindMarker | null,
+  variant: 'full' | 'selected',
+): FindCluster[] =>
+  marker
+    ? [
+        ...clusters.filter(
+          ({ markers }) => markers.length > 1 || markers[0].id !== marker.id,
+        ),
+        { key: variant, coordinate: marker, markers: [marker], variant },
+      ]
+    : clusters;
 
 type Options = {
   markers: FindMarker[];
@@ -79,36 +87,35 @@ export const useClusters = (
   const viewport = useViewport(cameraStore, innerLayout);
   const mapAreaDp2 = innerLayout.width * innerLayout.height;
   const hasSelection = selectedMarker !== null;
-  const unselectedClusters = useClusterComputation(
+  const baseClusters = useClusterComputation(
     useMemo(
       () => ({ markers, dotMarkers, viewport, mapAreaDp2, hasSelection }),
       [dotMarkers, hasSelection, mapAreaDp2, markers, viewport],
     ),
   );
+
+  // The position is drawn above the markers, where it would hide a find that has just been saved.
+  const isUnderPosition = (coordinate: Coordinate): boolean =>
+    position !== null &&
+    getDistanceM(coordinate, position) /
+      getMetersPerDp(position.lat, viewport.zoom) <
+      MARKER_SIZES_DP.full / 2;
+  const newMarker = markers.slice(-1).find(isUnderPosition) ?? null;
   const clusters = useMemo(
     () =>
-      selectedMarker
-        ? [
-            ...unselectedClusters.filter(
-              cluster =>
-                cluster.markers.length > 1 || cluster.key !== selectedMarker.id,
-            ),
-            createSelectedCluster(selectedMarker),
-          ]
-        : unselectedClusters,
-    [selectedMarker, unselectedClusters],
+      emphasizeMarker(
+        emphasizeMarker(baseClusters, newMarker, 'full'),
+        selectedMarker,
+        'selected',
+      ),
+    [baseClusters, newMarker, selectedMarker],
   );
-
-  // The position is drawn above the markers, where it would hide the icon of a find just saved.
   const liftedKeys = useStableValue(
     clusters
       .filter(
         ({ variant, coordinate }) =>
-          position &&
           (variant === 'full' || variant === 'selected') &&
-          getDistanceM(coordinate, position) /
-            getMetersPerDp(position.lat, viewport.zoom) <
-            MARKER_SIZES_DP.full / 2,
+          isUnderPosition(coordinate),
       )
       .map(({ key }) => key),
   );

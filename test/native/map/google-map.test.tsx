@@ -160,6 +160,19 @@ test('a burst of headings makes two animations, the second with the latest headi
   expect(handle.animateCamera).toHaveBeenCalledTimes(2);
 });
 
+test('a camera that was read before a jump does not replace it', async () => {
+  await openMap();
+  const staleCamera = { ...state.camera, zoom: 5 };
+  let resolveRead;
+  jest
+    .spyOn(handle, 'getCamera')
+    .mockReturnValueOnce(new Promise(resolve => (resolveRead = resolve)));
+  await emitMapEvent('onRegionChange');
+  await pressButton('Show all the ground');
+  await act(async () => resolveRead(staleCamera));
+  expect(screen.getByLabelText('Scale: 10 m')).toBeOnTheScreen();
+});
+
 test('the native map is unmounted under another screen, and returns with its camera', async () => {
   await openMap();
   const draggedCamera = {
@@ -172,6 +185,7 @@ test('the native map is unmounted under another screen, and returns with its cam
 
   await pressButton('Add find');
   await findButton('Save');
+  await takeRenders();
   expect(listViews('Map')).toHaveLength(0);
   await pressButton('Save');
   await findButton('Add find');
