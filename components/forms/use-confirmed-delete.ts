@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../app/app-context';
@@ -22,14 +23,17 @@ export const useConfirmedDelete = (): ((
   return useCallback(
     ({ name, id, message, deleteEntity }) => {
       const { activeRecording } = recording.store.getState();
-      const isRecording =
-        activeRecording !== null &&
-        (id === activeRecording.eventId || id === activeRecording.landId);
       return confirmAction({
         title: t('form.deleteTitle', { name }),
-        message: isRecording
-          ? `${t('form.deleteRecording', { name: activeRecording.eventName })}\n\n${message}`
-          : message,
+        message: compact([
+          activeRecording &&
+            activeRecording.eventId === id &&
+            t('form.deleteRecordingEvent'),
+          activeRecording &&
+            activeRecording.landId === id &&
+            t('form.deleteRecordingLand', { name: activeRecording.eventName }),
+          message,
+        ]).join('\n\n'),
         confirmLabel: t('common.delete'),
         isDestructive: true,
         runAction: deleteEntity,

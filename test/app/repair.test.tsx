@@ -175,5 +175,5 @@ test('the delete confirmation of an event mentions only its own recording', asyn
   await pressButtons('Back', 'More for Low tide', 'Delete');
   expect(screen.queryByText(/is recording now/)).toBeNull();
   await pressButtons('Cancel', 'More for Morning pass', 'Delete');
-  await expectText(/^“Morning pass” is recording now/);
+  await expectText(/^This event is recording now/);
 });

@@ -85,7 +85,9 @@ export const commonTexts = {
     discard: 'Discard',
     keepEditing: 'Keep editing',
     deleteTitle: 'Delete “{{name}}”?',
-    deleteRecording:
+    deleteRecordingEvent:
+      'This event is recording now. Deleting ends the recording.',
+    deleteRecordingLand:
       '“{{name}}” is recording now. Deleting ends the recording.',
   },
 } as const;
