@@ -4,9 +4,6 @@ import type { Bounds, Coordinate } from '../models';
 /** Along a meridian. */
 export const METERS_PER_DEGREE = (earthRadius * Math.PI) / 180;
 
-export const clampValue = (value: number, min: number, max: number): number =>
-  value < min ? min : value > max ? max : value;
-
 /** The equivalent of `lng` that is within 180° of `referenceLng`. */
 export const unwrapLongitude = (lng: number, referenceLng: number): number =>
   lng + Math.round((referenceLng - lng) / 360) * 360;

@@ -14,7 +14,7 @@ import { MAX_SCALE_LENGTH_DP } from '../ScaleBar';
 
 type Props = { camera: MapCamera; radiusDp: number };
 
-/** Squares of the scale bar's length, north-up, with the camera's centre at (0, 0). */
+/** Squares of the scale bar's length, north-up, with the camera's center at (0, 0). */
 export const GridLines = ({ camera, radiusDp }: Props): ReactElement => {
   // A spacing that varied continuously with latitude would slide the lines over the ground.
   const metersPerDp = getMetersPerDp(

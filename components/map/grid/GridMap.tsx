@@ -18,7 +18,7 @@ import { GridMarkers } from './GridMarkers';
 import { GridShapesView } from './GridShapesView';
 
 type Props = Omit<MapSurfaceProps, 'onReady'> & {
-  /** SVG content beneath the grid, north-up, with the camera's centre at (0, 0). */
+  /** SVG content beneath the grid, north-up, with the camera's center at (0, 0). */
   renderBackground?: (camera: MapCamera) => ReactNode;
 };
 
