@@ -1,4 +1,5 @@
 import type { EventDetail, LandDetail } from '../../../models/read-models';
+import type { FootprintScope } from '../../../services/footprint/types';
 import type { Theme } from '../../../stylesheets/theme';
 import type { MapLayer, PathPass } from './map-layer';
 
@@ -11,56 +12,55 @@ type LayerEvent = Pick<EventDetail, SharedField | 'swathM'>;
 type LayerLand = Pick<LandDetail, SharedField | 'minSwathM'>;
 type LayerColors = Pick<Theme, 'footprintFill' | 'otherEventsFill' | 'mapPath'>;
 
+const getFootprintLayers = (
+  scope: FootprintScope,
+  outlineGeoJson: string | null,
+  swathM: number | null,
+  fillColor: string,
+): MapLayer[] => {
+  const key = scope.type === 'other-events' ? 'other-events' : 'footprint';
+  const style = { fillColor };
+  return swathM === null
+    ? []
+    : [{ key, type: 'footprint', scope, outlineGeoJson, swathM, style }];
+};
+
 export const getEventLayers = (
   event: LayerEvent,
   theme: LayerColors,
-): MapLayer[] => [
-  {
-    key: 'footprint',
-    type: 'footprint',
-    scope: { type: 'event', eventId: event.id },
-    outlineGeoJson: event.footprintGeoJson,
-    swathM: event.swathM,
-    style: { fillColor: theme.footprintFill },
-  },
-];
+): MapLayer[] =>
+  getFootprintLayers(
+    { type: 'event', eventId: event.id },
+    event.footprintGeoJson,
+    event.swathM,
+    theme.footprintFill,
+  );
 
 export const getLandLayers = (
   land: LayerLand,
   theme: LayerColors,
 ): MapLayer[] =>
-  land.minSwathM === null
-    ? []
-    : [
-        {
-          key: 'footprint',
-          type: 'footprint',
-          scope: { type: 'land', landId: land.id },
-          outlineGeoJson: land.footprintGeoJson,
-          swathM: land.minSwathM,
-          style: { fillColor: theme.footprintFill },
-        },
-      ];
+  getFootprintLayers(
+    { type: 'land', landId: land.id },
+    land.footprintGeoJson,
+    land.minSwathM,
+    theme.footprintFill,
+  );
 
 export const getOtherEventLayers = (
   land: LayerLand,
   event: LayerEvent,
   theme: LayerColors,
 ): MapLayer[] =>
-  land.minSwathM === null || land.passCount <= event.passCount
+  land.passCount <= event.passCount
     ? []
-    : [
-        {
-          key: 'other-events',
-          type: 'footprint',
-          scope: { type: 'other-events', landId: land.id, eventId: event.id },
-          // The land's outline includes the event's own ground.
-          outlineGeoJson:
-            event.footprintGeoJson === null ? land.footprintGeoJson : null,
-          swathM: land.minSwathM,
-          style: { fillColor: theme.otherEventsFill },
-        },
-      ];
+    : getFootprintLayers(
+        { type: 'other-events', landId: land.id, eventId: event.id },
+        // The land's outline includes the event's own ground.
+        event.footprintGeoJson === null ? land.footprintGeoJson : null,
+        land.minSwathM,
+        theme.otherEventsFill,
+      );
 
 export const getPathLayers = (
   pass: PathPass | undefined,
