@@ -35,7 +35,7 @@ export type ExportLocale = {
 };
 
 /** Returns a closed ring in consecutive parts, so that a ring of any length is written in short tasks. */
-export type StreamedRing = () => Iterable<Position[]>;
+type StreamedRing = () => Iterable<Position[]>;
 
 /** A counterclockwise outer ring, followed by its clockwise holes. */
 export type StreamedPolygon = StreamedRing[];

@@ -1,80 +1,87 @@
-import { chunk } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { chunk, groupBy, uniq } from 'es-toolkit/array';
 import type { Position } from 'geojson';
 import type { StreamedFootprint } from '../../formats/export-source';
+import { mapInSteps } from '../../geometry/computation';
 import type { ComputationRunner } from '../../geometry/computation';
 import { unionTiles } from '../../geometry/footprint/footprint-tiles';
-import { stitchTiles } from '../../geometry/footprint/tile-stitching';
 import { EXACT_DECIMAL_COUNT, toPositions } from '../../geometry/multi-polygon';
-import { countVertices, groupRings } from '../../geometry/rings';
-import type { Ring } from '../../geometry/rings';
 import { getTileKey } from '../../geometry/tile-grid';
 import type {
-  Computation,
   FootprintTile,
+  TileIndex,
   TileReader,
 } from '../../geometry/types';
 import { TILE_PAGE_SIZE } from '../storage/tile-queries';
+import { unpackChain } from './ring-tracing';
+import type { ChainRing } from './ring-tracing';
+import { createTileDissolver } from './tile-dissolver';
 
-const RING_PART_VERTEX_COUNT = 200;
+/** `readers` are those that have a tile in the cell. */
+type Cell = TileIndex & { readers: TileReader[] };
 
-function* mergeTiles(
-  tilesByKey: Map<string, FootprintTile>,
-  tiles: FootprintTile[],
-): Computation<void> {
-  for (const tile of tiles) {
-    const key = getTileKey(tile);
-    const existingTile = tilesByKey.get(key);
-    tilesByKey.set(
-      key,
-      existingTile ? yield* unionTiles([existingTile, tile]) : tile,
-    );
-  }
-  yield;
-}
-
-const readUnion = async (
+const listCells = async (
   readers: TileReader[],
   runComputation: ComputationRunner,
-): Promise<{ areaM2: number; rings: Ring[] }> => {
-  const tilesByKey = new Map<string, FootprintTile>();
+): Promise<Cell[]> => {
+  const cells = new Map<string, Cell>();
   for (const reader of readers) {
-    for (const page of chunk(await reader.listTiles(), TILE_PAGE_SIZE)) {
-      await runComputation(
-        mergeTiles(tilesByKey, await reader.readTiles(page)),
-      );
-    }
+    const addCell = ({ x, y }: TileIndex): void => {
+      const key = getTileKey({ x, y });
+      cells.set(key, {
+        x,
+        y,
+        readers: [...(cells.get(key)?.readers ?? []), reader],
+      });
+    };
+    await runComputation(
+      mapInSteps(await reader.listTiles(), () => 1, addCell),
+    );
   }
-  const tiles = Array.from(tilesByKey.values());
-  return {
-    areaM2: sumBy(tiles, tile => tile.areaM2),
-    rings: await runComputation(stitchTiles(tiles)),
-  };
+  return Array.from(cells.values());
 };
 
-/** The union of `readers` without tile seams. `onConsumed` receives the fraction of it that each ring part is. */
+/** The tiles of each cell that has any. */
+const readCells = async (cells: Cell[]): Promise<FootprintTile[][]> => {
+  const tiles: FootprintTile[] = [];
+  for (const reader of uniq(cells.flatMap(cell => cell.readers))) {
+    tiles.push(
+      ...(await reader.readTiles(
+        cells.filter(cell => cell.readers.includes(reader)),
+      )),
+    );
+  }
+  return Object.values(groupBy(tiles, getTileKey));
+};
+
+function* streamRing(ring: ChainRing): Generator<Position[]> {
+  for (const [index, chain] of ring.entries()) {
+    yield toPositions(
+      unpackChain(chain).slice(index === 0 ? 0 : 1),
+      EXACT_DECIMAL_COUNT,
+    );
+  }
+}
+
+/** The union of `readers`, without tile seams. `onTilesRead` receives the fraction of all tiles that each page is. */
 export const readStreamedFootprint = async (
   readers: TileReader[],
   runComputation: ComputationRunner,
-  onConsumed: (fraction: number) => void,
+  onTilesRead: (fraction: number) => void,
 ): Promise<StreamedFootprint> => {
-  const { areaM2, rings } = await readUnion(readers, runComputation);
-  const vertexCount = countVertices(rings);
-
-  function* streamRing(ring: Ring): Generator<Position[]> {
-    for (let index = 0; index < ring.length; index += RING_PART_VERTEX_COUNT) {
-      const points = ring.slice(index, index + RING_PART_VERTEX_COUNT);
-      onConsumed(points.length / vertexCount);
-      yield toPositions(points, EXACT_DECIMAL_COUNT);
+  const { addTile, tracePolygons } = createTileDissolver();
+  const cells = await listCells(readers, runComputation);
+  let areaM2 = 0;
+  for (const page of chunk(cells, TILE_PAGE_SIZE)) {
+    for (const tiles of await readCells(page)) {
+      const tile = await runComputation(unionTiles(tiles));
+      areaM2 += tile.areaM2;
+      await runComputation(addTile(tile));
     }
-    yield toPositions([ring[0]], EXACT_DECIMAL_COUNT);
+    onTilesRead(page.length / cells.length);
   }
-
-  const polygons = await runComputation(groupRings(rings));
+  const polygons = await runComputation(tracePolygons());
   return {
     areaM2,
-    polygons: polygons.map(polygon =>
-      polygon.map(ring => () => streamRing(ring)),
-    ),
+    polygons: polygons.map(rings => rings.map(ring => () => streamRing(ring))),
   };
 };

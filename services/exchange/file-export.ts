@@ -108,6 +108,7 @@ export const createFileExporter =
       finds.length * FIND_COST + pointCount * (costs.track + costs.footprint);
     let completedCost = 0;
     const addProgress = (cost: number): void => {
+      throwIfAborted(signal);
       completedCost += cost;
       onProgress?.(Math.min(1, completedCost / totalCost));
     };
