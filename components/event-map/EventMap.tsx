@@ -77,6 +77,9 @@ export const EventMap = ({ event, land, markers }: Props): ReactElement => {
     isUncoveredShown: options.isUncoveredShown,
   });
 
+  if (selectedMarker && isSheetExpanded) {
+    setIsSheetExpanded(false);
+  }
   // The route of an open pass returns when the sheet closes.
   if (openPass && selectedPass && !isSheetExpanded) {
     setPressedPassId(null);
@@ -126,10 +129,7 @@ export const EventMap = ({ event, land, markers }: Props): ReactElement => {
         onFollowEnd={camera.endFollow}
         onPress={() => selectedFindId !== null && selectFind(null)}
         onLongPress={addFindAt}
-        onMarkerPress={findId => {
-          setIsSheetExpanded(false);
-          selectFind(findId);
-        }}
+        onMarkerPress={selectFind}
       />
       <MapHeader
         openEventId={eventId}

@@ -148,9 +148,10 @@ const useStyles = createThemedStyles(theme => ({
   },
   header: { paddingBottom: SIZES.screenPadding },
   headerContent: { gap: 12, paddingHorizontal: SIZES.screenPadding },
-  // A full touch target that overlaps the metrics below it.
+  // A full touch target that overlaps the content below it, except a button at either edge.
   handle: {
     zIndex: 1,
+    marginHorizontal: SIZES.screenPadding + SIZES.touchTarget,
     height: SIZES.touchTarget,
     marginBottom: HANDLE_HEIGHT_DP - SIZES.touchTarget,
     alignItems: 'center',
