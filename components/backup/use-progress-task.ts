@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CancellationError } from '../../services/files/cancellation';
 import type { TaskOptions } from '../../services/files/file-dependencies';
-import { ProgressContext } from '../generic/ProgressDialog';
+import { ProgressContext } from '../generic/progress-context';
 import { useRequiredContext } from '../generic/use-required-context';
 
 /** Resolves null if the user cancels. `startStep` replaces the title and resets the progress. */
