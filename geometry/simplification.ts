@@ -71,7 +71,7 @@ export const simplifyPath = (
 export function* simplifyRings(
   rings: Ring[],
   border: GridRect | null,
-  tolerance: number | (() => number),
+  tolerance: number,
 ): Computation<Ring[]> {
   const simplifiedRings: Ring[] = [];
   let simplified: Ring = [];
@@ -82,13 +82,7 @@ export function* simplifyRings(
     const run = ring.slice(startIndex, startIndex + MAX_RUN_LENGTH);
     startIndex = (startIndex + run.length) % ring.length;
     run.push(ring[startIndex]);
-    simplified = simplified.concat(
-      simplifyPath(
-        run,
-        border,
-        typeof tolerance === 'number' ? tolerance : tolerance(),
-      ),
-    );
+    simplified = simplified.concat(simplifyPath(run, border, tolerance));
     simplified.pop();
     if (startIndex === 0) {
       if (getRingArea(simplified) * getRingArea(ring) > 0) {

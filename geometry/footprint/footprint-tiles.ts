@@ -170,7 +170,7 @@ export function* unionTiles(
 }
 
 /** The part of `tile` that `subtractedTile`, of the same cell, does not cover. */
-export function* subtractTile(
+function* subtractTile(
   tile: FootprintTile,
   subtractedTile: FootprintTile,
 ): Computation<FootprintTile> {

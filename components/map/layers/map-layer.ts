@@ -3,7 +3,7 @@ import type { RenderPolygon } from '../../../geometry/types';
 import type { Coordinate, Pass } from '../../../models';
 import type { FootprintScope } from '../../../services/footprint/types';
 
-export type LayerStyle = {
+type LayerStyle = {
   fillColor?: string;
   strokeColor?: string;
   strokeWidthDp?: number;
