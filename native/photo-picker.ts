@@ -6,6 +6,7 @@ import type {
   OptionsCommon,
 } from 'react-native-image-picker';
 import type { PhotoPicker, PhotoPickResult } from '../services/dependencies';
+import { logError } from '../services/errors';
 
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
@@ -32,10 +33,14 @@ const ERROR_RESULTS: Record<ErrorCode, PhotoPickResult> = {
 const toPickResult = ({
   didCancel,
   errorCode,
+  errorMessage,
   assets = [],
 }: ImagePickerResponse): PhotoPickResult => {
   if (didCancel) {
     return { status: 'cancelled' };
+  }
+  if (errorCode === 'others') {
+    logError('pick photos', errorMessage);
   }
   if (errorCode) {
     return ERROR_RESULTS[errorCode];
@@ -53,19 +58,23 @@ const toPickResult = ({
 
 /**
  * A killed process leaves the picker's files behind, and on Android every library pick leaves a
- * full-size copy with its EXIF data. A failure is ignored, because the next call tries again.
+ * full-size copy with its EXIF data. After a failure the next call tries again.
  */
 const deleteTemporaryFiles = async (retainedUris: string[]): Promise<void> => {
-  const files = await RNFS.readDir(RNFS.TemporaryDirectoryPath).catch(() => []);
-  await Promise.allSettled(
-    files
-      .filter(
-        ({ name }) =>
-          TEMPORARY_FILE_PATTERN.test(name) &&
-          !retainedUris.some(uri => uri.endsWith(name)),
-      )
-      .map(file => RNFS.unlink(file.path)),
-  );
+  try {
+    const files = await RNFS.readDir(RNFS.TemporaryDirectoryPath);
+    await Promise.all(
+      files
+        .filter(
+          ({ name }) =>
+            TEMPORARY_FILE_PATTERN.test(name) &&
+            !retainedUris.some(uri => uri.endsWith(name)),
+        )
+        .map(file => RNFS.unlink(file.path)),
+    );
+  } catch (error) {
+    logError('delete the photo picker’s temporary files', error);
+  }
 };
 
 /** The native module keeps one callback, so `pickPhotos` calls must not overlap. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useServiceQuery } from '../app/queries';
 import { QueryFallback } from '../app/QueryFallback';
 import { Button } from '../generic/Button';
@@ -51,7 +51,7 @@ export const FindChooser = ({
               onClose();
               onChoose(findId);
             }}
-            style={styles.row}
+            isInDialog
           />
         ))}
       </View>
@@ -65,5 +65,3 @@ export const FindChooser = ({
     </Dialog>
   );
 };
-
-const styles = StyleSheet.create({ row: { gap: 8, paddingHorizontal: 0 } });

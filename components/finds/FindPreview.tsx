@@ -110,7 +110,7 @@ export const FindPreview = ({
               />
             </View>
           )}
-          <View style={commonStyles.fill}>
+          <View style={[commonStyles.fill, isCompact && styles.compactTitle]}>
             <Heading
               color="text"
               variant={isCompact ? 'strong' : 'heading'}
@@ -154,6 +154,7 @@ const styles = StyleSheet.create({
     marginRight: -10,
   },
   compactHeader: { marginTop: 4 },
+  compactTitle: { paddingVertical: 6 },
   marker: { marginRight: 10 },
   photos: { maxWidth: '40%' },
 });

@@ -2,7 +2,6 @@ import { compact } from 'es-toolkit/array';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
 import type { FindListItem } from '../../models/find';
 import {
   commonStyles,
@@ -17,6 +16,7 @@ import {
 import { formatDate } from '../../translation/locale-formats';
 import { AppText, Caption } from '../generic/AppText';
 import { Touchable } from '../generic/Touchable';
+import { useIsNarrow } from '../generic/use-is-narrow';
 import { PhotoImage } from '../photos/PhotoImage';
 import { MarkerDisc } from './MarkerDisc';
 
@@ -26,20 +26,22 @@ const NOTES_START_PATTERN = /^.{0,100}/u;
 type Props = {
   find: FindListItem;
   isLandShown?: boolean;
+  isInDialog?: boolean;
   onPress: (findId: string) => void;
-  style?: StyleProp<ViewStyle>;
 };
 
 export const FindRow = memo(
-  ({ find, isLandShown, onPress, style }: Props): ReactElement => {
+  ({ find, isLandShown, isInDialog, onPress }: Props): ReactElement => {
     const styles = useStyles();
+    // Beside the name, the number leaves the full width to the lines below.
+    const isNumberInline = useIsNarrow() || isInDialog || isLandShown;
     const notesStart = find.notes
       ?.replace(/\s+/g, ' ')
       .match(NOTES_START_PATTERN)?.[0];
     const origin = compact([
       formatDate(new Date(find.foundAt)),
-      find.eventName,
       isLandShown && find.landName,
+      find.eventName,
     ]).join(' · ');
     const marker = (
       <MarkerDisc
@@ -48,12 +50,19 @@ export const FindRow = memo(
         size={THUMBNAIL_SIZE_DP}
       />
     );
+    const numberPill = (
+      <View style={styles.number}>
+        <AppText variant="badge" color="accent" maxFontSizeMultiplier={1.3}>
+          {formatFindNumber(find.findNumber)}
+        </AppText>
+      </View>
+    );
     return (
       <Touchable
         aria-label={compact([getFindTitle(find), notesStart, origin]).join(
           ', ',
         )}
-        style={[styles.row, style]}
+        style={[styles.row, !isInDialog && styles.inset]}
         onPress={() => onPress(find.id)}
       >
         {find.photoLocalUri === null ? (
@@ -67,19 +76,22 @@ export const FindRow = memo(
           />
         )}
         <View style={commonStyles.fill}>
-          <AppText variant="strong" numberOfLines={2}>
-            {getFindName(find)}
-          </AppText>
+          <View style={commonStyles.row}>
+            <AppText
+              variant="strong"
+              numberOfLines={2}
+              style={commonStyles.fill}
+            >
+              {getFindName(find)}
+            </AppText>
+            {isNumberInline && numberPill}
+          </View>
           {notesStart !== undefined && (
             <Caption numberOfLines={1}>{notesStart}</Caption>
           )}
           <Caption numberOfLines={2}>{origin}</Caption>
         </View>
-        <View style={styles.number}>
-          <AppText variant="badge" color="accent" maxFontSizeMultiplier={1.3}>
-            {formatFindNumber(find.findNumber)}
-          </AppText>
-        </View>
+        {!isNumberInline && numberPill}
       </Touchable>
     );
   },
@@ -90,11 +102,11 @@ const useStyles = createThemedStyles(theme => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingHorizontal: SIZES.screenPadding,
     paddingVertical: 8,
     borderBottomWidth: 1,
     borderBottomColor: theme.divider,
   },
+  inset: { paddingHorizontal: SIZES.screenPadding },
   photo: {
     width: THUMBNAIL_SIZE_DP,
     height: THUMBNAIL_SIZE_DP,

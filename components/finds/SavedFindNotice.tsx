@@ -42,7 +42,11 @@ const FindNumberNotice = ({
 
   return find ? (
     <View role="status" aria-live="polite" style={styles.notice}>
-      <Touchable style={[commonStyles.row, styles.find]} onPress={onPress}>
+      <Touchable
+        aria-label={`${t('finds.savedAs')} ${formatFindNumber(find.findNumber)}`}
+        style={[commonStyles.row, styles.find]}
+        onPress={onPress}
+      >
         <MarkerDisc
           markerColor={find.markerColor}
           markerIcon={find.markerIcon}
