@@ -26,7 +26,7 @@ export type FindSearchOptions = {
   getSearchText: (item: FindListItem) => string;
 };
 
-export type FindSearchResult = { items: FindListItem[]; hasMore: boolean };
+type FindSearchResult = { items: FindListItem[]; hasMore: boolean };
 
 /**
  * Resolves with the newest `limit` matches. If `query` is a number, the finds with that number come
