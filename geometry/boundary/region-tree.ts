@@ -4,7 +4,7 @@ import { unionRegions } from '../footprint/ring-union';
 import { stitchRings } from '../ring-stitching';
 import type { Seam } from '../ring-stitching';
 import { getRingArea, groupRings, toRenderPolygons } from '../rings';
-import type { GridPolygon, Ring } from '../rings';
+import type { Ring } from '../rings';
 import { getBoundingRect } from '../tile-grid';
 import type { GridRect } from '../tile-grid';
 import type { Computation, RenderPolygon } from '../types';
@@ -15,13 +15,22 @@ import { clipRing, toSquareMeters } from './clipped-area';
 const MAX_SLIVER_AREA_M2 = 1;
 const MAX_SLIVER_VERTEX_COUNT = 12;
 
+type NodeRegions = {
+  /** The rings of the regions that reach the node's border, and may continue beyond it. */
+  openRings: Ring[];
+  /** The other regions, which no ancestor processes again. */
+  polygons: RenderPolygon[];
+};
+
 /** A rectangle of whole blocks. Without `split`, it is one computed block, or it contains none. */
 type RegionNode = {
   rect: GridRect;
   /** Clipped to `rect`. */
   boundary: Ring;
-  /** Null until it is needed, and after a change. */
-  rings: Ring[] | null;
+  /** The uncovered rings of a computed block. */
+  blockRings?: Ring[];
+  /** Cached until a block inside `rect` changes. */
+  regions?: NodeRegions;
   split?: { seam: Seam; lower: RegionNode; upper: RegionNode };
 };
 
@@ -35,7 +44,6 @@ export type RegionTree = {
 const createNode = (boundary: Ring, rect: GridRect): RegionNode => ({
   rect,
   boundary: clipRing(boundary, rect),
-  rings: null,
 });
 
 const splitNode = (
@@ -64,21 +72,47 @@ const splitNode = (
   };
 };
 
-function* getRings(node: RegionNode): Computation<Ring[]> {
-  const { split, boundary, rect } = node;
-  if (!node.rings && split) {
-    const lowerRings = yield* getRings(split.lower);
-    const upperRings = yield* getRings(split.upper);
-    node.rings = yield* stitchRings(lowerRings.concat(upperRings), split.seam);
-  }
-  node.rings ??= yield* unionRegions([[boundary]], rect);
-  return node.rings;
-}
-
 /** Clipping a raster to the boundary leaves slivers along it, which would be drawn as dots. */
 const isSliver = (ring: Ring, rect: GridRect): boolean =>
   ring.length <= MAX_SLIVER_VERTEX_COUNT &&
   inRange(toSquareMeters(getRingArea(ring), rect), MAX_SLIVER_AREA_M2);
+
+const touchesBorder = (ring: Ring, rect: GridRect): boolean =>
+  ring.some(
+    ({ x, y }) =>
+      x === rect.minX || x === rect.maxX || y === rect.minY || y === rect.maxY,
+  );
+
+function* getRegions(
+  node: RegionNode,
+  isRoot = false,
+): Computation<NodeRegions> {
+  const { split, boundary, rect, blockRings } = node;
+  if (node.regions) {
+    return node.regions;
+  }
+  const children = split
+    ? [yield* getRegions(split.lower), yield* getRegions(split.upper)]
+    : [];
+  const rings = split
+    ? yield* stitchRings(
+        children.flatMap(child => child.openRings),
+        split.seam,
+      )
+    : (blockRings ?? (yield* unionRegions([[boundary]], rect)));
+  const isOpen = (ring: Ring): boolean => !isRoot && touchesBorder(ring, rect);
+  const [open, closed] = rings.every(isOpen)
+    ? [[rings], []]
+    : partition(yield* groupRings(rings), polygon => isOpen(polygon[0]));
+  const polygons = yield* toRenderPolygons(
+    closed.filter(polygon => !isSliver(polygon[0], rect)),
+  );
+  node.regions = {
+    openRings: open.flat(),
+    polygons: polygons.concat(...children.map(child => child.polygons)),
+  };
+  return node.regions;
+}
 
 export const createRegionTree = (grid: BlockGrid): RegionTree => {
   const { blockWidth, blockHeight } = grid;
@@ -89,18 +123,6 @@ export const createRegionTree = (grid: BlockGrid): RegionTree => {
     maxX: Math.ceil(maxX / blockWidth) * blockWidth,
     maxY: Math.ceil(maxY / blockHeight) * blockHeight,
   });
-  /** By outer ring. A region that has not changed keeps its identity, and is not drawn again. */
-  const cache = new WeakMap<
-    Ring,
-    { source: GridPolygon; polygon: RenderPolygon }
-  >();
-  const getCached = (rings: GridPolygon): RenderPolygon[] => {
-    const entry = cache.get(rings[0]);
-    return entry?.source.length === rings.length &&
-      entry.source.every((ring, index) => ring === rings[index])
-      ? [entry.polygon]
-      : [];
-  };
   let hasBlock = false;
 
   return {
@@ -109,26 +131,18 @@ export const createRegionTree = (grid: BlockGrid): RegionTree => {
       let node = root;
       while ((node.split ??= splitNode(grid, node))) {
         const { seam, lower, upper } = node.split;
-        node.rings = null;
+        node.regions = undefined;
         node =
           rect[seam.axis === 'x' ? 'minX' : 'minY'] < seam.position
             ? lower
             : upper;
       }
-      node.rings = rings;
+      node.blockRings = rings;
+      node.regions = undefined;
       hasBlock = true;
     },
     *getPolygons() {
-      const allRings = hasBlock ? yield* getRings(root) : [];
-      const [unchanged, changed] = partition(
-        yield* groupRings(allRings.filter(ring => !isSliver(ring, root.rect))),
-        rings => getCached(rings).length > 0,
-      );
-      const polygons = yield* toRenderPolygons(changed);
-      changed.forEach((source, index) =>
-        cache.set(source[0], { source, polygon: polygons[index] }),
-      );
-      return unchanged.flatMap(getCached).concat(polygons);
+      return hasBlock ? (yield* getRegions(root, true)).polygons : [];
     },
   };
 };
