@@ -1,1 +1,0 @@
-export { ProgressContext } from './progress-context';
