@@ -6,6 +6,7 @@ import type {
   SqlStatement,
   SqlValue,
 } from '../services/dependencies';
+import { logError } from '../services/errors';
 
 /** The published typings give these callbacks a leading transaction argument that is never passed. */
 type Connection = {
@@ -63,7 +64,9 @@ const executeTransaction = async (
     }
   } catch (error) {
     // ROLLBACK fails after an automatic rollback; `error` is the cause either way.
-    await executeStatement(connection, { sql: 'ROLLBACK' }).catch(() => {});
+    await executeStatement(connection, { sql: 'ROLLBACK' }).catch(cause =>
+      logError('roll back a transaction', cause),
+    );
     throw error;
   }
 };
@@ -81,8 +84,10 @@ export const openDatabase = async (): Promise<Database> => {
       mutex.runExclusive(() => executeTransaction(connection, statements)),
   };
 
-  // The rollback journal is equally safe, so a refusal must not prevent startup.
-  await database.queryRows('PRAGMA journal_mode = WAL').catch(() => {});
+  // The rollback journal is equally safe, so a failure must not prevent startup.
+  await database
+    .queryRows('PRAGMA journal_mode = WAL')
+    .catch(error => logError('enable WAL', error));
   await database.queryRows('PRAGMA foreign_keys = ON');
   const [pragma] = await database.queryRows<{ foreign_keys: number }>(
     'PRAGMA foreign_keys',

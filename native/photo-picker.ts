@@ -37,7 +37,7 @@ const toPickResult = ({
   assets = [],
 }: ImagePickerResponse): PhotoPickResult => {
   if (didCancel) {
-    return { status: 'cancelled' };
+    return { status: 'canceled' };
   }
   if (errorCode === 'others') {
     logError('pick photos', errorMessage);

@@ -72,7 +72,7 @@ export type PickedPhoto = {
 
 export type PhotoPickResult =
   | { status: 'picked'; photos: PickedPhoto[] }
-  | { status: 'cancelled' | 'denied' | 'unavailable' };
+  | { status: 'canceled' | 'denied' | 'unavailable' };
 
 export type PhotoPicker = {
   /** `maxCount` is at least 1. Some system pickers ignore it and return more. */

@@ -12,7 +12,7 @@ import {
   describeSavedBackup,
   joinParagraphs,
 } from './backup-messages';
-import { useProgressTask } from './use-progress-task';
+import { useProgressTask } from '../app/use-progress-task';
 
 export const useBackupStatus = (): BackupStatus | undefined =>
   useServiceQuery(['backup-status'], ({ backup }) => backup.getStatus()).data;

@@ -17,7 +17,7 @@ import { useEntityForm } from '../forms/use-entity-form';
 import { Caption } from '../generic/AppText';
 import { Button } from '../generic/Button';
 import { MapPinPlusIcon, TrashIcon, Undo2Icon } from '../generic/icons';
-import { MapTitle } from '../land-map/MapTitle';
+import { MapTitle } from '../map/MapTitle';
 import { LocationAccessBanner } from '../location/LocationAccessBanner';
 import { getLandLayers } from '../map/layers/coverage-layers';
 import type { MapLayer } from '../map/layers/map-layer';

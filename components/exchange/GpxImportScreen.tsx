@@ -11,7 +11,7 @@ import type {
 import { commonStyles } from '../../stylesheets/theme';
 import { useServices } from '../app/app-context';
 import { Screen } from '../app/Screen';
-import { useProgressTask } from '../backup/use-progress-task';
+import { useProgressTask } from '../app/use-progress-task';
 import { Button } from '../generic/Button';
 import { CircleAlertIcon, FileInputIcon } from '../generic/icons';
 import { MessageView } from '../generic/MessageView';

@@ -14,7 +14,7 @@ import { createThemedStyles, SIZES } from '../../stylesheets/theme';
 import { decimalSeparator, formatDate } from '../../translation/locale-formats';
 import { getSwathUnitLabel } from '../../translation/measurements';
 import { useServices } from '../app/app-context';
-import { useProgressTask } from '../backup/use-progress-task';
+import { useProgressTask } from '../app/use-progress-task';
 import { createResolver } from '../forms/create-resolver';
 import { getFailureAdvice } from '../forms/failure-messages';
 import { FormScreen } from '../forms/FormScreen';

@@ -8,7 +8,7 @@ import { getFindTitle } from '../../translation/find-name';
 import { formatDate } from '../../translation/locale-formats';
 import { formatCoordinate } from '../../translation/measurements';
 import { useServices } from '../app/app-context';
-import { useProgressTask } from '../backup/use-progress-task';
+import { useProgressTask } from '../app/use-progress-task';
 import { useReportFailure } from '../forms/failure-messages';
 import { Button } from '../generic/Button';
 import { useShowDialog } from '../generic/DialogProvider';

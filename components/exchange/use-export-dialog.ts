@@ -3,7 +3,7 @@ import { EXPORT_FORMATS } from '../../services/exchange/types';
 import type { ExportFormat, ExportTarget } from '../../services/exchange/types';
 import { decimalSeparator } from '../../translation/locale-formats';
 import { useServices } from '../app/app-context';
-import { useProgressTask } from '../backup/use-progress-task';
+import { useProgressTask } from '../app/use-progress-task';
 import { useReportFailure } from '../forms/failure-messages';
 import { useShowDialog } from '../generic/DialogProvider';
 import {

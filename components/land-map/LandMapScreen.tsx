@@ -25,7 +25,7 @@ import { MapView } from '../map/MapView';
 import { useMapPadding } from '../map/use-map-padding';
 import type { ScreenProps } from '../navigation';
 import { LandMapSheet } from './LandMapSheet';
-import { MapTitle } from './MapTitle';
+import { MapTitle } from '../map/MapTitle';
 
 const LandMap = ({ land }: { land: LandDetail }): ReactElement => {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { formatDistance } from '../../translation/measurements';
 import { useServices, useUnits } from '../app/app-context';
 import { AppText, Caption } from '../generic/AppText';
 import { isAccessBlocked, useGpsStatus } from '../location/location-hooks';
-import { MapTitle } from '../land-map/MapTitle';
+import { MapTitle } from '../map/MapTitle';
 import { StatusLabel } from '../events/StatusLabel';
 
 const MAX_FONT_SCALE = 1.3;

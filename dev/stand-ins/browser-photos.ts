@@ -22,7 +22,7 @@ export const browserPhotoPicker: PhotoPicker = {
       multiple: source === 'library',
     });
     return files.length === 0
-      ? { status: 'cancelled' }
+      ? { status: 'canceled' }
       : { status: 'picked', photos: await Promise.all(files.map(readPhoto)) };
   },
 };

@@ -77,7 +77,7 @@ export const createPhotoAdder = (
     if (pickResult.status !== 'picked') {
       return {
         photos,
-        failure: pickResult.status === 'cancelled' ? null : pickResult.status,
+        failure: pickResult.status === 'canceled' ? null : pickResult.status,
       };
     }
     return photoFiles.mutex.runExclusive(async () => {

@@ -34,7 +34,7 @@ export type PositionFeed = {
   startTracking: (
     mode: TrackingMode,
     listener: TrackingListener,
- signal?: AbortSignal,
+    signal?: AbortSignal,
   ) => Promise<StartResult>;
   /** The listener receives fixes until this resolves. */
   stopTracking: () => Promise<void>;
@@ -125,7 +125,9 @@ export const createPositionFeed = (
       ),
     );
 
-  const startBackgroundTracking = async (signal?: AbortSignal): Promise<StartResult> => {
+  const startBackgroundTracking = async (
+    signal?: AbortSignal,
+  ): Promise<StartResult> => {
     const start = new Promise<StartResult>((resolve, reject) => {
       signal?.addEventListener('abort', () => resolve('canceled'));
       locationSource
@@ -163,9 +165,9 @@ export const createPositionFeed = (
       };
     },
     startTracking: async (mode, listener, signal) => {
- if (signal?.aborted) {
- return 'canceled';
-}
+      if (signal?.aborted) {
+        return 'canceled';
+      }
       const previousTracking = tracking;
       setTracking({ ...listener, mode });
       if (mode === 'foreground') {

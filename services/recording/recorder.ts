@@ -47,7 +47,11 @@ type Recorder = Pick<
   /** The mode of the latest recording, also of one that was killed. */
   getTrackingMode: () => TrackingMode;
   /** Leaves the event unchanged unless tracking starts. */
-  startRecording: (eventId: string, mode: TrackingMode, signal: AbortSignal) => Promise<StartResult>;
+  startRecording: (
+    eventId: string,
+    mode: TrackingMode,
+    signal: AbortSignal,
+  ) => Promise<StartResult>;
   /** Keeps the current mode if `mode` does not start. */
   switchTrackingMode: (mode: TrackingMode) => Promise<void>;
   /** If the event is recording, `transition` must end that. */
@@ -185,7 +189,8 @@ export const createRecorder = async (
       );
       const result = await positionFeed.startTracking(
         mode,
-        newSession.listener, signal,
+        newSession.listener,
+        signal,
       );
       session = newSession;
       if (result === 'started') {

@@ -202,7 +202,7 @@ describe('the draft', () => {
 
   test('is not restored after the user has left an unchanged form', async () => {
     await openFindForm();
-    app.device.picker.queuedResults.push({ status: 'cancelled' });
+    app.device.picker.queuedResults.push({ status: 'canceled' });
     await pressButton('Camera');
     await pressButton('Back');
     await findButton('Add find');

@@ -4,11 +4,16 @@ import { readFile } from 'node:fs/promises';
 import { formatGpx, ROUTE, WALK_GPX } from '../exchange/gpx-documents';
 import { test } from './support/preview';
 
-test('a GPX file is previewed and imported once, and its land is exported', async ({ page, preview }) => {
+test('a GPX file is previewed and imported once, and its land is exported', async ({
+  page,
+  preview,
+}) => {
   const chooseFile = async (buttonName, text) => {
     const fileChooser = page.waitForEvent('filechooser');
     await preview.pressButton(buttonName);
-    await (await fileChooser).setFiles({
+    await (
+      await fileChooser
+    ).setFiles({
       name: 'walk.gpx',
       mimeType: 'application/gpx+xml',
       buffer: Buffer.from(text),
@@ -32,7 +37,9 @@ test('a GPX file is previewed and imported once, and its land is exported', asyn
   await preview.pressButton('Import');
   await expect(page.getByRole('dialog')).toContainText('Left out: 1 route');
   await preview.pressButton('Close');
-  await expect(page.getByRole('button', { name: /^Pré haut/ })).toContainText('103 m²');
+  await expect(page.getByRole('button', { name: /^Pré haut/ })).toContainText(
+    '103 m²',
+  );
 
   await chooseLandOption('Export');
   await expect(page.getByRole('dialog')).toContainText('exact find spots');
@@ -40,7 +47,9 @@ test('a GPX file is previewed and imported once, and its land is exported', asyn
   await page.getByRole('button', { name: 'GeoJSON' }).click();
   const download = await pendingDownload;
   expect(download.suggestedFilename()).toMatch(/^North Field .*\.geojson$/);
-  expect(area(JSON.parse(await readFile(await download.path(), 'utf8')))).toBeCloseTo(103, 0);
+  expect(
+    area(JSON.parse(await readFile(await download.path(), 'utf8'))),
+  ).toBeCloseTo(103, 0);
 
   await chooseLandOption('Import GPX');
   await chooseFile('Choose file', WALK_GPX);

@@ -56,7 +56,7 @@ describe('results', () => {
   });
 
   it.each([
-    [{ didCancel: true }, { status: 'cancelled' }],
+    [{ didCancel: true }, { status: 'canceled' }],
     [{ errorCode: 'permission' }, { status: 'denied' }],
     [{ errorCode: 'camera_unavailable' }, { status: 'unavailable' }],
     [

@@ -200,7 +200,7 @@ describe('photos', () => {
   });
 
   test.each([
-    ['cancelled', null],
+    ['canceled', null],
     ['denied', 'denied'],
     ['unavailable', 'unavailable'],
   ] as const)(

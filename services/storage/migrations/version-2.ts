@@ -10,7 +10,7 @@ const POINT_COLUMNS = `
     timestamp TEXT NOT NULL`;
 const PASS_POINTS = 'FROM track_points WHERE passId = passes.id';
 
-export const EVENT_STATEMENTS = [
+export const VERSION_2_STATEMENTS = [
   `ALTER TABLE settings ADD COLUMN keepScreenOn INTEGER NOT NULL DEFAULT 0`,
   `ALTER TABLE permission_refusals RENAME TO permission_denials`,
 
@@ -74,4 +74,63 @@ export const EVENT_STATEMENTS = [
   `UPDATE events SET footprintGeoJson = NULL`,
   `UPDATE lands SET footprintGeoJson = NULL`,
   `INSERT OR IGNORE INTO dirty_events (eventId) SELECT id FROM events`,
+
+  `ALTER TABLE finds ADD COLUMN findNumber INTEGER NOT NULL DEFAULT 0`,
+  `ALTER TABLE finds ADD COLUMN positionSource TEXT`,
+  `ALTER TABLE finds ADD COLUMN accuracyM REAL`,
+  `CREATE TABLE numbered_finds (findNumber INTEGER PRIMARY KEY, findId TEXT NOT NULL UNIQUE)`,
+  `INSERT INTO numbered_finds (findId) SELECT id FROM finds ORDER BY foundAt, rowid`,
+  `UPDATE finds SET findNumber = (SELECT findNumber FROM numbered_finds WHERE findId = finds.id)`,
+  `DROP TABLE numbered_finds`,
+  `CREATE TABLE find_counter (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    lastFindNumber INTEGER NOT NULL
+  )`,
+  `INSERT INTO find_counter SELECT 1, COUNT(*) FROM finds`,
+  `DROP INDEX finds_by_land_and_time`,
+  `CREATE INDEX finds_by_land_and_time ON finds (landId, foundAt, findNumber, id)`,
+  `CREATE INDEX finds_by_time ON finds (foundAt, findNumber, id)`,
+  `CREATE INDEX finds_by_number ON finds (findNumber, foundAt, id)`,
+
+  `CREATE TABLE recorder_values (
+    name TEXT NOT NULL PRIMARY KEY,
+    valueJson TEXT NOT NULL
+  )`,
+
+  // `boundaryJson` is the boundary of the land's blocks. The areas are null until all are stored.
+  `CREATE TABLE boundary_results (
+    id TEXT NOT NULL PRIMARY KEY REFERENCES lands (id) ON DELETE CASCADE,
+    boundaryJson TEXT NOT NULL,
+    coveredSince TEXT,
+    boundaryAreaM2 REAL,
+    coveredAreaM2 REAL,
+    searchedAreaM2 REAL
+  )`,
+  `CREATE TABLE boundary_blocks (
+    landId TEXT NOT NULL REFERENCES boundary_results (id) ON DELETE CASCADE,
+    blockKey TEXT NOT NULL,
+    coveredAreaM2 REAL NOT NULL,
+    searchedAreaM2 REAL NOT NULL,
+    regionsJson TEXT NOT NULL,
+    groundJson TEXT NOT NULL,
+    UNIQUE (landId, blockKey)
+  )`,
+  `CREATE INDEX boundary_blocks_by_land ON boundary_blocks (landId)`,
+  `CREATE TABLE dirty_boundary_tiles (
+    landId TEXT NOT NULL REFERENCES boundary_results (id) ON DELETE CASCADE,
+    indexesJson TEXT NOT NULL
+  )`,
+  `CREATE INDEX dirty_boundary_tiles_by_land ON dirty_boundary_tiles (landId)`,
+  `CREATE TABLE boundary_drafts (
+    id TEXT NOT NULL PRIMARY KEY REFERENCES lands (id) ON DELETE CASCADE,
+    draftJson TEXT NOT NULL
+  )`,
+
+  `CREATE TABLE backup_status (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    lastBackupAt TEXT,
+    reminderResetAt TEXT NOT NULL DEFAULT '',
+    firstEditAt TEXT
+  )`,
+  `INSERT INTO backup_status (id) VALUES (1)`,
 ];

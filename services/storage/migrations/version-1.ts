@@ -1,27 +1,18 @@
-import { BACKUP_STATEMENTS } from './schema-2/backup';
-import { BOUNDARY_STATEMENTS } from './schema-2/boundary';
-import { EVENT_STATEMENTS } from './schema-2/events';
-import { EXCHANGE_STATEMENTS } from './schema-2/exchange';
-import { FIND_STATEMENTS } from './schema-2/finds';
-import { RECORDING_STATEMENTS } from './schema-2/recording';
+export const VERSION_1_STATEMENTS = [
+  `CREATE TABLE schema_versions (version INTEGER PRIMARY KEY)`,
 
-/** Element N upgrades schema version N to N + 1. Append only: a released element never changes. */
-export const MIGRATIONS: string[][] = [
-  [
-    `CREATE TABLE schema_versions (version INTEGER PRIMARY KEY)`,
-
-    `CREATE TABLE settings (
+  `CREATE TABLE settings (
       id INTEGER PRIMARY KEY CHECK (id = 1),
       units TEXT NOT NULL,
       defaultSwathM REAL NOT NULL,
       defaultMapStyle TEXT NOT NULL,
       followDefault INTEGER NOT NULL
     )`,
-    `INSERT INTO settings VALUES (1, 'metric', 1.5, 'standard', 1)`,
+  `INSERT INTO settings VALUES (1, 'metric', 1.5, 'standard', 1)`,
 
-    `CREATE TABLE permission_refusals (permission TEXT NOT NULL PRIMARY KEY)`,
+  `CREATE TABLE permission_refusals (permission TEXT NOT NULL PRIMARY KEY)`,
 
-    `CREATE TABLE lands (
+  `CREATE TABLE lands (
       id TEXT NOT NULL PRIMARY KEY,
       name TEXT NOT NULL,
       note TEXT,
@@ -33,7 +24,7 @@ export const MIGRATIONS: string[][] = [
       footprintGeoJson TEXT
     )`,
 
-    `CREATE TABLE events (
+  `CREATE TABLE events (
       id TEXT NOT NULL PRIMARY KEY,
       landId TEXT NOT NULL REFERENCES lands (id) ON DELETE CASCADE,
       name TEXT NOT NULL,
@@ -48,10 +39,10 @@ export const MIGRATIONS: string[][] = [
       createdAt TEXT NOT NULL,
       footprintGeoJson TEXT
     )`,
-    `CREATE INDEX events_by_land ON events (landId)`,
-    `CREATE UNIQUE INDEX one_recording_event ON events (status) WHERE status = 'recording'`,
+  `CREATE INDEX events_by_land ON events (landId)`,
+  `CREATE UNIQUE INDEX one_recording_event ON events (status) WHERE status = 'recording'`,
 
-    `CREATE TABLE passes (
+  `CREATE TABLE passes (
       id TEXT NOT NULL PRIMARY KEY,
       eventId TEXT NOT NULL REFERENCES events (id) ON DELETE CASCADE,
       "index" INTEGER NOT NULL,
@@ -64,9 +55,9 @@ export const MIGRATIONS: string[][] = [
       addedAreaM2 REAL NOT NULL DEFAULT 0,
       UNIQUE (eventId, "index")
     )`,
-    `CREATE UNIQUE INDEX one_open_pass ON passes (eventId) WHERE endedAt IS NULL`,
+  `CREATE UNIQUE INDEX one_open_pass ON passes (eventId) WHERE endedAt IS NULL`,
 
-    `CREATE TABLE track_points (
+  `CREATE TABLE track_points (
       passId TEXT NOT NULL REFERENCES passes (id) ON DELETE CASCADE,
       sequence INTEGER NOT NULL,
       id TEXT NOT NULL,
@@ -80,7 +71,7 @@ export const MIGRATIONS: string[][] = [
       PRIMARY KEY (passId, sequence)
     ) WITHOUT ROWID`,
 
-    `CREATE TABLE finds (
+  `CREATE TABLE finds (
       id TEXT NOT NULL PRIMARY KEY,
       eventId TEXT NOT NULL REFERENCES events (id) ON DELETE CASCADE,
       landId TEXT NOT NULL REFERENCES lands (id) ON DELETE CASCADE,
@@ -94,11 +85,11 @@ export const MIGRATIONS: string[][] = [
       updatedAt TEXT NOT NULL,
       notes TEXT
     )`,
-    `CREATE INDEX finds_by_event ON finds (eventId)`,
-    `CREATE INDEX finds_by_land ON finds (landId)`,
-    `CREATE INDEX finds_by_land_and_time ON finds (landId, foundAt, id)`,
+  `CREATE INDEX finds_by_event ON finds (eventId)`,
+  `CREATE INDEX finds_by_land ON finds (landId)`,
+  `CREATE INDEX finds_by_land_and_time ON finds (landId, foundAt, id)`,
 
-    `CREATE TABLE photos (
+  `CREATE TABLE photos (
       id TEXT NOT NULL PRIMARY KEY,
       findId TEXT NOT NULL REFERENCES finds (id) ON DELETE CASCADE,
       localUri TEXT NOT NULL UNIQUE,
@@ -107,16 +98,16 @@ export const MIGRATIONS: string[][] = [
       source TEXT NOT NULL,
       addedAt TEXT NOT NULL
     )`,
-    `CREATE INDEX photos_by_find ON photos (findId)`,
+  `CREATE INDEX photos_by_find ON photos (findId)`,
 
-    `CREATE TABLE find_draft (
+  `CREATE TABLE find_draft (
       id INTEGER PRIMARY KEY CHECK (id = 1),
       eventId TEXT NOT NULL REFERENCES events (id) ON DELETE CASCADE,
       findId TEXT REFERENCES finds (id) ON DELETE CASCADE,
       draftJson TEXT NOT NULL
     )`,
 
-    `CREATE TABLE event_tiles (
+  `CREATE TABLE event_tiles (
       eventId TEXT NOT NULL REFERENCES events (id) ON DELETE CASCADE,
       x INTEGER NOT NULL,
       y INTEGER NOT NULL,
@@ -124,9 +115,9 @@ export const MIGRATIONS: string[][] = [
       geoJson TEXT NOT NULL,
       UNIQUE (eventId, x, y)
     )`,
-    `CREATE INDEX event_tiles_by_event ON event_tiles (eventId)`,
+  `CREATE INDEX event_tiles_by_event ON event_tiles (eventId)`,
 
-    `CREATE TABLE land_tiles (
+  `CREATE TABLE land_tiles (
       landId TEXT NOT NULL REFERENCES lands (id) ON DELETE CASCADE,
       x INTEGER NOT NULL,
       y INTEGER NOT NULL,
@@ -134,31 +125,22 @@ export const MIGRATIONS: string[][] = [
       geoJson TEXT NOT NULL,
       UNIQUE (landId, x, y)
     )`,
-    `CREATE INDEX land_tiles_by_land ON land_tiles (landId)`,
+  `CREATE INDEX land_tiles_by_land ON land_tiles (landId)`,
 
-    `CREATE TABLE stale_events (
+  `CREATE TABLE stale_events (
       id INTEGER PRIMARY KEY AUTOINCREMENT,
       eventId TEXT NOT NULL UNIQUE REFERENCES events (id) ON DELETE CASCADE
     )`,
-    `CREATE TABLE stale_lands (
+  `CREATE TABLE stale_lands (
       id INTEGER PRIMARY KEY AUTOINCREMENT,
       landId TEXT NOT NULL UNIQUE REFERENCES lands (id) ON DELETE CASCADE
     )`,
-    `CREATE TABLE stale_land_tiles (
+  `CREATE TABLE stale_land_tiles (
       id INTEGER PRIMARY KEY AUTOINCREMENT,
       landId TEXT NOT NULL REFERENCES lands (id) ON DELETE CASCADE,
       x INTEGER NOT NULL,
       y INTEGER NOT NULL,
       UNIQUE (landId, x, y)
     )`,
-    `CREATE INDEX stale_land_tiles_by_land ON stale_land_tiles (landId)`,
-  ],
-  [
-    ...EVENT_STATEMENTS,
-    ...FIND_STATEMENTS,
-    ...RECORDING_STATEMENTS,
-    ...BOUNDARY_STATEMENTS,
-    ...BACKUP_STATEMENTS,
-    ...EXCHANGE_STATEMENTS,
-  ],
+  `CREATE INDEX stale_land_tiles_by_land ON stale_land_tiles (landId)`,
 ];
