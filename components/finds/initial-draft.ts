@@ -48,7 +48,7 @@ const createNewDraft = async (
   const startedAt = toTimestamp(startedAtMs);
   // A user who has paused to dig may be looking at an old find's event.
   const pausedEventId =
-    !position && isPastEvent(event, startedAt)
+    !position && (event.status === 'finished' || isPastEvent(event, startedAt))
       ? await finds.getPausedEventId(event.landId)
       : null;
   return findDraftSchema.parse({

@@ -2,6 +2,7 @@ import { boundaryDraftSchema } from '../../models/boundary';
 import { logError } from '../errors';
 import type { ServiceContext } from '../service-context';
 import { buildDelete, queryFirstRow } from '../storage/sql';
+import { parseStoredJson } from '../storage/stored-json';
 import type { BoundaryService } from './types';
 
 export const createBoundaryDrafts = ({
@@ -27,7 +28,7 @@ export const createBoundaryDrafts = ({
       [landId],
     );
     try {
-      return row && boundaryDraftSchema.parse(JSON.parse(row.draftJson));
+      return parseStoredJson(boundaryDraftSchema, row?.draftJson);
     } catch (error) {
       logError(`parse the boundary draft of land ${landId}`, error);
       return null;

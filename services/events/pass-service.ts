@@ -1,9 +1,11 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { MeasuredPass } from '../../models';
 import { setDriveStart } from '../../models/event-state';
+import { MAX_BREAK_S } from '../../models/find-date';
 import { closePausedPass, replacePasses } from '../../models/pass-order';
 import { limitTrim } from '../../models/pass-duration';
 import type { EventWithPasses } from '../../models/read-models';
+import { toTimestamp } from '../../models/timestamp';
 import { parseInput } from '../../models/validation';
 import { intervalSchema } from '../../models/values';
 import type { ServiceContext } from '../service-context';
@@ -20,6 +22,16 @@ type EditedPass = {
   event: EventWithPasses;
   pass: MeasuredPass;
   otherPasses: MeasuredPass[];
+};
+
+/** The parameters of `IS_FIND_OF_PASS`. A find can be dug after the Pause or kill that ends its pass. */
+const getFindParameters = ({ pass, otherPasses }: EditedPass): string[] => {
+  const endMs = Date.parse(pass.endedAt ?? pass.startedAt);
+  const laterStartsMs = otherPasses
+    .map(other => Date.parse(other.startedAt))
+    .filter(startMs => startMs >= endMs);
+  const limitMs = Math.min(endMs + MAX_BREAK_S * 1000, ...laterStartsMs) - 1;
+  return [pass.eventId, pass.startedAt, toTimestamp(Math.max(endMs, limitMs))];
 };
 
 export const createPassService = (
@@ -78,7 +90,8 @@ export const createPassService = (
       }),
     movePass: (key, targetEventId) =>
       editEvents(async () => {
-        const { event, pass, otherPasses } = await loadClosedPass(key);
+        const edited = await loadClosedPass(key);
+        const { event, pass, otherPasses } = edited;
         const target = await eventStore.requireEvent(targetEventId);
         if (target.id === event.id) {
           return {};
@@ -94,19 +107,16 @@ export const createPassService = (
               parameters: [
                 target.id,
                 target.landId,
-                event.id,
-                pass.startedAt,
-                pass.endedAt,
+                ...getFindParameters(edited),
               ],
             },
           ],
         };
       }),
     countPassFinds: async key => {
-      const { pass } = await loadClosedPass(key);
       const [{ findCount }] = await database.queryRows<{ findCount: number }>(
         `SELECT COUNT(*) AS findCount FROM finds WHERE ${IS_FIND_OF_PASS}`,
-        [pass.eventId, pass.startedAt, pass.endedAt],
+        getFindParameters(await loadClosedPass(key)),
       );
       return findCount;
     },

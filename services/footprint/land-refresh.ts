@@ -61,8 +61,12 @@ export const createLandRefresh = (
       await merger.storeCheckpoints();
     }
     const flag = await readDirtyEventFlag(database, eventId);
-    // A rebuild that has started meanwhile is followed by another refresh.
-    if (event && flag && !merger.isRebuilding(eventId)) {
+    // A running rebuild is followed by another refresh. A failed one must not make lists read and retry.
+    if (
+      event &&
+      flag &&
+      !(eventId in merger.store.getState().rebuildProgress)
+    ) {
       const footprintGeoJson = await buildOutline(
         merger.getTileReader(eventId),
       );

@@ -9,8 +9,6 @@ const TOLERANCE_MS = 3000;
 /** Fixes are live when this many in a row arrive at the intervals of their timestamps. */
 const LIVE_FIX_COUNT = 3;
 const MAX_LIVE_INTERVAL_MS = 10_000;
-/** Fixes on both sides of a longer sleep are never within `TOLERANCE_MS` of uptime. */
-const MAX_SLEEP_BETWEEN_FIXES_MS = 600_000;
 /** Fix timestamps that are further apart than this do not time an interval. */
 const MAX_ANCHOR_AGE_MS = 24 * 60 * 60 * 1000;
 
@@ -79,19 +77,12 @@ export const createPassClock = (
   /** The device clock minus the timestamp of a live fix. */
   let fixOffsetMs = 0;
 
-  const updateCorrection = (isFixDelivery = false): Reading => {
+  const updateCorrection = (): Reading => {
     const reading = readDeviceClock();
     const elapsed = getElapsed(lastReading, reading);
     const changeMs = elapsed.deviceTimeMs - elapsed.uptimeMs;
-    const isBetweenAdjacentFixes =
-      isFixDelivery &&
-      lastFix !== null &&
-      getElapsed(lastFix, reading).uptimeMs < TOLERANCE_MS;
     const isForwardChange =
-      hasUptime &&
-      (wasAppActive
-        ? changeMs > TOLERANCE_MS
-        : isBetweenAdjacentFixes && changeMs > MAX_SLEEP_BETWEEN_FIXES_MS);
+      hasUptime && wasAppActive && changeMs > TOLERANCE_MS;
     if (isForwardChange || changeMs < -TOLERANCE_MS) {
       state.correctionMs -= changeMs;
     }
@@ -159,7 +150,7 @@ export const createPassClock = (
       state = { correctionMs, anchor };
     },
     timeFix: timestampMs => {
-      const reading = updateCorrection(true);
+      const reading = updateCorrection();
       const previousFix = lastFix ?? { ...reading, timestampMs };
       const intervalMs = timestampMs - previousFix.timestampMs;
       const deliveryIntervalMs = getElapsed(previousFix, reading).deviceTimeMs;

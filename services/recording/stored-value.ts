@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { SqlStatement } from '../dependencies';
 import type { ServiceContext } from '../service-context';
 import { buildInsert } from '../storage/sql';
+import { parseStoredJson } from '../storage/stored-json';
 
 /** A value in `recorder_values`, which survives a relaunch. */
 export type StoredValue<Value> = {
@@ -22,8 +23,7 @@ export const loadStoredValue = async <Value>(
     'SELECT valueJson FROM recorder_values WHERE name = ?',
     [name],
   );
-  let currentValue: Value | null =
-    schema.safeParse(row && JSON.parse(row.valueJson)).data ?? null;
+  let currentValue: Value | null = parseStoredJson(schema, row?.valueJson);
 
   const buildWrite = (value: Value | null): SqlStatement => {
     currentValue = value;

@@ -16,6 +16,7 @@ import {
   queryFirstRow,
   queryInPages,
 } from './sql';
+import { parseStoredJson } from './stored-json';
 
 const DRAFT_ROW_ID = 1;
 const FINDS_PER_PHOTO_QUERY = 50;
@@ -121,7 +122,7 @@ export const readDraft = async (
     database,
     'SELECT draftJson FROM find_draft',
   );
-  return row && findDraftSchema.parse(JSON.parse(row.draftJson));
+  return parseStoredJson(findDraftSchema, row?.draftJson);
 };
 
 export const buildDraftUpsert = (draft: FindDraft): SqlStatement =>

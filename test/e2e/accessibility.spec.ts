@@ -108,7 +108,7 @@ for (const [colorScheme, width, height] of [
       ['Back', '1 event'],
       ['Back', 'Lands'],
       ['All finds', '#1'],
-      [/^Coin #1/, 'Edit'],
+      [/^Coin #1/, 'Coin #1'],
       ['Share', 'Share this find'],
     ]);
   });

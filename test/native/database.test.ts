@@ -1,3 +1,4 @@
+import { takeWarnings } from '../support/warnings';
 import { installNativeModules } from './native-modules';
 import { createSqliteModule } from './sqlite-module';
 
@@ -56,7 +57,7 @@ describe('openDatabase', () => {
     );
   });
 
-  it('tolerates a refusal of write-ahead logging', async () => {
+  it('tolerates a failure to enable write-ahead logging', async () => {
     const { openDatabase } = loadAdapter({
       rewriteSql: sql => (sql.includes('WAL') ? 'invalid' : sql),
     });
@@ -64,6 +65,7 @@ describe('openDatabase', () => {
     expect(await database.queryRows('SELECT ? AS text', ['a'])).toEqual([
       { text: 'a' },
     ]);
+    expect(takeWarnings()).toEqual([expect.stringContaining('enable WAL')]);
   });
 });
 
@@ -111,6 +113,9 @@ describe('executeBatch', () => {
     await expect(
       database.insertNotes('a', 'x'.repeat(100_000), 'c'),
     ).rejects.toThrow('disk is full');
+    expect(takeWarnings()).toEqual([
+      expect.stringContaining('no transaction is active'),
+    ]);
     expect(await database.readNotes()).toEqual([]);
     await database.insertNotes('d');
     expect(await database.readNotes()).toEqual(['d']);

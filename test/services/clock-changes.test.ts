@@ -79,7 +79,16 @@ describe.each([-60, 60])(
       { hasUptime: true, hasSatelliteTimestamps: true, isAppActive: true },
       { hasUptime: true, hasSatelliteTimestamps: true, isAppActive: false },
       { hasUptime: true, hasSatelliteTimestamps: false, isAppActive: true },
-      { hasUptime: true, hasSatelliteTimestamps: false, isAppActive: false },
+      // On this phone a change forward cannot be told from sleep.
+      ...(changeMinutes < 0
+        ? [
+            {
+              hasUptime: true,
+              hasSatelliteTimestamps: false,
+              isAppActive: false,
+            },
+          ]
+        : []),
       { hasUptime: false, hasSatelliteTimestamps: true, isAppActive: true },
     ])('during a recording changes no duration, with %j', async phone => {
       const { app, walkLane, shiftClock, expectDurations } =
@@ -152,14 +161,19 @@ describe.each([-60, 60])(
   },
 );
 
-test('deep sleep during a recording is not taken for a clock change', async () => {
-  const { app, walkLane, sleepFor, expectDurations } = await startRecording({
-    hasUptime: true,
-    hasSatelliteTimestamps: false,
-  });
-  await walkLane();
-  await sleepFor(60 * MINUTE_MS);
-  await walkLane();
-  expect(app.getRecordingState().missedTime?.durationS).toBe(3601);
-  await expectDurations(3640, 3640);
-});
+test.each([true, false])(
+  'deep sleep during a recording is not taken for a clock change, with isAppActive %p after it',
+  async isAppActive => {
+    const { app, walkLane, expectDurations } = await startRecording({
+      hasUptime: true,
+      hasSatelliteTimestamps: false,
+    });
+    await walkLane();
+    app.device.setAppActive(false);
+    app.device.clock.sleepDevice(60 * MINUTE_MS);
+    app.device.setAppActive(isAppActive);
+    await walkLane();
+    expect(app.getRecordingState().missedTime?.durationS).toBe(3601);
+    await expectDurations(3640, 3640);
+  },
+);

@@ -102,6 +102,22 @@ test('a merge that keeps failing is published, and the next success clears it', 
   expect((await app.getEvent()).coveredAreaM2).toEqual(matchLineArea(60));
 });
 
+test('a list that reads after each change does not retry a failing merge in a loop', async () => {
+  await app.device.storage.queryRows(
+    'DELETE FROM track_points WHERE sequence = 5',
+  );
+  const readList = jest.fn(
+    () => readList.mock.calls.length < 20 && app.lands.listLands(),
+  );
+  app.subscribeToChanges(readList);
+  await app.events.updateEvent(app.eventId, { ...EVENT_INPUT, swathM: 3 });
+  await app.waitForIdle();
+  expect(readList.mock.calls.length).toBeLessThan(5);
+  expect(takeWarnings()).toContainEqual(
+    expect.stringContaining('must have 41 points'),
+  );
+});
+
 test('recording, finishing and drawing a return visit read nothing of the earlier event', async () => {
   const { landId } = app;
   const eventId = await app.events.createEvent(landId, EVENT_INPUT);

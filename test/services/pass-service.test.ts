@@ -111,6 +111,13 @@ test('deleting a pass renumbers the later ones and credits them with its ground'
   expect(await app.countRows('track_points')).toBe(0);
 });
 
+test('a center that was taken from a deleted pass follows the next walk', async () => {
+  await app.recordLine([0, 28_000], [10, 28_000]);
+  await app.passes.deletePass(await getPass());
+  await app.recordLine([0, 0], [10, 0]);
+  expect((await app.getLand()).centerLat).toBeCloseTo(52.2, 4);
+});
+
 test('an earlier pass can be deleted during a recording, and the recorded one cannot', async () => {
   await app.recordLine([0, 10], [50, 10]);
   await app.recording.recordEvent(app.eventId);
@@ -141,12 +148,15 @@ describe('with an event on a second land', () => {
     });
   });
 
-  test('a moved pass takes its finds, the swath of its new event and its place by time', async () => {
+  test('a moved pass takes a find dug in its final pause, the swath of its new event and an index by time', async () => {
     await app.recording.recordEvent(app.eventId);
     await app.device.walkLine([0, 0], [50, 0]);
+    await app.recording.pauseEvent(app.eventId);
+    app.device.clock.advanceTime(300_000);
     const findId = await app.finds.saveFind(app.createDraft());
     await app.recording.stopEvent(app.eventId);
     await app.recordLine([0, 20], [10, 20], eventId);
+    app.device.clock.advanceTime(7 * 3_600_000);
     await app.finds.saveFind(app.createDraft());
     const pass = await getPass();
     expect(await app.passes.countPassFinds(pass)).toBe(1);

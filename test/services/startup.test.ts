@@ -6,7 +6,12 @@ import { MIGRATIONS } from '../../services/storage/migrations';
 import { createFakeDevice } from '../fakes/fake-device';
 import type { FakeDevice } from '../fakes/fake-device';
 import { expectConsistentStorage } from './storage-invariants';
-import { createTestApp, getLineAreaM2, matchApproximately } from './test-app';
+import {
+  createTestApp,
+  getLineAreaM2,
+  matchApproximately,
+  takeWarnings,
+} from './test-app';
 
 const createDeviceWithVersion1 = async () => {
   const device = createFakeDevice();
@@ -143,6 +148,21 @@ describe('a database of schema version 1', () => {
     await expectConsistentStorage(app);
     expect((await app.getEvent('event-1')).passCount).toBe(3);
   });
+});
+
+test('a corrupt draft or recorder value does not prevent a launch or a new find', async () => {
+  const app = await createTestApp();
+  await app.recordLine([0, 0], [10, 0]);
+  await app.finds.storeDraft(app.createDraft());
+  await app.device.storage.queryRows("UPDATE find_draft SET draftJson = '{'");
+  await app.device.storage.queryRows(
+    "UPDATE recorder_values SET valueJson = '{'",
+  );
+  await app.relaunchApp();
+  expect(await app.finds.getStoredDraft()).toBeNull();
+  await app.finds.saveFind(app.createDraft());
+  expect((await app.getEvent()).findCount).toBe(1);
+  expect(takeWarnings()).toContainEqual(expect.stringContaining('stored JSON'));
 });
 
 test('a failed migration leaves the database untouched, and a corrected one then applies', async () => {

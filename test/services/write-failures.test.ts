@@ -132,7 +132,7 @@ test.each<[string, () => Promise<unknown>]>([
   ['saveFind', () => app.finds.saveFind(app.createDraft())],
   ['updateSettings', () => app.settings.updateSettings({ units: 'imperial' })],
 ])('%s rejects on a full disk and changes nothing', async (_, runCommand) => {
-  await app.recording.pauseEvent(app.eventId);
+  await app.recording.stopEvent(app.eventId);
   await app.waitForIdle();
   const readState = async () => [
     await app.lands.listLands(),

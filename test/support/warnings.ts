@@ -9,7 +9,10 @@ export const takeWarnings = () =>
 
 // The app logs each failure. A warning that a test has not taken fails it, except for a full disk.
 beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest
+    .spyOn(console, 'warn')
+    .mockImplementation(() => {})
+    .mockClear();
 });
 
 afterEach(() => {

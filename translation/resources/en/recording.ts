@@ -44,7 +44,7 @@ export const recordingTexts = {
         '{{duration}} not recorded: weak signal. Give your phone a clear view of the sky.',
     },
     afterDriveHint:
-      'Your walk appears, from its start, after 3 minutes on foot.',
+      'Your walk appears, from its start, after 3 minutes on foot without Pause or Stop.',
     driveTitle: 'You drove away at {{time}}. End this pass there?',
     driveMessage:
       'The time since then won’t count. You can undo this with Trim.',
