@@ -13,11 +13,17 @@ import {
   takeWarnings,
 } from './test-app';
 
-const createDeviceWithVersion1 = async () => {
+const createDeviceWithVersion = async (version: number) => {
   const device = createFakeDevice();
   const database = await device.storage.getDatabase();
   database.executeScript(
-    readFileSync(require.resolve('../fixtures/schema-version-1.sql'), 'utf8'),
+    readFileSync(
+      require.resolve(`../fixtures/schema-version-${version}.sql`),
+      'utf8',
+    ),
+  );
+  ['photo-1.jpg', 'photo-2.jpg', 'photo-3.jpg'].forEach(name =>
+    device.storage.photoFiles.set(name, 'camera'),
   );
   return device;
 };
@@ -50,20 +56,23 @@ test('a fresh install has no data and the default settings', async () => {
   });
 });
 
-describe('a database of schema version 1', () => {
-  test('has the schema that the first migration creates', async () => {
+test.each([1, 2])(
+  'the migrations still create the released schema version %d',
+  async version => {
     const device = createFakeDevice();
     await migrateDatabase(
       await device.storage.getDatabase(),
-      MIGRATIONS.slice(0, 1),
+      MIGRATIONS.slice(0, version),
     );
     expect(await readSchema(device)).toEqual(
-      await readSchema(await createDeviceWithVersion1()),
+      await readSchema(await createDeviceWithVersion(version)),
     );
-  });
+  },
+);
 
+describe('a database of schema version 1', () => {
   test('keeps every metric, and numbers its finds by date', async () => {
-    const device = await createDeviceWithVersion1();
+    const device = await createDeviceWithVersion(1);
     const readMetrics = () =>
       Promise.all(
         [
@@ -94,10 +103,7 @@ describe('a database of schema version 1', () => {
   });
 
   test('opens whole, recovers its recording and takes another pass', async () => {
-    const device = await createDeviceWithVersion1();
-    ['photo-1.jpg', 'photo-2.jpg', 'photo-3.jpg'].forEach(name =>
-      device.storage.photoFiles.set(name, 'camera'),
-    );
+    const device = await createDeviceWithVersion(1);
     const app = await createTestApp(device);
     await expectConsistentStorage(app);
     expect(await app.lands.getLand('land-1')).toMatchObject({
@@ -150,6 +156,54 @@ describe('a database of schema version 1', () => {
   });
 });
 
+test('a database of schema version 2 opens whole and recovers its recording', async () => {
+  const app = await createTestApp(await createDeviceWithVersion(2));
+  await expectConsistentStorage(app);
+  const coveredAreaM2 = matchApproximately(
+    getLineAreaM2(5) + getLineAreaM2(10),
+  );
+  expect(await app.lands.getLand('land-1')).toMatchObject({
+    name: "O'Brien's field 🌾",
+    coveredSince: '2026-09-20',
+    coveredAreaM2,
+  });
+  expect(await app.boundaries.getCoverage('land-1')).toMatchObject({
+    boundaryAreaM2: matchApproximately(400),
+    coveredAreaM2,
+  });
+  expect(await app.readStoredMetrics('event-1')).toMatchObject({
+    status: 'finished',
+    passCount: 2,
+    distanceM: matchApproximately(15),
+    durationS: 72,
+    activeDurationS: 12,
+  });
+  expect(await app.readStoredMetrics('event-2')).toMatchObject({
+    status: 'paused',
+    pointCount: 9,
+    durationS: 8,
+  });
+  expect(await app.countPoints()).toBe(28);
+  expect(await app.finds.getFind('find-1')).toMatchObject({
+    findNumber: 1,
+    accuracyM: 4,
+    notes: 'Silver sixpence',
+    photos: [{ localUri: 'photo-1.jpg' }, { localUri: 'photo-2.jpg' }],
+  });
+  expect(await app.finds.getStoredDraft()).toMatchObject({
+    type: 'relic',
+    photos: [{ localUri: 'photo-3.jpg' }],
+  });
+  expect(app.settings.store.getState()).toMatchObject({
+    units: 'imperial',
+    keepScreenOn: true,
+  });
+  const newFind = await app.finds.getFind(
+    await app.finds.saveFind(app.createDraft()),
+  );
+  expect(newFind.findNumber).toBe(3);
+});
+
 test('a corrupt draft or recorder value does not prevent a launch or a new find', async () => {
   const app = await createTestApp();
   await app.recordLine([0, 0], [10, 0]);
@@ -166,7 +220,7 @@ test('a corrupt draft or recorder value does not prevent a launch or a new find'
 });
 
 test('a failed migration leaves the database untouched, and a corrected one then applies', async () => {
-  const device = await createDeviceWithVersion1();
+  const device = await createDeviceWithVersion(1);
   const database = await device.storage.getDatabase();
   const expected = await readContents(device);
   const migration = [
@@ -191,7 +245,7 @@ test('a failed migration leaves the database untouched, and a corrected one then
 });
 
 test('a database from a newer version is rejected and left untouched', async () => {
-  const device = await createDeviceWithVersion1();
+  const device = await createDeviceWithVersion(1);
   await device.storage.queryRows('INSERT INTO schema_versions VALUES (999)');
   const expected = await readContents(device);
   const startup = createServices(device.launchApp());
