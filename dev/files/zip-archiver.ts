@@ -77,9 +77,11 @@ export const createZipArchiver = (fileSystem: FileSystem): Archiver => {
     extractArchive: async (
       archivePath,
       targetDirectory,
-      { signal, onProgress },
+      { signal, onProgress, entryPaths },
     ) => {
-      const entries = await readEntries(archivePath);
+      const entries = (await readEntries(archivePath)).filter(
+        ({ filename }) => entryPaths?.includes(filename) ?? true,
+      );
       for (const [index, entry] of entries.entries()) {
         throwIfAborted(signal);
         if (entry.filename.split('/').includes('..')) {

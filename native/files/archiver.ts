@@ -48,5 +48,9 @@ export const archiver: Archiver = {
       isEncrypted,
     })),
   extractArchive: (archivePath, targetDirectory, options) =>
-    runOperation(() => unzip(archivePath, targetDirectory), options),
+    runOperation(
+      () =>
+        unzip(archivePath, targetDirectory, { entries: options.entryPaths }),
+      options,
+    ),
 };

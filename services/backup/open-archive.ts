@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy, partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { isEqual } from 'es-toolkit/predicate';
 import { BackupError } from '../../formats/backup/backup-error';
@@ -9,9 +9,7 @@ import {
   RECORDS_FILE_NAME,
 } from '../../formats/backup/version-1';
 import type { Manifest, PointRow } from '../../formats/backup/version-1';
-import { isStorageFullError } from '../errors';
 import { readBytes } from '../files/binary-files';
-import { throwIfAborted } from '../files/cancellation';
 import type {
   ArchiveEntry,
   FileDependencies,
@@ -21,6 +19,7 @@ import type {
 import { getBaseName, getParentDirectory } from '../files/paths';
 import { scaleProgress } from '../files/task-progress';
 import { readTextSlices } from '../files/text-files';
+import { extractEntries } from './extract-entries';
 import { assertFreeSpace } from './free-space';
 import { readRecords } from './read-records';
 
@@ -100,23 +99,22 @@ const extractBackup = async (
   );
 
   const targetDirectory = `${getParentDirectory(archivePath)}/extracted`;
-  await files.archiver
-    .extractArchive(archivePath, targetDirectory, options)
-    .catch(async error => {
-      throwIfAborted(options.signal);
-      // iOS reports a failed write without its cause.
-      await assertFreeSpace(files.fileSystem, 0);
-      throw isStorageFullError(error)
-        ? error
-        : new BackupError({ code: 'damaged' }, error);
-    });
+  const paths = entries
+    .map(({ path }) => path)
+    .filter(path => path !== prefix && path === prefix + getBaseName(path));
+  const [requiredPaths, optionalPaths] = partition(paths, path =>
+    [MANIFEST_FILE_NAME, RECORDS_FILE_NAME].includes(getBaseName(path)),
+  );
+  const corruptPaths = await extractEntries(
+    files,
+    { archivePath, targetDirectory, requiredPaths, optionalPaths },
+    options,
+  );
   await files.fileSystem.deletePath(archivePath);
   return {
     directory: getParentDirectory(`${targetDirectory}/${manifestEntry.path}`),
     fileNames: new Set(
-      entries
-        .filter(({ path }) => path.startsWith(prefix))
-        .map(({ path }) => path.slice(prefix.length)),
+      paths.filter(path => !corruptPaths.has(path)).map(getBaseName),
     ),
   };
 };

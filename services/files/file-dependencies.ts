@@ -44,11 +44,11 @@ export type Archiver = {
   ) => Promise<void>;
   /** Rejects if the file has no central directory. */
   listEntries: (archivePath: string) => Promise<ArchiveEntry[]>;
-  /** Rejects if an entry fails its checksum. */
+  /** Extracts `entryPaths`, or else everything. Rejects at an entry that fails its checksum, and can leave its file. */
   extractArchive: (
     archivePath: string,
     targetDirectory: string,
-    options: TaskOptions,
+    options: TaskOptions & { entryPaths?: string[] },
   ) => Promise<void>;
 };
 

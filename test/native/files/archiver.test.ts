@@ -60,3 +60,14 @@ it('lists uncompressed sizes, and passes on a failed extraction', async () => {
     archiver.extractArchive('/c.zip', '/output', {}),
   ).rejects.toThrow('failed to read');
 });
+
+it('passes the selected entries to the native module, or null for all', async () => {
+  const { archiver, RNZipArchive } = await loadFileAdapters('android');
+  RNZipArchive.unzip.mockResolvedValue('/output');
+  await archiver.extractArchive('/c.zip', '/output', {});
+  await archiver.extractArchive('/c.zip', '/output', { entryPaths: ['a'] });
+  expect(RNZipArchive.unzip.mock.calls).toEqual([
+    ['/c.zip', '/output', 'UTF-8', null],
+    ['/c.zip', '/output', 'UTF-8', ['a']],
+  ]);
+});

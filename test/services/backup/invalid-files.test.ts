@@ -144,6 +144,30 @@ test.each([
   },
 );
 
+test.each(['', 'My backup/'])(
+  'corrupt photos are reported as missing, and the rest is restored (directory "%s")',
+  async prefix => {
+    const { photos } = await source.saveFindWithPhotos(5);
+    const entries = await unzipFiles(await saveBackup(source));
+    const corruptNames = [photos[0].localUri, photos[3].localUri];
+    corruptNames.forEach(name => (entries[name] = 'PHOTO BYTES'));
+    const bytes = await zipFiles(
+      mapKeys(entries, (_content, name) => prefix + name),
+      { level: 0 },
+    );
+    corruptNames.forEach(() => bytes.write('X', bytes.indexOf('PHOTO BYTES')));
+
+    expect(await restoreBackup(target, bytes)).toMatchObject({
+      missingPhotoCount: 2,
+      addedCounts: { passes: 1, finds: 2, photos: 4 },
+    });
+    expect(Object.fromEntries(target.device.storage.photoFiles)).toEqual(
+      omit(Object.fromEntries(source.device.storage.photoFiles), corruptNames),
+    );
+    expect(target.device.storage.files.listTemporaryPaths()).toEqual([]);
+  },
+);
+
 test('contents above the free space are rejected before extraction', async () => {
   const onFileWrite = jest.fn();
   Object.assign(target.device.storage.files, { freeBytes: 21e6, onFileWrite });

@@ -49,9 +49,9 @@ export const backupTexts = {
     divergedPasses_other:
       '{{count, number}} passes were continued differently on this phone, and stay as they are here.',
     missingPhotos_one:
-      '1 photo is missing from the file, and can’t be restored.',
+      '1 photo is damaged or missing from the file, and can’t be restored.',
     missingPhotos_other:
-      '{{count, number}} photos are missing from the file, and can’t be restored.',
+      '{{count, number}} photos are damaged or missing from the file, and can’t be restored.',
     excessPhotos_one:
       '1 photo was left out, because its find already has {{maxCount}}.',
     excessPhotos_other:
