@@ -5,8 +5,6 @@ export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
 /** XML 1.0 cannot represent these characters, even as references. */
 const INVALID_CHARACTERS =
   /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
-/** A parser normalizes a literal CR, and a literal U+FFFD indicates a decoding error. */
-const REFERENCED_CHARACTERS = /[\r\ufffd]/g;
 
 const builder = new XmlBuilder({
   ignoreAttributes: false,
@@ -18,7 +16,8 @@ export const buildXml = (content: object): string =>
   `${builder
     .build(content)
     .replace(INVALID_CHARACTERS, '')
-    .replace(REFERENCED_CHARACTERS, match => `&#${match.charCodeAt(0)};`)}\n`;
+    // A parser normalizes a literal CR.
+    .replaceAll('\r', '&#13;')}\n`;
 
 /** `value` without an exponent, which `xsd:decimal` does not allow. */
 export const formatDecimal = (value: number): string =>

@@ -8,8 +8,8 @@ const MAX_ELEMENT_LENGTH = 2_000_000;
 const DOCUMENT_START = /^[\s\0\ufffd]*(<|$)/;
 const BARE_AMPERSAND = /&[#\w]*[^#\w;]/;
 const MAX_CHECKED_LENGTH = 10_000;
-/** Results of decoding another encoding as UTF-8. */
-const UNDECODED_CHARACTERS = ['\ufffd', '<\0'];
+/** UTF-16 without a byte order mark can also be valid UTF-8. */
+const UTF_16_TAG_START = '<\0';
 
 /** `name` has no namespace prefix. */
 export type XmlElement = {
@@ -31,7 +31,8 @@ type XmlHandlers = {
 
 /** Both methods throw an `ImportError` for malformed XML or an exceeded limit. */
 export type XmlReader = {
-  parseText: (text: string) => void;
+  /** `isValidUtf8` is false if the decoder replaced bytes of `text`. */
+  parseText: (text: string, isValidUtf8: boolean) => void;
   endDocument: () => void;
 };
 
@@ -61,6 +62,9 @@ export const findDescendant = (
   }
 };
 
+const countLineEnds = (text: string): number =>
+  text.split(/\r\n?|\n/).length - 1;
+
 /** Ignores namespaces, since files use every prefix and sometimes declare none. Expands no DTD entity. */
 export const createXmlReader = (handlers: XmlHandlers): XmlReader => {
   const parser = new SaxesParser();
@@ -68,6 +72,8 @@ export const createXmlReader = (handlers: XmlHandlers): XmlReader => {
   const openElements: XmlElement[] = [];
   let parsedLength = 0;
   let releasedLength = 0;
+  /** The blank lines before the first tag, which saxes rejects before a declaration. */
+  let skippedLineCount = 0;
   let lastTag = { position: 0, line: 1 };
   /** The text from `pendingPosition`, which is at or before the end of the last tag. */
   let pendingText = '';
@@ -82,7 +88,8 @@ export const createXmlReader = (handlers: XmlHandlers): XmlReader => {
     if (index >= 0) {
       throw new ImportError({
         code: 'malformed',
-        line: lastTag.line + text.slice(0, index).split(/\r\n?|\n/).length - 1,
+        line:
+          skippedLineCount + lastTag.line + countLineEnds(text.slice(0, index)),
         cause: 'unescaped &',
       });
     }
@@ -92,7 +99,7 @@ export const createXmlReader = (handlers: XmlHandlers): XmlReader => {
     checkPendingText();
     throw new ImportError({
       code: 'malformed',
-      line: parser.line,
+      line: skippedLineCount + parser.line,
       cause: message.replace(/^\d+:\d+: |\.$/g, ''),
     });
   });
@@ -146,17 +153,33 @@ export const createXmlReader = (handlers: XmlHandlers): XmlReader => {
     }
   });
 
+  /** A receiver that preallocates its file leaves NULs after the root element. */
+  const writeWithoutPadding = (text: string): void => {
+    const [content] = text.split('\0', 1);
+    const remainder = text.slice(content.length);
+    parser.write(content);
+    if (remainder !== '') {
+      parser.write(
+        paths.length === 0 ? remainder.replaceAll('\0', '') : remainder,
+      );
+    }
+  };
+
   return {
-    parseText: text => {
+    parseText: (slice, isValidUtf8) => {
+      const text = parsedLength === 0 ? slice.trimStart() : slice;
+      skippedLineCount += countLineEnds(
+        slice.slice(0, slice.length - text.length),
+      );
       if (parsedLength === 0 && !DOCUMENT_START.test(text)) {
         throw new ImportError({ code: 'not-gpx' });
       }
-      if (UNDECODED_CHARACTERS.some(characters => text.includes(characters))) {
+      if (!isValidUtf8 || text.includes(UTF_16_TAG_START)) {
         throw new ImportError({ code: 'not-utf-8' });
       }
       parsedLength += text.length;
       pendingText += text;
-      parser.write(text);
+      writeWithoutPadding(text);
       checkPendingText();
       if (parsedLength - releasedLength > MAX_ELEMENT_LENGTH) {
         throw new ImportError({

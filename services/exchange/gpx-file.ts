@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import { asyncNoop, noop } from 'es-toolkit/function';
 import {
   assertWithinLimit,
@@ -22,6 +23,10 @@ export type GpxFile = {
   /** Parses the whole file, at each call. */
   scanFile: (options: ScanOptions) => Promise<GpxContents>;
 };
+
+/** A U+FFFD in `text` is either in the file, or replaces invalid `bytes`. */
+const isValidUtf8 = (text: string, bytes: Buffer): boolean =>
+  !text.includes('\ufffd') || bytes.equals(Buffer.from(text));
 
 /** Copies the file that the user picks to `path`, unless it is too large. Null on cancellation. */
 export const copyPickedFile = async (
@@ -52,8 +57,8 @@ export const copyPickedFile = async (
       await readTextSlices(
         fileSystem,
         path,
-        async text => {
-          parseText(text);
+        async (text, bytes) => {
+          parseText(text, isValidUtf8(text, bytes));
           await onSliceEnd();
         },
         options,

@@ -1,3 +1,4 @@
+import type { Buffer } from 'buffer';
 import { appendBytes, readBytes } from './binary-files';
 import { throwIfAborted } from './cancellation';
 import type { FileSystem, TaskOptions } from './file-dependencies';
@@ -16,7 +17,7 @@ const isContinuationByte = (byte: number): boolean =>
 export const readTextSlices = async (
   fileSystem: FileSystem,
   path: string,
-  onText: (text: string) => void | Promise<void>,
+  onText: (text: string, bytes: Buffer) => void | Promise<void>,
   { signal, onProgress }: TaskOptions = {},
 ): Promise<void> => {
   const sizeBytes = await fileSystem.getSizeBytes(path);
@@ -36,7 +37,8 @@ export const readTextSlices = async (
     while (length < bytes.length && isContinuationByte(bytes[length])) {
       length += 1;
     }
-    await onText(bytes.toString('utf8', 0, length));
+    const slice = bytes.slice(0, length);
+    await onText(slice.toString('utf8'), slice);
     offset += length;
     onProgress?.(offset / sizeBytes);
   }

@@ -41,9 +41,24 @@ test.each([
     { code: 'not-utf-8' },
   ],
   [
+    'UTF-16 without a byte order mark',
+    Buffer.from(formatGpx(), 'utf16le'),
+    { code: 'not-utf-8' },
+  ],
+  [
     'a mismatched tag',
     WALK_GPX.replace('</wpt>', '</trk>'),
     { code: 'malformed', line: 3, cause: 'unexpected close tag' },
+  ],
+  [
+    'a mismatched tag after leading blank lines',
+    `\n\r\n${WALK_GPX.replace('</wpt>', '</trk>')}`,
+    { code: 'malformed', line: 5, cause: 'unexpected close tag' },
+  ],
+  [
+    'NULs inside the root element',
+    WALK_GPX.replace('</wpt>', '</wpt>\0\0'),
+    { code: 'malformed', line: 3, cause: 'disallowed character' },
   ],
   [
     'a truncated file',
