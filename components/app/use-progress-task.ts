@@ -4,12 +4,19 @@ import type { TaskOptions } from '../../services/files/file-dependencies';
 import { ProgressContext } from '../generic/progress-context';
 import { useRequiredContext } from '../generic/use-required-context';
 
-/** Resolves null if the user cancels. `startStep` replaces the title and resets the progress. */
+type DialogControls = {
+  /** Replaces the title and resets the progress. */
+  startStep: (title: string) => void;
+  /** Closes the dialog for the rest of the task. Resolves once the system can present another. */
+  closeDialog: () => Promise<void>;
+};
+
+/** Resolves null if the user cancels. */
 type RunTask = <Result>(
   title: string,
   run: (
     options: Required<TaskOptions>,
-    startStep: (title: string) => void,
+    controls: DialogControls,
   ) => Promise<Result>,
 ) => Promise<Result | null>;
 
@@ -26,6 +33,7 @@ export const useProgressTask = (): RunTask => {
     const { signal } = controller;
     let title = initialTitle;
     let shownPercent: number | null = null;
+    let isClosed = false;
 
     const cancelTask = (): void => {
       setProgressProps({ title: t('backup.canceling'), progress: null });
@@ -48,16 +56,26 @@ export const useProgressTask = (): RunTask => {
       shownPercent = null;
       onProgress(0);
     };
+    const closeDialog = async (): Promise<void> => {
+      await new Promise<void>(onHidden =>
+        setProgressProps({ title, progress: null, onHidden }),
+      );
+      isClosed = true;
+      setProgressProps(null);
+    };
 
     try {
-      return await run({ signal, onProgress }, startStep);
+      return await run({ signal, onProgress }, { startStep, closeDialog });
     } catch (error) {
       if (error instanceof CancellationError) {
         return null;
       }
       throw error;
     } finally {
-      setProgressProps(null);
+      // After `closeDialog`, an open dialog belongs to a later task.
+      if (!isClosed) {
+        setProgressProps(null);
+      }
     }
   };
 };

@@ -56,7 +56,7 @@ export const useRestoreBackup = (): (() => Promise<void>) => {
     try {
       const result = await runTask(
         t('restore.checking'),
-        (options, startStep) =>
+        (options, { startStep }) =>
           backup.restoreBackup({
             ...options,
             confirmRestore: async (contents, isAppEmpty) => {

@@ -48,10 +48,10 @@ export const ShareFindButton = ({
       ...positionLines,
       find.notes,
     ]).join('\n');
-    runTask(t('exchange.sharing'), options =>
+    runTask(t('exchange.sharing'), (options, { closeDialog }) =>
       exchange.shareFind(
         { title, text, photos: find.photos, confirmOmission },
-        options,
+        { ...options, onPrepared: closeDialog },
       ),
     ).catch(error =>
       reportFailure(

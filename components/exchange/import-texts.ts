@@ -12,11 +12,17 @@ const formatCount = (
 
 /** "2 events, 3 passes and 7 finds". */
 export const describeAdditions = (summary: ImportSummary): string =>
-  i18n.t('exchange.additions', {
-    events: formatCount('events', summary.eventDates.length),
-    passes: formatCount('passes', summary.passCount),
-    finds: formatCount('finds', summary.findCount),
-  });
+  i18n.t(
+    summary.extendedPassCount > 0
+      ? 'exchange.additionsWithGrowth'
+      : 'exchange.additions',
+    {
+      events: formatCount('events', summary.eventCount),
+      passes: formatCount('passes', summary.passCount),
+      finds: formatCount('finds', summary.findCount),
+      extendedPasses: formatCount('passes', summary.extendedPassCount),
+    },
+  );
 
 /** One line for each reason that content is left out. */
 export const listOmissions = (summary: ImportSummary): string[] => {

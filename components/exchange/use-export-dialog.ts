@@ -34,8 +34,11 @@ export const useExportDialog = (): ((target: ExportTarget) => void) => {
       findTypeNames: t('finds.types', { returnObjects: true }),
       decimalSeparator,
     };
-    runTask(t('exchange.exporting'), options =>
-      exchange.shareExport(target, format, locale, options),
+    runTask(t('exchange.exporting'), (options, { closeDialog }) =>
+      exchange.shareExport(target, format, locale, {
+        ...options,
+        onPrepared: closeDialog,
+      }),
     ).catch(error =>
       reportFailure(
         {

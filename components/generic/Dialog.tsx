@@ -1,9 +1,11 @@
 import { noop } from 'es-toolkit/function';
+import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
   Modal,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -20,7 +22,10 @@ export type DialogProps = {
   isBusy?: boolean;
   /** Distance of the card above the center of the screen. */
   offsetDp?: number;
+  isVisible?: boolean;
   onDismiss: () => void;
+  /** Called after `isVisible` becomes false, once the system has removed the modal. */
+  onHidden?: () => void;
   children?: ReactNode;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
@@ -31,13 +36,22 @@ export const Dialog = ({
   message,
   isBusy,
   offsetDp = 0,
+  isVisible = true,
   onDismiss,
+  onHidden,
   children,
   footer,
 }: DialogProps): ReactElement => {
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
+  // Only iOS reports a dismissal, and only of a modal that it has presented.
+  const [reportsDismissal] = useState(Platform.OS === 'ios' && isVisible);
+  useEffect(() => {
+    if (!isVisible && !reportsDismissal) {
+      onHidden?.();
+    }
+  }, [isVisible, reportsDismissal, onHidden]);
   const dismissDialog = isBusy ? noop : onDismiss;
   const body = isBusy ? (
     <ActivityIndicator
@@ -54,7 +68,9 @@ export const Dialog = ({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      visible={isVisible}
       onRequestClose={dismissDialog}
+      onDismiss={reportsDismissal ? onHidden : undefined}
     >
       <DoubleTapBoundary style={styles.scrim}>
         <View

@@ -1,5 +1,12 @@
 import { noop } from 'es-toolkit/function';
-import { createContext, Fragment, useMemo, useState } from 'react';
+import {
+  createContext,
+  Fragment,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -54,16 +61,37 @@ export const DialogProvider = ({
   const [progressProps, setProgressProps] =
     useState<ProgressDialogProps | null>(null);
 
-  const showDialog = useMemo((): ShowDialog => {
-    let previous: DialogRequest | undefined;
-    return options =>
-      new Promise(resolve => {
-        previous?.resolve(false);
-        previous = { ...options, id: (previous?.id ?? 0) + 1, resolve };
-        Keyboard.dismiss();
-        setOpenRequest(previous);
-      });
+  const lastRequestRef = useRef<DialogRequest | null>(null);
+  const isUnmountedRef = useRef(false);
+
+  // A service outlives the root view, and can hold a lock while it awaits a response.
+  useEffect(() => {
+    isUnmountedRef.current = false;
+    return () => {
+      isUnmountedRef.current = true;
+      lastRequestRef.current?.resolve(false);
+    };
   }, []);
+
+  const showDialog = useCallback<ShowDialog>(
+    options =>
+      new Promise(resolve => {
+        if (isUnmountedRef.current) {
+          resolve(false);
+          return;
+        }
+        const previous = lastRequestRef.current;
+        previous?.resolve(false);
+        lastRequestRef.current = {
+          ...options,
+          id: (previous?.id ?? 0) + 1,
+          resolve,
+        };
+        Keyboard.dismiss();
+        setOpenRequest(lastRequestRef.current);
+      }),
+    [],
+  );
 
   const renderRequest = (request: DialogRequest): ReactElement => {
     const { id, items, confirmLabel, confirmAction, isDestructive } = request;
@@ -113,6 +141,7 @@ export const DialogProvider = ({
         isBusy={request.isBusy}
         offsetDp={request.offsetDp}
         onDismiss={dismissDialog}
+        onHidden={progressProps?.onHidden}
         footer={!request.isBusy && footer}
       >
         {items && <MenuList key={id} items={items} onClose={dismissDialog} />}
@@ -123,6 +152,7 @@ export const DialogProvider = ({
   const renderProgress = ({
     progress,
     onCancel,
+    onHidden,
     ...texts
   }: ProgressDialogProps): ReactElement => {
     const percent = Math.floor((progress ?? 0) * 100);
@@ -130,7 +160,9 @@ export const DialogProvider = ({
       <Dialog
         {...texts}
         isBusy={progress === null}
+        isVisible={!onHidden}
         onDismiss={noop}
+        onHidden={onHidden}
         footer={
           onCancel && (
             <Button

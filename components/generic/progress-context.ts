@@ -7,6 +7,8 @@ export type ProgressDialogProps = {
   progress: number | null;
   /** Omitted while the work cannot be canceled. */
   onCancel?: () => void;
+  /** Hides the dialog, and is called once the system has removed it. */
+  onHidden?: () => void;
 };
 
 /** Shows, updates or closes the progress dialog. `DialogProvider` draws it, since iOS presents one modal at a time. */

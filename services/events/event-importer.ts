@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { groupBy, unionBy } from 'es-toolkit/array';
+import { groupBy, keyBy, unionBy } from 'es-toolkit/array';
 import type { MeasuredPass, Pass, SearchEvent, TrackPoint } from '../../models';
 import { EMPTY_PASS_MEASUREMENTS } from '../../models/pass';
 import { replacePasses } from '../../models/pass-order';
@@ -14,6 +14,8 @@ import { measurePass } from './measure-pass';
 type ImportedEntities = {
   /** New events of stored lands. None is recording. */
   events: SearchEvent[];
+  /** Changes to stored events. */
+  eventUpdates?: Pick<SearchEvent, 'id' | 'swathM' | 'finishedAt'>[];
   /** Passes of new or stored events. One whose id is stored in that event replaces it. */
   passes: Pass[];
   /** Commit after the events, in the same transaction. */
@@ -64,6 +66,7 @@ export const createEventImporter = (
 
   const addEntities = async ({
     events,
+    eventUpdates = [],
     passes,
     statements = [],
   }: ImportedEntities): Promise<void> => {
@@ -81,6 +84,7 @@ export const createEventImporter = (
       });
     }
     const passesByEventId = groupBy(measuredPasses, pass => pass.eventId);
+    const updatesById = keyBy(eventUpdates, ({ id }) => id);
     const newEventIds = new Set(events.map(({ id }) => id));
     const addPasses = (event: EventWithPasses): EventWithPasses => {
       const addedPasses = passesByEventId[event.id] ?? [];
@@ -106,7 +110,13 @@ export const createEventImporter = (
       );
       return {
         newEvents: events.map(event => addPasses({ ...event, passes: [] })),
-        updates: storedEvents.map(addPasses),
+        updates: unionBy(
+          storedEvents.map(event =>
+            addPasses({ ...event, ...updatesById[event.id] }),
+          ),
+          eventUpdates,
+          ({ id }) => id,
+        ),
         statements: [...passes.flatMap(buildPointMove), ...statements],
       };
     });

@@ -1,27 +1,29 @@
 import type {
   FileDependencies,
   SharedContent,
-  TaskOptions,
 } from '../files/file-dependencies';
 import { createTemporaryDirectory } from '../files/temporary-directory';
 import type { TemporaryDirectory } from '../files/temporary-directory';
+import type { ShareOptions } from './types';
 
 /** The returned function shares what `writeFiles` creates. The files stay until the next share, for the recipient to read. */
 export const createFileSharer = ({
   fileSystem,
   dialogs,
 }: FileDependencies): ((
-  options: TaskOptions,
+  options: ShareOptions,
   writeFiles: (directory: string) => Promise<SharedContent>,
 ) => Promise<void>) => {
   let sharedDirectory: TemporaryDirectory | null = null;
-  return async ({ onProgress }, writeFiles) => {
+  return async ({ onProgress, onPrepared }, writeFiles) => {
     onProgress?.(0);
     await sharedDirectory?.deleteDirectory();
     const directory = await createTemporaryDirectory(fileSystem);
     try {
-      await dialogs.shareContent(await writeFiles(directory.path));
+      const content = await writeFiles(directory.path);
       sharedDirectory = directory;
+      await onPrepared?.();
+      await dialogs.shareContent(content);
     } catch (error) {
       await directory.deleteDirectory();
       throw error;

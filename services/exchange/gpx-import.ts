@@ -1,27 +1,30 @@
 import { pick } from 'es-toolkit/object';
 import type { GpxContents } from '../../formats/gpx/gpx-scanner';
+import type { Land } from '../../models';
 import { parseInput, swathSchema } from '../../models/validation';
 import type { Collaborators } from '../collaborators';
 import { throwIfAborted } from '../files/cancellation';
 import type { TaskOptions } from '../files/file-dependencies';
 import { createTemporaryDirectory } from '../files/temporary-directory';
 import type { ServiceContext } from '../service-context';
-import { buildDefaultCenterUpdate } from '../storage/land-queries';
+import { buildDefaultCenterUpdate, readLand } from '../storage/land-queries';
 import { createCancellableRunner } from './cancellable-runner';
+import { readStoredEvents } from './event-assigner';
+import { matchFinds, readStoredFinds } from './find-matcher';
 import { copyPickedFile } from './gpx-file';
 import type { GpxFile } from './gpx-file';
-import { identifyEntities } from './import-identities';
-import type { ImportIdentities } from './import-identities';
 import { planImport } from './import-plan';
 import type { ImportPlan } from './import-plan';
 import { buildFindWrites, stageTrackPoints } from './import-writes';
+import { planPassGrowths } from './pass-growth';
+import { createPassMatcher } from './pass-matcher';
 import type { ExchangeService, ImportSummary, PendingImport } from './types';
 
 const summarizeImport = (
   fileName: string,
   contents: GpxContents,
-  { duplicateLandNames }: ImportIdentities,
   plan: ImportPlan,
+  duplicateLand: Land | null,
 ): ImportSummary => ({
   ...pick(contents, [
     'omittedPointCounts',
@@ -30,19 +33,23 @@ const summarizeImport = (
   ]),
   ...pick(plan, ['needsSwath', 'defaultDate', 'truncatedNoteCount']),
   fileName,
-  eventDates: plan.events.map(event => event.date).sort(),
+  eventDates: [...plan.events, ...plan.eventUpdates]
+    .map(event => event.date)
+    .sort(),
+  eventCount: plan.events.length,
   passCount: plan.passes.size,
+  extendedPassCount: plan.growths.size,
   findCount: plan.finds.length,
-  duplicates:
-    duplicateLandNames.length === 0
-      ? null
-      : { count: duplicateLandNames.length, landName: duplicateLandNames[0] },
+  duplicates: duplicateLand && {
+    count: plan.duplicateLandIds.length,
+    landName: duplicateLand.name,
+  },
 });
 
 /** A file is read twice, for the preview and for the import, so that no track is held in memory. */
 export const createGpxPicker = (
   context: ServiceContext,
-  { dependencies, importer, settings }: Collaborators,
+  { dependencies, eventStore, importer, settings }: Collaborators,
 ): ExchangeService['pickGpxFile'] => {
   const { database, clock } = context;
 
@@ -51,31 +58,48 @@ export const createGpxPicker = (
     landId: string,
     previewOptions: TaskOptions,
   ): Promise<Omit<PendingImport, 'releaseFile'>> => {
-    const contents = await file.scanFile(previewOptions);
+    const { onPoint, matchPasses } = await createPassMatcher(context, landId);
+    const contents = await file.scanFile({ ...previewOptions, onPoint });
+    const defaultName = file.name.replace(/\.gpx$/i, '').trim() || 'GPX';
 
     const createPlan = async (
       swathM: number,
       signal?: AbortSignal,
     ): Promise<{ plan: ImportPlan; summary: ImportSummary }> => {
       const runComputation = createCancellableRunner(context, signal);
-      const identities = await identifyEntities(
-        database,
-        runComputation,
-        contents,
-        landId,
+      const passIdentities = await matchPasses(contents.passes, runComputation);
+      const findIdentities = await runComputation(
+        matchFinds(
+          contents.waypoints,
+          await readStoredFinds(database),
+          landId,
+          defaultName,
+        ),
       );
       const plan = await runComputation(
         planImport(contents, {
-          ...identities,
+          passIdentities,
+          findIdentities,
+          growths: await planPassGrowths(
+            database,
+            eventStore,
+            contents.passes,
+            passIdentities,
+          ),
+          storedEvents: await readStoredEvents(database),
           landId,
           swathM,
-          defaultName: file.name.replace(/\.gpx$/i, '').trim() || 'GPX',
+          defaultName,
           nowMs: clock.getTimeMs(),
         }),
       );
+      const [duplicateLandId] = plan.duplicateLandIds;
+      const duplicateLand = duplicateLandId
+        ? await readLand(database, duplicateLandId)
+        : null;
       return {
         plan,
-        summary: summarizeImport(file.name, contents, identities, plan),
+        summary: summarizeImport(file.name, contents, plan, duplicateLand),
       };
     };
 
@@ -90,9 +114,13 @@ export const createGpxPicker = (
           parseInput(swathSchema, swathM),
           signal,
         );
-        const { events, passes, finds } = plan;
-        if (passes.size > 0) {
-          await stageTrackPoints(file, plan, session, options);
+        const { events, eventUpdates, finds } = plan;
+        const passes = [
+          ...plan.passes.values(),
+          ...Array.from(plan.growths.values(), ({ pass }) => pass),
+        ];
+        if (passes.length > 0) {
+          await stageTrackPoints(database, file, plan, session, options);
         }
         const statements = await buildFindWrites(
           database,
@@ -100,14 +128,15 @@ export const createGpxPicker = (
           finds,
         );
         // A track gives a better center than a waypoint, which may mark a home or a car park.
-        if (passes.size === 0 && finds.length > 0) {
+        if (passes.length === 0 && finds.length > 0) {
           statements.push(buildDefaultCenterUpdate(landId, finds[0]));
         }
         throwIfAborted(signal);
-        if (events.length > 0) {
+        if (summary.eventDates.length > 0) {
           await session.addEntities({
             events,
-            passes: Array.from(passes.values()),
+            eventUpdates,
+            passes,
             statements,
           });
         }

@@ -1,106 +1,68 @@
-import { chunk } from 'es-toolkit/array';
 import uuid from 'react-native-uuid';
 import type { GpxPoint } from '../../formats/gpx/gpx-reader';
-import type { GpxContents } from '../../formats/gpx/gpx-scanner';
-import type { ComputationRunner } from '../../geometry/computation';
 import type { Computation } from '../../geometry/types';
-import type { Database } from '../dependencies';
-import { formatPlaceholders, SMALL_ROW_PAGE_SIZE } from '../storage/sql';
 
 const ID_NAMESPACE = '7d0f6a52-3c1e-4b8a-9a57-5e2f1c6b9d34';
 
-const STORED_ENTITY_SOURCES = {
-  passes:
-    'passes CROSS JOIN events ON events.id = eventId CROSS JOIN lands ON lands.id = landId',
-  finds: 'finds CROSS JOIN lands ON lands.id = landId',
+export type StoredEntity = { id: string; eventId: string; landId: string };
+
+/** The id that a pass or find of the file gets, unless it is already stored as `duplicate`. */
+export type ImportIdentity<Entity = StoredEntity> = {
+  id: string;
+  duplicate: Entity | undefined;
 };
 
-type StoredEntity = { id: string; landId: string; landName: string };
+/** `extension.id` is the id that an entity had when this app exported it. */
+type FileEntity = { extension: { id: string } | undefined };
 
-/** `exportedId` is the id that an entity had when this app exported it. */
-type EntityKey = { content: unknown[]; exportedId: string | undefined };
+export const deriveId = (key: string, occurrence: number): string =>
+  uuid.v5(`${occurrence} ${key}`, ID_NAMESPACE) as string;
 
-/** In the order of the file's passes and waypoints. The id of one that is already stored is null. */
-export type ImportIdentities = {
-  passIds: (string | null)[];
-  findIds: (string | null)[];
-  /** The land of each pass and find that is already stored. */
-  duplicateLandNames: string[];
-};
-
-const getPointKey = (point: GpxPoint | null): unknown[] => [
+export const getPointKey = (point: GpxPoint | null): unknown[] => [
   point?.lat,
   point?.lng,
   point?.timeMs,
 ];
 
-/** Equal keys get distinct ids, because two finds can come from one position. */
-function* deriveIds(keys: EntityKey[]): Computation<string[]> {
-  const occurrenceCounts = new Map<string, number>();
-  const ids: string[] = [];
-  for (const { content, exportedId } of keys) {
-    const key = exportedId ?? JSON.stringify(content);
-    const occurrence = (occurrenceCounts.get(key) ?? 0) + 1;
-    occurrenceCounts.set(key, occurrence);
-    ids.push(uuid.v5(`${occurrence} ${key}`, ID_NAMESPACE) as string);
+/** An export can be copied into another land than its own, so its originals are no duplicates there. */
+export const excludeOriginals = <Entity extends StoredEntity>(
+  storedEntities: Entity[],
+  sources: FileEntity[],
+  landId: string,
+): Entity[] => {
+  const exportedIds = new Set(sources.map(({ extension }) => extension?.id));
+  return storedEntities.filter(
+    entity => entity.landId === landId || !exportedIds.has(entity.id),
+  );
+};
+
+/** Derives each id from the file's content, so that an earlier import is recognized even after an edit. */
+export function* matchByIds<
+  Source extends FileEntity,
+  Entity extends StoredEntity,
+>(
+  sources: Source[],
+  getContent: (source: Source) => unknown[],
+  storedEntities: Entity[],
+): Computation<ImportIdentity<Entity>[]> {
+  const entitiesById = new Map<string | undefined, Entity>();
+  for (const entity of storedEntities) {
+    entitiesById.set(entity.id, entity);
     yield;
   }
-  return ids;
-}
-
-/**
- * Derives each id from the entity's content. An earlier import is thus recognized in any file and
- * after a restore, until it is deleted. An export is also a duplicate in the land that it came from.
- */
-export const identifyEntities = async (
-  database: Database,
-  runComputation: ComputationRunner,
-  { passes, waypoints }: GpxContents,
-  landId: string,
-): Promise<ImportIdentities> => {
-  const duplicateLandNames: string[] = [];
-
-  const resolveIds = async (
-    table: keyof typeof STORED_ENTITY_SOURCES,
-    keys: EntityKey[],
-  ): Promise<(string | null)[]> => {
-    const ids = await runComputation(deriveIds(keys));
-    const exportedIds = keys.flatMap(key => key.exportedId ?? []);
-    const storedEntities = new Map<string | undefined, StoredEntity>();
-    for (const page of chunk(ids.concat(exportedIds), SMALL_ROW_PAGE_SIZE)) {
-      const rows = await database.queryRows<StoredEntity>(
-        `SELECT ${table}.id AS id, landId, lands.name AS landName FROM ${STORED_ENTITY_SOURCES[table]}
-         WHERE ${table}.id IN (${formatPlaceholders(page.length)})`,
-        page,
-      );
-      rows.forEach(row => storedEntities.set(row.id, row));
-    }
-    return ids.map((id, index) => {
-      const original = storedEntities.get(keys[index].exportedId);
-      const duplicate =
-        original?.landId === landId ? original : storedEntities.get(id);
-      if (duplicate) {
-        duplicateLandNames.push(duplicate.landName);
-      }
-      return duplicate ? null : id;
+  // Equal keys get distinct ids, because two finds can come from one position.
+  const occurrenceCounts = new Map<string, number>();
+  const identities: ImportIdentity<Entity>[] = [];
+  for (const source of sources) {
+    const key = source.extension?.id ?? JSON.stringify(getContent(source));
+    const occurrence = (occurrenceCounts.get(key) ?? 0) + 1;
+    occurrenceCounts.set(key, occurrence);
+    const id = deriveId(key, occurrence);
+    identities.push({
+      id,
+      duplicate: entitiesById.get(source.extension?.id) ?? entitiesById.get(id),
     });
-  };
-
-  return {
-    passIds: await resolveIds(
-      'passes',
-      passes.map(({ firstPoint, lastPoint, pointCount, extension }) => ({
-        content: [getPointKey(firstPoint), getPointKey(lastPoint), pointCount],
-        exportedId: extension?.id,
-      })),
-    ),
-    findIds: await resolveIds(
-      'finds',
-      waypoints.map(waypoint => ({
-        content: [getPointKey(waypoint), waypoint.name],
-        exportedId: waypoint.extension?.id,
-      })),
-    ),
-    duplicateLandNames,
-  };
-};
+    yield;
+  }
+  return identities;
+}

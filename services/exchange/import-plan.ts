@@ -1,8 +1,9 @@
+import { maxBy, partition } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
-import uuid from 'react-native-uuid';
+import type { EventExtension } from '../../formats/gpx/gpx-extensions';
 import type { GpxWaypoint } from '../../formats/gpx/gpx-reader';
-import type { GpxContents, GpxPass } from '../../formats/gpx/gpx-scanner';
-import { toFindFields, toName } from '../../formats/gpx/waypoint-find';
+import type { GpxContents } from '../../formats/gpx/gpx-scanner';
+import { toFindFields } from '../../formats/gpx/waypoint-find';
 import type { Computation } from '../../geometry/types';
 import type {
   CalendarDate,
@@ -13,13 +14,17 @@ import type {
 } from '../../models';
 import { toCalendarDate } from '../../models/calendar-date';
 import { toTimestamp } from '../../models/timestamp';
-import type { ImportIdentities } from './import-identities';
+import { createEventAssigner } from './event-assigner';
+import type { EventOptions, EventSource } from './event-assigner';
+import type { ImportIdentity } from './import-identities';
+import type { PassGrowth } from './pass-growth';
+import type { PassIdentity } from './pass-matcher';
 
-type PlanOptions = ImportIdentities & {
-  landId: string;
-  /** Names an event whose track has no name, and a find whose waypoint has none. */
-  defaultName: string;
-  swathM: number;
+/** Each collection is indexed like the file's passes or waypoints. */
+type PlanOptions = EventOptions & {
+  passIdentities: PassIdentity[];
+  findIdentities: ImportIdentity[];
+  growths: Map<number, PassGrowth>;
   nowMs: number;
 };
 
@@ -28,17 +33,25 @@ export type PlannedFind = Omit<Find, 'findNumber'> & { findNumber?: number };
 
 export type ImportPlan = {
   events: SearchEvent[];
+  /** The stored events that gain something. */
+  eventUpdates: Pick<SearchEvent, 'id' | 'date' | 'swathM' | 'finishedAt'>[];
   /** By index of `GpxContents.passes`. */
   passes: Map<number, Pass>;
+  growths: Map<number, PassGrowth>;
   finds: PlannedFind[];
+  /** The land of each pass and find that adds nothing. */
+  duplicateLandIds: string[];
   needsSwath: boolean;
   defaultDate: CalendarDate | null;
   truncatedNoteCount: number;
 };
 
-/** Untimed content joins the only day of the file's tracks, or else takes the file's time, or else the present. */
+/**
+ * Untimed content joins the only day of the file's timed tracks, or else the last day of its timed
+ * waypoints, or else takes the file's time, or else the present.
+ */
 const getDefaultTimeMs = (
-  { passes, fileTimeMs }: GpxContents,
+  { passes, waypoints, fileTimeMs }: GpxContents,
   nowMs: number,
 ): number => {
   const startTimesMs = passes.flatMap(pass => pass.timeRange?.startMs ?? []);
@@ -46,7 +59,9 @@ const getDefaultTimeMs = (
   return startTimesMs.length > 0 &&
     toCalendarDate(firstTimeMs) === toCalendarDate(Math.max(...startTimesMs))
     ? firstTimeMs
-    : (fileTimeMs ?? nowMs);
+    : (maxBy(waypoints, ({ timeMs }) => timeMs ?? 0)?.timeMs ??
+        fileTimeMs ??
+        nowMs);
 };
 
 const toInterval = (startMs: number, endMs = startMs): Interval => ({
@@ -54,116 +69,150 @@ const toInterval = (startMs: number, endMs = startMs): Interval => ({
   endedAt: toTimestamp(endMs),
 });
 
-/** Assigns each new pass and find to the event that it was exported from, or else to the event of its day. */
+/** Converts the passes and waypoints that are not yet stored, and assigns them to events. */
 export function* planImport(
   contents: GpxContents,
   options: PlanOptions,
 ): Computation<ImportPlan> {
-  const { landId, defaultName, swathM } = options;
-  const exportedEvents = new Map(
+  const { landId, defaultName, storedEvents, growths } = options;
+  const exportedEvents = new Map<string | undefined, EventExtension>(
     contents.events.map(event => [event.id, event]),
   );
-  const eventsByKey = new Map<string, SearchEvent>();
-  const overnightPasses: (Pass & Interval)[] = [];
+  const { events, addDuplicate, assignEvent } = createEventAssigner(
+    exportedEvents,
+    options,
+  );
+  const overnightIntervals: Interval[] = [];
   const defaultTimeMs = getDefaultTimeMs(contents, options.nowMs);
-  const plan: Omit<ImportPlan, 'events'> = {
+  const defaultDate = toCalendarDate(defaultTimeMs);
+  const plan: Omit<ImportPlan, 'events' | 'eventUpdates'> = {
     passes: new Map(),
+    growths,
     finds: [],
+    duplicateLandIds: [],
     needsSwath: false,
     defaultDate: null,
     truncatedNoteCount: 0,
   };
 
-  const takeDefaultTimeMs = (): number => {
-    plan.defaultDate ??= toCalendarDate(defaultTimeMs);
-    return defaultTimeMs;
-  };
-
-  const assignEvent = (
-    { startedAt, endedAt }: Interval,
-    exportedEventId = '',
-    trackName = '',
-  ): string => {
-    const exportedEvent = exportedEvents.get(exportedEventId);
-    const key = exportedEvent?.id ?? toCalendarDate(Date.parse(startedAt));
-    const event = eventsByKey.get(key) ?? {
-      name: toName(trackName || defaultName),
-      date: key,
-      swathM,
-      createdAt: startedAt,
-      ...exportedEvent,
-      id: uuid.v4(),
-      landId,
-      status: 'finished',
-      finishedAt: null,
-    };
-    if (event.finishedAt === null || event.finishedAt < endedAt) {
-      event.finishedAt = endedAt;
-    }
-    eventsByKey.set(key, event);
-    return event.id;
-  };
-
-  const addPass = (id: string, source: GpxPass, passIndex: number): void => {
-    const { extension, timeRange } = source;
+  const getPassSource = (passIndex: number): EventSource => {
+    const { extension, timeRange, trackName } = contents.passes[passIndex];
     // The index keeps untimed passes in the file's order.
-    const interval = extension
-      ? pick(extension, ['startedAt', 'endedAt'])
-      : toInterval(
-          timeRange?.startMs ?? takeDefaultTimeMs() + passIndex,
-          timeRange?.endMs,
-        );
-    const pass = {
-      ...interval,
+    const { startedAt, endedAt } =
+      extension ??
+      toInterval(
+        timeRange?.startMs ?? defaultTimeMs + passIndex,
+        timeRange?.endMs,
+      );
+    return {
+      startedAt,
+      endedAt,
+      trackName,
+      exportedEventId: extension?.eventId,
+    };
+  };
+
+  const getFindSource = ({
+    timeMs,
+    extension,
+  }: GpxWaypoint): EventSource & Pick<Find, 'foundAt'> => {
+    const foundAt = toTimestamp(timeMs ?? defaultTimeMs);
+    const interval = overnightIntervals.find(
+      ({ startedAt, endedAt }) => startedAt <= foundAt && foundAt <= endedAt,
+    ) ?? { startedAt: foundAt, endedAt: foundAt };
+    return { ...interval, foundAt, exportedEventId: extension?.eventId };
+  };
+
+  const addPass = (id: string, passIndex: number): void => {
+    const { extension, timeRange, pauses } = contents.passes[passIndex];
+    const source = getPassSource(passIndex);
+    const event = assignEvent(source);
+    if (!storedEvents.get(event.id)?.passCount) {
+      const exportedEvent = exportedEvents.get(extension?.eventId);
+      event.swathM = (exportedEvent ?? options).swathM;
+      plan.needsSwath ||= !exportedEvent;
+    }
+    if (!extension && !timeRange) {
+      plan.defaultDate = defaultDate;
+    }
+    plan.passes.set(passIndex, {
+      ...pick(source, ['startedAt', 'endedAt']),
       id,
-      eventId: assignEvent(interval, extension?.eventId, source.trackName),
+      eventId: event.id,
       index: passIndex + 1,
       pausedAt: null,
-      resumedAt: interval.startedAt,
-      pauses: (extension ?? source).pauses,
+      resumedAt: source.startedAt,
+      pauses: extension?.pauses ?? pauses,
       trim: null,
       driveStartedAt: null,
-    };
-    plan.passes.set(passIndex, pass);
-    plan.needsSwath ||= !exportedEvents.has(extension?.eventId ?? '');
-    if (
-      timeRange &&
-      toCalendarDate(timeRange.startMs) !== toCalendarDate(timeRange.endMs)
-    ) {
-      overnightPasses.push(pass);
-    }
+    });
   };
 
   const addFind = (id: string, waypoint: GpxWaypoint): void => {
-    const { extension } = waypoint;
-    const foundAt = toTimestamp(waypoint.timeMs ?? takeDefaultTimeMs());
-    const interval = overnightPasses.find(
-      pass => pass.startedAt <= foundAt && foundAt <= pass.endedAt,
-    ) ?? { startedAt: foundAt, endedAt: foundAt };
+    const { extension, timeMs } = waypoint;
+    const source = getFindSource(waypoint);
     const { fields, isNoteTruncated } = toFindFields(waypoint, defaultName);
     plan.truncatedNoteCount += Number(isNoteTruncated);
+    if (timeMs === null) {
+      plan.defaultDate = defaultDate;
+    }
     plan.finds.push({
       ...fields,
       id,
       landId,
-      eventId: assignEvent(interval, extension?.eventId),
+      eventId: assignEvent(source).id,
       findNumber: extension?.findNumber,
-      foundAt,
-      updatedAt: extension?.updatedAt ?? foundAt,
+      foundAt: source.foundAt,
+      updatedAt: extension?.updatedAt ?? source.foundAt,
     });
   };
 
-  for (const [index, id] of options.passIds.entries()) {
-    if (id !== null) {
-      addPass(id, contents.passes[index], index);
+  // Deferred, because any duplicate can identify the event that an addition joins.
+  const additions: (() => void)[] = [];
+  for (const [index, identity] of options.passIdentities.entries()) {
+    const { id, duplicate, isRepeated } = identity;
+    const { timeRange } = contents.passes[index];
+    if (
+      timeRange &&
+      toCalendarDate(timeRange.startMs) !== toCalendarDate(timeRange.endMs)
+    ) {
+      overnightIntervals.push(toInterval(timeRange.startMs, timeRange.endMs));
+    }
+    if (duplicate) {
+      addDuplicate(getPassSource(index), duplicate);
+    }
+    if (growths.has(index)) {
+      assignEvent(getPassSource(index), duplicate?.eventId);
+    } else if (duplicate || isRepeated) {
+      plan.duplicateLandIds.push(duplicate?.landId ?? landId);
+    } else {
+      additions.push(() => addPass(id, index));
     }
     yield;
   }
-  for (const [index, id] of options.findIds.entries()) {
-    if (id !== null) {
-      addFind(id, contents.waypoints[index]);
+  for (const [index, { id, duplicate }] of options.findIdentities.entries()) {
+    const waypoint = contents.waypoints[index];
+    if (duplicate) {
+      addDuplicate(getFindSource(waypoint), duplicate);
+      plan.duplicateLandIds.push(duplicate.landId);
+    } else {
+      additions.push(() => addFind(id, waypoint));
     }
     yield;
   }
-  return { ...plan, events: Array.from(eventsByKey.values()) };
+  for (const addEntity of additions) {
+    addEntity();
+    yield;
+  }
+  const [updatedEvents, newEvents] = partition(
+    Array.from(events.values()),
+    ({ id }) => storedEvents.has(id),
+  );
+  return {
+    ...plan,
+    events: newEvents,
+    eventUpdates: updatedEvents.map(event =>
+      pick(event, ['id', 'date', 'swathM', 'finishedAt']),
+    ),
+  };
 }

@@ -17,14 +17,22 @@ export type SharedFind = {
   confirmOmission: (photoCount: number) => Promise<boolean>;
 };
 
+export type ShareOptions = TaskOptions & {
+  /** Awaited before the share sheet opens. The system may never report that the sheet has closed. */
+  onPrepared?: () => Promise<void>;
+};
+
 /** What an import adds, and what it leaves out. */
 export type ImportSummary = {
   fileName: string;
-  /** One for each new event, ascending. Empty if there is nothing to add. */
+  /** One for each event that is new or gains something, ascending. Empty if there is nothing to add. */
   eventDates: CalendarDate[];
+  eventCount: number;
   passCount: number;
+  /** The stored passes that gain points. */
+  extendedPassCount: number;
   findCount: number;
-  /** False if the file states the swath of each event that has a pass. */
+  /** False if the file or a stored event gives the swath of each new pass. */
   needsSwath: boolean;
   /** The date given to passes and finds without a time; null if there are none. */
   defaultDate: CalendarDate | null;
@@ -54,10 +62,10 @@ export type ExchangeService = {
     target: ExportTarget,
     format: ExportFormat,
     locale: ExportLocale,
-    options?: TaskOptions,
+    options?: ShareOptions,
   ) => Promise<void>;
   /** Opens the share sheet with copies of the photos that hold no metadata. */
-  shareFind: (find: SharedFind, options?: TaskOptions) => Promise<void>;
+  shareFind: (find: SharedFind, options?: ShareOptions) => Promise<void>;
   /** Reads the file that the user picks, and stores nothing. Null on cancellation. Rejects with an `ImportError`. */
   pickGpxFile: (
     landId: string,

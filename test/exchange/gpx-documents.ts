@@ -20,6 +20,9 @@ export const formatPoints = (fixes: Partial<LocationFix>[]) =>
 export const formatWalk = (from: Offset, to: Offset, startMs: number) =>
   formatPoints(createWalkFixes(from, to, startMs));
 
+export const removeTimes = (text: string) =>
+  text.replace(/<time>.*?<\/time>/g, '');
+
 export const formatTrack = (name: string, ...segments: string[]) =>
   `<trk><name>${name}</name>${segments.map(points => `<trkseg>\n${points}</trkseg>`).join('')}</trk>\n`;
 

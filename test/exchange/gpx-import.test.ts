@@ -19,6 +19,7 @@ import {
   formatWalk,
   formatWaypoint,
   getLocalTimeMs,
+  removeTimes,
   ROUTE,
   WALK_GPX,
 } from './gpx-documents';
@@ -34,6 +35,9 @@ const toZonelessTime = (timeMs: number) =>
 test.each([
   ['no variation', WALK_GPX],
   ['a byte order mark', `\ufeff${WALK_GPX}`],
+  ['blank lines before the declaration', `\ufeff\r\n \n${WALK_GPX}`],
+  ['trailing NULs', WALK_GPX + '\0'.repeat(20_000)],
+  ['a valid U+FFFD', WALK_GPX.replace('</wpt>', '<cmt>\ufffd</cmt></wpt>')],
   ['CRLF line ends', WALK_GPX.replaceAll('\n', '\r\n')],
   ['CR line ends', WALK_GPX.replaceAll('\n', '\r')],
   ['version 1.0', WALK_GPX.replace('"1.1"', '"1.0"').replace('1/1', '1/0')],
@@ -190,6 +194,21 @@ test('untimed points are kept, with a new segment after a step above 180 m', asy
       findCount: 1,
       passes: [{ pointCount: 5 }],
     },
+  ]);
+});
+
+test('an untimed track takes the day of a timed waypoint before that of the file', async () => {
+  const app = await createTestApp();
+  await importGpx(
+    app,
+    formatGpx(
+      `<metadata><time>${new Date(getLocalTimeMs(20)).toISOString()}</time></metadata>`,
+      formatWaypoint('', START_MS),
+      formatTrack('', removeTimes(formatWalk([0, 0], [0, 50], START_MS))),
+    ),
+  );
+  expect(await listFinishedEvents(app)).toMatchObject([
+    { date: '2026-03-07', passCount: 1, findCount: 1 },
   ]);
 });
 

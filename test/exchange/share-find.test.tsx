@@ -23,7 +23,17 @@ const openShareDialog = async (photoCount: number) => {
   await pressButton('Share');
 };
 
+/** Jest's `Modal` does not report its dismissal, as that of iOS does. */
+const reportModalDismissal = async () => {
+  const modal = await waitFor(() =>
+    screen.UNSAFE_getByProps({ visible: false, transparent: true }),
+  );
+  expect(app.device.storage.files.shares).toEqual([]);
+  await app.runInAct(modal.props.onDismiss);
+};
+
 const waitForShare = async () => {
+  await reportModalDismissal();
   const { shares } = app.device.storage.files;
   await waitFor(() => expect(shares).toHaveLength(1));
   return shares.pop();

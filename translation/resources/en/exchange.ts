@@ -64,6 +64,8 @@ export const exchangeTexts = {
     importing: 'Importing',
     willAdd: 'This adds',
     additions: '{{events}}, {{passes}} and {{finds}}',
+    additionsWithGrowth:
+      '{{events}}, {{passes}}, {{finds}} and the rest of {{extendedPasses}} you already have',
     dateRange: '{{first}} to {{last}}',
     defaultDate: 'Tracks and waypoints without a time are dated {{date}}.',
     importedTitle: 'Import finished',
