@@ -1,5 +1,4 @@
 import { Buffer } from 'buffer';
-import { asyncNoop, noop } from 'es-toolkit/function';
 import {
   assertWithinLimit,
   canExceedPointLimit,
@@ -9,19 +8,18 @@ import { createGpxScanner } from '../../formats/gpx/gpx-scanner';
 import type { GpxContents, PointListener } from '../../formats/gpx/gpx-scanner';
 import type { FileDependencies, TaskOptions } from '../files/file-dependencies';
 import { readTextSlices } from '../files/text-files';
+import { createPointSpool } from './point-spool';
+import type { PointSpool } from './point-spool';
 
 const BYTES_PER_MB = 1e6;
 
-type ScanOptions = TaskOptions & {
-  onPoint?: PointListener;
-  /** Awaited after each slice of the file. */
-  onSliceEnd?: () => Promise<void>;
-};
-
 export type GpxFile = {
   name: string;
-  /** Parses the whole file, at each call. */
-  scanFile: (options: ScanOptions) => Promise<GpxContents>;
+  /** Parses the whole file and then deletes it, so it can be called only once. */
+  scanFile: (
+    onPoint: PointListener,
+    options: TaskOptions,
+  ) => Promise<{ contents: GpxContents; spool: PointSpool }>;
 };
 
 /** A U+FFFD in `text` is either in the file, or replaces invalid `bytes`. */
@@ -48,23 +46,26 @@ export const copyPickedFile = async (
   }
   return {
     name: pickedFile.name,
-    scanFile: async ({
-      onPoint = noop,
-      onSliceEnd = asyncNoop,
-      ...options
-    }) => {
-      const { parseText, endDocument, contents } = createGpxScanner(onPoint);
+    scanFile: async (onPoint, options) => {
+      const spool = createPointSpool(fileSystem, `${path}.points`);
+      const { parseText, endDocument, contents } = createGpxScanner(
+        (point, part, passIndex) => {
+          onPoint(point, part, passIndex);
+          spool.addPoint(point, part, passIndex);
+        },
+      );
       await readTextSlices(
         fileSystem,
         path,
         async (text, bytes) => {
           parseText(text, isValidUtf8(text, bytes));
-          await onSliceEnd();
+          await spool.flushPages();
         },
         options,
       );
       endDocument();
-      return contents;
+      await fileSystem.deletePath(path);
+      return { contents, spool };
     },
   };
 };

@@ -46,7 +46,6 @@ const summarizeImport = (
   },
 });
 
-/** A file is read twice, for the preview and for the import, so that no track is held in memory. */
 export const createGpxPicker = (
   context: ServiceContext,
   { dependencies, eventStore, importer, settings }: Collaborators,
@@ -59,7 +58,7 @@ export const createGpxPicker = (
     previewOptions: TaskOptions,
   ): Promise<Omit<PendingImport, 'releaseFile'>> => {
     const { onPoint, matchPasses } = await createPassMatcher(context, landId);
-    const contents = await file.scanFile({ ...previewOptions, onPoint });
+    const { contents, spool } = await file.scanFile(onPoint, previewOptions);
     const defaultName = file.name.replace(/\.gpx$/i, '').trim() || 'GPX';
 
     const createPlan = async (
@@ -120,7 +119,7 @@ export const createGpxPicker = (
           ...Array.from(plan.growths.values(), ({ pass }) => pass),
         ];
         if (passes.length > 0) {
-          await stageTrackPoints(database, file, plan, session, options);
+          await stageTrackPoints(database, spool, plan, session, options);
         }
         const statements = await buildFindWrites(
           database,

@@ -11,14 +11,14 @@ import type { TaskOptions } from '../files/file-dependencies';
 import { buildFindInserts } from '../storage/find-queries';
 import { readPoints, splitIntoPages } from '../storage/point-queries';
 import { SMALL_ROW_PAGE_SIZE } from '../storage/sql';
-import type { GpxFile } from './gpx-file';
 import type { ImportPlan, PlannedFind } from './import-plan';
 import { createPointMerger } from './pass-growth';
+import type { PointSpool } from './point-spool';
 
-/** Reads `file` again, and stages all points of the new and the grown passes. */
+/** Stages all points of the new and the grown passes. */
 export const stageTrackPoints = async (
   database: Database,
-  file: GpxFile,
+  spool: PointSpool,
   { passes, growths }: ImportPlan,
   { stagePoints }: ImportSession,
   options: TaskOptions,
@@ -29,41 +29,36 @@ export const stageTrackPoints = async (
       { ...growth, ...createPointMerger(growth) },
     ]),
   );
-  const points: TrackPoint[] = [];
-  const flushPoints = async (minPointCount: number): Promise<void> => {
-    while (points.length >= minPointCount) {
-      await stagePoints(points.splice(0, SMALL_ROW_PAGE_SIZE));
-    }
-  };
-  await file.scanFile({
-    ...options,
-    onPoint: (point, part, passIndex) => {
-      const merger = mergers.get(passIndex);
-      const pass = merger?.pass ?? passes.get(passIndex);
-      const timeMs = point.timeMs ?? part.timeRange?.endMs;
-      if (pass) {
-        const filePoint = {
-          id: `${pass.id}-${part.pointCount}`,
-          passId: pass.id,
-          sequence: part.pointCount,
-          segment: part.segmentCount - 1,
-          lat: point.lat,
-          lng: point.lng,
-          accuracyM: point.accuracyM ?? 0,
-          heading: null,
-          speedMps: point.speedMps,
-          timestamp:
-            timeMs === undefined ? pass.startedAt : toTimestamp(timeMs),
-        };
-        const newPoint = merger ? merger.mergeFilePoint(filePoint) : filePoint;
-        if (newPoint) {
-          points.push(newPoint);
-        }
+  await spool.readPages(async page => {
+    const points: TrackPoint[] = [];
+    for (const point of page) {
+      const merger = mergers.get(point.passIndex);
+      const pass = merger?.pass ?? passes.get(point.passIndex);
+      if (!pass) {
+        continue;
       }
-    },
-    onSliceEnd: () => flushPoints(SMALL_ROW_PAGE_SIZE),
-  });
-  await flushPoints(1);
+      const filePoint = {
+        id: `${pass.id}-${point.sequence}`,
+        passId: pass.id,
+        sequence: point.sequence,
+        segment: point.segment,
+        lat: point.lat,
+        lng: point.lng,
+        accuracyM: point.accuracyM,
+        heading: null,
+        speedMps: point.speedMps,
+        timestamp:
+          point.timeMs === null ? pass.startedAt : toTimestamp(point.timeMs),
+      };
+      const newPoint = merger ? merger.mergeFilePoint(filePoint) : filePoint;
+      if (newPoint) {
+        points.push(newPoint);
+      }
+    }
+    if (points.length > 0) {
+      await stagePoints(points);
+    }
+  }, options);
   for (const { pass, storedRange, shiftStoredPoint } of mergers.values()) {
     for (const page of splitIntoPages(storedRange)) {
       throwIfAborted(options.signal);
@@ -73,8 +68,9 @@ export const stageTrackPoints = async (
         pass.id,
         page,
       );
-      points.push(...storedPoints.map(shiftStoredPoint));
-      await flushPoints(1);
+      for (const points of chunk(storedPoints, SMALL_ROW_PAGE_SIZE)) {
+        await stagePoints(points.map(shiftStoredPoint));
+      }
     }
   }
 };

@@ -100,6 +100,31 @@ test('the preview stores nothing, and its release deletes the temporary file', a
   expect(app.device.storage.files.listTemporaryPaths()).toEqual([]);
 });
 
+test.each([500, 601])(
+  'stores each of %d points exactly, across the pages of the spool',
+  async pointCount => {
+    const app = await createTestApp();
+    const fixes = createWalkFixes([0, 0], [0, 750], START_MS).slice(
+      0,
+      pointCount,
+    );
+    await importGpx(app, formatGpx(formatTrack('', formatPoints(fixes))));
+    expect(
+      await app.device.storage.queryRows(
+        'SELECT lat, lng, speedMps, timestamp FROM track_points ORDER BY sequence',
+      ),
+    ).toEqual(
+      fixes.map(({ lat, lng, timestampMs }) => ({
+        lat,
+        lng,
+        speedMps: null,
+        timestamp: new Date(timestampMs).toISOString(),
+      })),
+    );
+    expect(app.device.storage.files.listTemporaryPaths()).toEqual([]);
+  },
+);
+
 test('each day is an event, and a walk through midnight stays in one', async () => {
   const app = await createTestApp();
   await importGpx(
