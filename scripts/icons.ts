@@ -65,7 +65,7 @@ const BACKGROUND_SHAPES: Record<Icon['background'], string> = {
   none: '',
 };
 
-/** Renders assets/logo.svg, centred on the icon's background, as a PNG. */
+/** Renders assets/logo.svg, centered on the icon's background, as a PNG. */
 export const renderIcon = async ({
   sizePx,
   logoScale,

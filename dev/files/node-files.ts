@@ -12,9 +12,9 @@ import { createZipArchiver } from './zip-archiver';
 export type NodeFileOptions = {
   /** Holds `temporary/` and `photos/`. The caller creates and deletes it. */
   rootDirectory: string;
-  /** The file that the user picks. Without one, the pick is cancelled. */
+  /** The file that the user picks. Without one, the pick is canceled. */
   getPickedPath?: () => string;
-  /** Where a saved or shared file is copied. Without one, the dialog is cancelled. */
+  /** Where a saved or shared file is copied. Without one, the dialog is canceled. */
   getOutputPath?: (fileName: string) => string;
 };
 

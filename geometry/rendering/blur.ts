@@ -39,7 +39,7 @@ function* smoothGrid(grid: CoverageGrid): Computation<CoverageGrid> {
   return { ...grid, shares: smoothedShares };
 }
 
-/** Raises the share of cells in narrow strips, which would be too faint to see. */
+/** Raises the share of cells in narrow strips, whose opacity would be too low to see. */
 function* widenLoneTracks(
   { shares, width, occupiedIndexes }: CoverageGrid,
   cellSizeDp: number,
