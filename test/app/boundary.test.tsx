@@ -142,7 +142,7 @@ test('a tap beside a saved boundary splits the nearest edge, and the boundary ca
   expect(await readBoundary()).toBeNull();
 });
 
-test('the date changes the figures, and is named on the Land map, Land detail and the card', async () => {
+test('the date changes the metrics, and is named on the Land map, Land detail and the card', async () => {
   const eventId = await app.createEvent(await launchWithBoundary());
   await app.recordPass(eventId, [0, 10], [60, 10]);
   app.device.clock.advanceTime(10 * DAY_MS);

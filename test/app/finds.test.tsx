@@ -79,7 +79,7 @@ describe('photos', () => {
     expect(app.device.storage.photoFiles.size).toBe(0);
   });
 
-  test('cancelling an edit keeps the saved photos and deletes the new ones', async () => {
+  test('canceling an edit keeps the saved photos and deletes the new ones', async () => {
     await openSavedFind(2);
     const savedFileNames = [...app.device.storage.photoFiles.keys()];
     await pressButton('Remove photo 1');

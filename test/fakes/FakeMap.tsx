@@ -30,7 +30,7 @@ export const createFakeMap = () => {
       },
       [onCameraChange],
     );
-    const performGesture = (camera, isPinch = false) => {
+    const runGesture = (camera, isPinch = false) => {
       props.onGestureStart();
       gridRef.current.moveCamera(camera, false);
       props.onGestureEnd(isPinch);
@@ -39,9 +39,9 @@ export const createFakeMap = () => {
       props: { ...props, onReady },
       camera: cameraRef.current,
       dragBy: offset =>
-        performGesture(panCamera(cameraRef.current, offset, props.layout)),
+        runGesture(panCamera(cameraRef.current, offset, props.layout)),
       pinchBy: scale =>
-        performGesture(
+        runGesture(
           zoomCamera(cameraRef.current, scale, { x: 50, y: 50 }, props.layout),
           true,
         ),

@@ -65,7 +65,7 @@ it('deletes a file, and resolves if it is already deleted', async () => {
 });
 
 it.each(['', '.', '..', '../photos', '/'])(
-  'refuses to delete %p',
+  'rejects the deletion of %p',
   async fileName => {
     const { storage } = await loadStorageWithPhoto();
     await expect(storage.deleteFile(fileName)).rejects.toThrow(

@@ -45,7 +45,7 @@ describe('the draft', () => {
     ).toHaveLength(1);
   });
 
-  test('of a cancelled edit keeps the saved photos and deletes the added ones', async () => {
+  test('of a canceled edit keeps the saved photos and deletes the added ones', async () => {
     const savedFind = await app.saveFindWithPhotos(2);
     const draft = app.createDraft(savedFind);
     await app.finds.addPhotos(draft, 'camera');
