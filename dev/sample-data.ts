@@ -132,8 +132,10 @@ const buildEventStatements = ({
     ];
   });
 
-  const findStatements = Array.from({ length: findCount }, () => {
-    const pointIndex = Math.floor(random.getUniform(0, track.length));
+  const findStatements = Array.from({ length: findCount }, (_, index) => {
+    const pointIndex = Math.floor(
+      (random.getUniform(index, index + 1) * track.length) / findCount,
+    );
     const type =
       FIND_TYPES[Math.floor(random.getUniform(0, 1) ** 2 * FIND_TYPES.length)];
     const foundAt = getPointTimestamp(pointIndex);

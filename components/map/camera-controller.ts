@@ -11,7 +11,7 @@ import type { MapSurfaceHandle } from './map-surface';
 import type { FollowMode } from './map-view-props';
 
 /** Below this zoom a swath is too thin to steer by, so Follow starts at `FIELD_ZOOM`. */
-const MIN_FOLLOW_ZOOM = 17.5;
+const MIN_FOLLOW_ZOOM = 18;
 /** Follow zooms out this far, about a kilometer, to keep the selection in view. */
 const MIN_SELECTION_ZOOM = 14;
 const SELECTION_ZOOM_MARGIN = 0.25;

@@ -9,7 +9,7 @@ type Size = Pick<Mask, 'width' | 'height'>;
 /** Cells of equal size that divide `rect`. */
 export type RasterFrame = Size & { rect: GridRect };
 
-/** A symmetric structuring element: the half-width of each row, of which the first is the narrowest. */
+/** A symmetric, convex structuring element: the half-width of each row, of which the first is the narrowest. */
 export type Kernel = number[];
 
 export const POINT_KERNEL: Kernel = [0];
@@ -110,6 +110,35 @@ export const fillRings = (
   }
 };
 
+/** The starts and ends of the runs of `value`, alternating. Runs up to `maxGap` apart are joined. */
+const findRuns = (
+  cells: Uint8Array,
+  value: number,
+  maxGap: number,
+): number[] => {
+  const runs: number[] = [];
+  let nextStart = cells.indexOf(value);
+  while (nextStart >= 0) {
+    const start = nextStart;
+    let end: number;
+    do {
+      end = cells.indexOf(1 - value, nextStart);
+      end = end < 0 ? cells.length : end;
+      nextStart = cells.indexOf(value, end);
+    } while (nextStart >= 0 && nextStart - end <= maxGap);
+    runs.push(start, end);
+  }
+  return runs;
+};
+
+const containsRun = (runs: number[], start: number, end: number): boolean => {
+  let index = 0;
+  while (index < runs.length && runs[index + 1] < end) {
+    index += 2;
+  }
+  return runs[index] <= start;
+};
+
 /** Dilates the cells of `source` that equal `sourceValue` by `kernel`, and sets them to `value` in `target`. */
 export const paintDilation = (
   [{ pixels: target }, value]: [Mask, 0 | 1],
@@ -117,21 +146,29 @@ export const paintDilation = (
   kernel: Kernel,
 ): void => {
   const radius = (kernel.length - 1) / 2;
-  const maxBridgedGap = 2 * kernel[0];
+  // Runs whose dilations overlap in every row are painted as one.
+  const findRowRuns = (row: number): number[] =>
+    findRuns(
+      source.subarray(row * width, (row + 1) * width),
+      sourceValue,
+      2 * kernel[0],
+    );
+  let runs: number[] = [];
+  let nextRuns = findRowRuns(0);
   for (let row = 0; row < height; row++) {
-    const cells = source.subarray(row * width, (row + 1) * width);
-    const firstRow = row < radius ? 0 : row - radius;
-    const lastRow = row + radius < height ? row + radius : height - 1;
-    let nextStart = cells.indexOf(sourceValue);
-    while (nextStart >= 0) {
-      const start = nextStart;
-      let end: number;
-      // Runs whose dilations overlap in every row are painted as one.
-      do {
-        end = cells.indexOf(1 - sourceValue, nextStart);
-        end = end < 0 ? width : end;
-        nextStart = cells.indexOf(sourceValue, end);
-      } while (nextStart >= 0 && nextStart - end <= maxBridgedGap);
+    const previousRuns = runs;
+    runs = nextRuns;
+    nextRuns = findRowRuns(row + 1);
+    for (let index = 0; index < runs.length; index += 2) {
+      const start = runs[index];
+      const end = runs[index + 1];
+      // An adjacent run that contains this one paints more on its side.
+      const firstRow = containsRun(previousRuns, start, end)
+        ? row
+        : Math.max(0, row - radius);
+      const lastRow = containsRun(nextRuns, start, end)
+        ? row
+        : Math.min(height - 1, row + radius);
       for (let targetRow = firstRow; targetRow <= lastRow; targetRow++) {
         const halfWidth = kernel[targetRow - row + radius];
         const offset = targetRow * width;

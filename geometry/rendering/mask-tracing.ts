@@ -25,8 +25,9 @@ export function* traceMask<Point>(
     emptyIndex: number,
   ) => Point,
 ): Computation<Point[][]> {
+  const pixelCount = pixels.length;
   const rings: Point[][] = [];
-  const tracedSouthEdges = new Uint8Array(pixels.length);
+  const tracedSouthEdges = new Uint8Array(pixelCount);
   let ring: Point[] = [];
   let startIndex = 0;
   let x = 0;
@@ -67,7 +68,7 @@ export function* traceMask<Point>(
   };
 
   const runStep = (): void => {
-    for (let cost = 0; cost < STEP_EDGE_COUNT && startIndex < pixels.length;) {
+    for (let cost = 0; cost < STEP_EDGE_COUNT && startIndex < pixelCount;) {
       if (ring.length > 0) {
         traceEdge();
         cost++;
@@ -80,13 +81,16 @@ export function* traceMask<Point>(
         y = (startIndex - x) / width;
         traceEdge();
       } else {
-        startIndex++;
+        const nextIndex = pixels[startIndex + 1]
+          ? startIndex + 1
+          : pixels.indexOf(1, startIndex + 1);
+        startIndex = nextIndex < 0 ? pixelCount : nextIndex;
         cost += 0.1;
       }
     }
   };
 
-  while (startIndex < pixels.length) {
+  while (startIndex < pixelCount) {
     runStep();
     yield;
   }
