@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CancellationError } from '../../services/files/cancellation';
+import { CancellationError } from '../../services/concurrency/cancellation';
 import type { TaskOptions } from '../../services/files/file-dependencies';
 import { ProgressContext } from '../generic/progress-context';
 import { useRequiredContext } from '../generic/use-required-context';

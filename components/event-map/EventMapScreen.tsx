@@ -10,10 +10,10 @@ export const EventMapScreen = ({
   const { eventId } = route.params;
   const query = useServiceQuery(
     ['event-map', eventId],
-    async ({ events, lands, finds }) => {
+    async ({ events, lands, finds }, signal) => {
       const [event, markers] = await Promise.all([
         events.getEvent(eventId),
-        finds.listEventMarkers(eventId),
+        finds.listEventMarkers(eventId, signal),
       ]);
       const land = event && (await lands.getLand(event.landId));
       return event && land && { event, land, markers };

@@ -15,6 +15,6 @@ export const useLand = (
 export const useLandMarkers = (landId: string): UseQueryResult<FindMarker[]> =>
   useServiceQuery(
     ['land-markers', landId],
-    ({ finds }) => finds.listLandMarkers(landId),
+    ({ finds }, signal) => finds.listLandMarkers(landId, signal),
     { structuralSharing: shareMarkers },
   );

@@ -42,7 +42,7 @@ export const SearchableList = <Item extends { id: string }>({
       ref={listRef}
       initialNumToRender={5}
       maxToRenderPerBatch={3}
-      windowSize={5}
+      windowSize={3}
       // Android's default detaches the header's native map when it scrolls out of view.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"

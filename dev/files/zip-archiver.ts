@@ -1,7 +1,7 @@
 import { Reader, ZipReader, ZipWriter } from '@zip.js/zip.js';
 import type { Entry } from '@zip.js/zip.js';
 import { appendBytes, readBytes } from '../../services/files/binary-files';
-import { throwIfAborted } from '../../services/files/cancellation';
+import { throwIfAborted } from '../../services/concurrency/cancellation';
 import type {
   Archiver,
   FileSystem,

@@ -6,7 +6,7 @@ import {
   unzip,
   zip,
 } from 'react-native-zip-archive';
-import { throwIfAborted } from '../../services/files/cancellation';
+import { throwIfAborted } from '../../services/concurrency/cancellation';
 import type {
   Archiver,
   TaskOptions,

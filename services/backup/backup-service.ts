@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { Collaborators } from '../collaborators';
 import { logFailure } from '../concurrency/background-tasks';
-import { throwIfAborted } from '../files/cancellation';
+import { throwIfAborted } from '../concurrency/cancellation';
 import type { TaskOptions } from '../files/file-dependencies';
 import { createTemporaryDirectory } from '../files/temporary-directory';
 import type { ServiceContext } from '../service-context';

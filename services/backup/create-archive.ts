@@ -7,7 +7,7 @@ import {
 } from '../../formats/backup/version-1';
 import { toTimestamp } from '../../models/timestamp';
 import type { Collaborators } from '../collaborators';
-import { throwIfAborted } from '../files/cancellation';
+import { throwIfAborted } from '../concurrency/cancellation';
 import type { FileSystem, TaskOptions } from '../files/file-dependencies';
 import { getParentDirectory } from '../files/paths';
 import { scaleProgress } from '../files/task-progress';

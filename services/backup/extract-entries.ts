@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 import { BackupError } from '../../formats/backup/backup-error';
 import { isStorageFullError } from '../errors';
-import { throwIfAborted } from '../files/cancellation';
+import { throwIfAborted } from '../concurrency/cancellation';
 import type { FileDependencies, TaskOptions } from '../files/file-dependencies';
 import { assertFreeSpace } from './free-space';
 

@@ -1,6 +1,6 @@
 import type { BackupRecord, RecordValue } from '../../formats/backup/version-1';
 import type { Collaborators } from '../collaborators';
-import { throwIfAborted } from '../files/cancellation';
+import { throwIfAborted } from '../concurrency/cancellation';
 import type { TaskOptions } from '../files/file-dependencies';
 import type { ServiceContext } from '../service-context';
 import { buildDirtyLandFlag } from '../storage/dirty-flags';

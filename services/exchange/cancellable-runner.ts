@@ -1,6 +1,6 @@
 import { createComputationRunner } from '../../geometry/computation';
 import type { ComputationRunner } from '../../geometry/computation';
-import { throwIfAborted } from '../files/cancellation';
+import { throwIfAborted } from '../concurrency/cancellation';
 import type { ServiceContext } from '../service-context';
 
 /** The runner checks `signal` after each time slice. */

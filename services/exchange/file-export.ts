@@ -14,7 +14,7 @@ import type { Find } from '../../models';
 import { toCalendarDate } from '../../models/calendar-date';
 import { toTimestamp } from '../../models/timestamp';
 import type { Collaborators } from '../collaborators';
-import { CancellationError, throwIfAborted } from '../files/cancellation';
+import { CancellationError, throwIfAborted } from '../concurrency/cancellation';
 import type { SharedContent, TaskOptions } from '../files/file-dependencies';
 import { writeTextFile } from '../files/text-files';
 import type { ServiceContext } from '../service-context';

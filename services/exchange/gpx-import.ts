@@ -3,7 +3,7 @@ import type { GpxContents } from '../../formats/gpx/gpx-scanner';
 import type { Land } from '../../models';
 import { parseInput, swathSchema } from '../../models/validation';
 import type { Collaborators } from '../collaborators';
-import { throwIfAborted } from '../files/cancellation';
+import { throwIfAborted } from '../concurrency/cancellation';
 import type { TaskOptions } from '../files/file-dependencies';
 import { createTemporaryDirectory } from '../files/temporary-directory';
 import type { ServiceContext } from '../service-context';

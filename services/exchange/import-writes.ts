@@ -6,7 +6,7 @@ import { toTimestamp } from '../../models/timestamp';
 import { readLastFindNumber } from '../backup/backup-queries';
 import type { Database, SqlStatement } from '../dependencies';
 import type { ImportSession } from '../events/event-importer';
-import { throwIfAborted } from '../files/cancellation';
+import { throwIfAborted } from '../concurrency/cancellation';
 import type { TaskOptions } from '../files/file-dependencies';
 import { buildFindInserts } from '../storage/find-queries';
 import { readPoints, splitIntoPages } from '../storage/point-queries';

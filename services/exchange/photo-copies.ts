@@ -2,7 +2,7 @@ import { toFileName } from '../../formats/file-name';
 import { removePhotoMetadata } from '../../formats/photo-metadata';
 import { logError } from '../errors';
 import { appendBytes, readBytes } from '../files/binary-files';
-import { CancellationError, throwIfAborted } from '../files/cancellation';
+import { CancellationError, throwIfAborted } from '../concurrency/cancellation';
 import type { FileSystem, TaskOptions } from '../files/file-dependencies';
 import type { SharedFind } from './types';
 

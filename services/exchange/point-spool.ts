@@ -2,7 +2,7 @@ import { range } from 'es-toolkit/math';
 import type { PointListener } from '../../formats/gpx/gpx-scanner';
 import type { TrackPoint } from '../../models';
 import { appendBytes, readBytes } from '../files/binary-files';
-import { throwIfAborted } from '../files/cancellation';
+import { throwIfAborted } from '../concurrency/cancellation';
 import type { FileSystem, TaskOptions } from '../files/file-dependencies';
 import { SMALL_ROW_PAGE_SIZE } from '../storage/sql';
 

@@ -1,6 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { Buffer } from 'buffer';
-import { throwIfAborted } from './cancellation';
+import { throwIfAborted } from '../concurrency/cancellation';
 import type { FileSystem } from './file-dependencies';
 
 const WRITE_SLICE_BYTES = 32 * 1024;

@@ -1,6 +1,6 @@
 import type { Buffer } from 'buffer';
 import { appendBytes, readBytes } from './binary-files';
-import { throwIfAborted } from './cancellation';
+import { throwIfAborted } from '../concurrency/cancellation';
 import type { FileSystem, TaskOptions } from './file-dependencies';
 
 /** Hermes has a `TextEncoder`, which React Native's types omit, but no dependable `TextDecoder`. */

@@ -112,8 +112,10 @@ export const createFindService = (
   };
 
   return {
-    listEventMarkers: eventId => readFindMarkers(database, 'eventId', eventId),
-    listLandMarkers: landId => readFindMarkers(database, 'landId', landId),
+    listEventMarkers: (eventId, signal) =>
+      readFindMarkers(database, 'eventId', eventId, signal),
+    listLandMarkers: (landId, signal) =>
+      readFindMarkers(database, 'landId', landId, signal),
     listFinds: findIds => readFindListItems(database, findIds),
     createSearch: createFindSearchFactory(context),
     getFind: findId => readFind(database, findId),

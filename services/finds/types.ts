@@ -39,8 +39,14 @@ export type FindSearch = (
 ) => Promise<FindSearchResult>;
 
 export type FindService = {
-  listEventMarkers: (eventId: string) => Promise<FindMarker[]>;
-  listLandMarkers: (landId: string) => Promise<FindMarker[]>;
+  listEventMarkers: (
+    eventId: string,
+    signal?: AbortSignal,
+  ) => Promise<FindMarker[]>;
+  listLandMarkers: (
+    landId: string,
+    signal?: AbortSignal,
+  ) => Promise<FindMarker[]>;
   /** In the order of `findIds`. */
   listFinds: (findIds: string[]) => Promise<FindListItem[]>;
   /** The returned function keeps the rows that it has read until the data changes. */

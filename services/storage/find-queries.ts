@@ -28,12 +28,14 @@ export const readFindMarkers = (
   database: Database,
   column: 'eventId' | 'landId',
   value: string,
+  signal?: AbortSignal,
 ): Promise<FindMarker[]> =>
   queryInPages(database, {
     table: 'finds',
     columns:
       'id, eventId, lat, lng, type, customLabel, markerColor, markerIcon',
     filter: { column, value },
+    signal,
   });
 
 /** In the order in which the finds, and then their photos, were inserted. */

@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit/array';
+import { throwIfAborted } from '../concurrency/cancellation';
 import type { Database, SqlStatement, SqlValue } from '../dependencies';
 
 /** Values by column name. Names come from source code, never from user input. */
@@ -126,17 +127,25 @@ type PagedQuery = {
   /** Requires an index on `column` alone, whose entries are then in rowid order. */
   filter?: { column: string; value: string };
   pageSize?: number;
+  signal?: AbortSignal;
 };
 
 /** Reads every matching row in insertion order, one page per round trip. */
 export const queryInPages = async <Row>(
   database: Database,
-  { table, columns, filter, pageSize = SMALL_ROW_PAGE_SIZE }: PagedQuery,
+  {
+    table,
+    columns,
+    filter,
+    pageSize = SMALL_ROW_PAGE_SIZE,
+    signal,
+  }: PagedQuery,
 ): Promise<Row[]> => {
   const condition = filter ? `${filter.column} = ? AND` : '';
   const rows: Row[] = [];
   let lastRowId = 0;
   for (;;) {
+    throwIfAborted(signal);
     const page = await database.queryRows<Row & { pageRowId: number }>(
       `SELECT rowid AS pageRowId, ${columns} FROM ${table}
        WHERE ${condition} rowid > ${INTEGER_PARAMETER}

@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { ENGLISH_EXPORT_LOCALE } from '../../dev/replay/export-locale';
 import { toFileName } from '../../formats/file-name';
 import { toTimestamp } from '../../models/timestamp';
-import { CancellationError } from '../../services/files/cancellation';
+import { CancellationError } from '../../services/concurrency/cancellation';
 import { toCoordinate } from '../fakes/scripted-fixes';
 import {
   createTestApp,

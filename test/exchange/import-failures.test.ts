@@ -1,5 +1,5 @@
 import { createPointLimitCheck } from '../../formats/gpx/gpx-limits';
-import { CancellationError } from '../../services/files/cancellation';
+import { CancellationError } from '../../services/concurrency/cancellation';
 import { expectConsistentStorage } from '../services/storage-invariants';
 import { createTestApp } from '../services/test-app';
 import type { TestApp } from '../services/test-app';

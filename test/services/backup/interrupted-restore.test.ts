@@ -1,5 +1,5 @@
 import { isStorageFullError } from '../../../services/errors';
-import { CancellationError } from '../../../services/files/cancellation';
+import { CancellationError } from '../../../services/concurrency/cancellation';
 import { expectConsistentStorage } from '../storage-invariants';
 import { createTestApp, EVENT_INPUT, LAND_INPUT } from '../test-app';
 import type { TestApp } from '../test-app';

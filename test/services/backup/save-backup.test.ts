@@ -3,7 +3,7 @@ import {
   RECORDS_FILE_NAME,
 } from '../../../formats/backup/version-1';
 import { toTimestamp } from '../../../models/timestamp';
-import { CancellationError } from '../../../services/files/cancellation';
+import { CancellationError } from '../../../services/concurrency/cancellation';
 import { expectConsistentStorage } from '../storage-invariants';
 import { createTestApp, EVENT_INPUT, matchLineArea } from '../test-app';
 import type { TestApp } from '../test-app';
