@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import type { SearchEvent } from '../../models';
 import type { EventWithPasses } from '../../models/read-models';
 import { createEmitter } from '../concurrency/emitter';
@@ -9,6 +10,7 @@ import {
   buildDirtyLandFlag,
   buildEventTileFlags,
 } from '../storage/dirty-flags';
+import { buildTrackCenterReset } from '../storage/land-queries';
 import type { EventStore } from './event-store';
 import {
   buildEventWrites,
@@ -50,10 +52,25 @@ type Change = {
   isMoved: boolean;
 };
 
+/** Resets a center that lies on a pass which is trimmed or leaves its land's event. */
+const buildCenterResets = ({
+  previous,
+  event,
+  isMoved,
+}: Change): SqlStatement[] =>
+  previous?.passes
+    .filter(
+      ({ id, trim }) =>
+        isMoved ||
+        !event.passes.some(pass => pass.id === id && isEqual(pass.trim, trim)),
+    )
+    .map(({ id }) => buildTrackCenterReset(previous.landId, id)) ?? [];
+
 const buildChangeWrites = (
   changes: Change[],
   nowMs: number,
 ): SqlStatement[] => [
+  ...changes.flatMap(buildCenterResets),
   ...changes.flatMap(({ previous, event, isRebuilt, isMoved }) => [
     ...(previous && (isRebuilt || isMoved)
       ? buildLandInvalidation(previous)

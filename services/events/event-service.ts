@@ -11,6 +11,7 @@ import {
   readEventOverview,
   readEventOverviews,
 } from '../storage/event-queries';
+import { buildTrackCenterReset } from '../storage/land-queries';
 import { readPasses } from '../storage/pass-queries';
 import { buildDelete, buildInsert } from '../storage/sql';
 import type { EventEditor } from './event-editor';
@@ -83,11 +84,15 @@ export const createEventService = (
     deleteEvent: eventId =>
       editEvents(async () => {
         const event = await readEvent(database, eventId);
+        const passes = await readPasses(database, eventId);
         return event
           ? {
               deletedEvents: [event],
               statements: [
                 ...buildLandInvalidation(event),
+                ...passes.map(({ id }) =>
+                  buildTrackCenterReset(event.landId, id),
+                ),
                 buildDelete('events', eventId),
               ],
             }

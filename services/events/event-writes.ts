@@ -7,7 +7,6 @@ import {
   buildDirtyLandFlag,
   buildEventTileFlags,
 } from '../storage/dirty-flags';
-import { buildTrackCenterReset } from '../storage/land-queries';
 import { buildPassAreaUpdate, buildPassUpsert } from '../storage/pass-queries';
 import { buildDelete, buildUpdate, buildUpsert } from '../storage/sql';
 
@@ -39,14 +38,13 @@ export const buildAreaWrites = (
   }),
 ];
 
-/** Invalidates what the event's land has derived from its tiles and points. */
+/** Invalidates what the event's land has derived from its tiles. */
 export const buildLandInvalidation = ({
   id,
   landId,
 }: Pick<EventWithPasses, 'id' | 'landId'>): SqlStatement[] => [
   ...buildEventTileFlags(id, 'removed'),
   buildDirtyLandFlag(landId),
-  buildTrackCenterReset(landId, id),
   buildDelete('partial_footprints', id),
 ];
 

@@ -108,13 +108,13 @@ export const buildTrackCenterUpdate = (landId: string): SqlStatement => {
   };
 };
 
-/** Clears a center that `buildTrackCenterUpdate` took from the event. A user's own can equal a first point. */
+/** Clears a center that `buildTrackCenterUpdate` took from the pass. A user's own can equal its first point. */
 export const buildTrackCenterReset = (
   landId: string,
-  eventId: string,
+  passId: string,
 ): SqlStatement => ({
   sql: `UPDATE lands SET centerLat = NULL, centerLng = NULL WHERE id = ? AND EXISTS (
           SELECT 1 FROM passes CROSS JOIN track_points ON passId = passes.id
-          WHERE eventId = ? AND sequence > firstSequence AND lat = centerLat AND lng = centerLng)`,
-  parameters: [landId, eventId],
+          WHERE passes.id = ? AND sequence > firstSequence AND lat = centerLat AND lng = centerLng)`,
+  parameters: [landId, passId],
 });

@@ -118,6 +118,16 @@ test('a center that was taken from a deleted pass follows the next walk', async 
   expect((await app.getLand()).centerLat).toBeCloseTo(52.2, 4);
 });
 
+test('a center stays through edits that keep its pass', async () => {
+  await app.recordLine([0, 0], [10, 0]);
+  await app.recordLine([0, 5], [10, 5]);
+  const { centerLng } = await app.getLand();
+  await app.passes.deletePass(await getPass(1));
+  await app.events.updateEvent(app.eventId, { ...EVENT_INPUT, swathM: 3 });
+  await app.finds.saveFind(app.createDraft());
+  expect((await app.getLand()).centerLng).toBe(centerLng);
+});
+
 test('an earlier pass can be deleted during a recording, and the recorded one cannot', async () => {
   await app.recordLine([0, 10], [50, 10]);
   await app.recording.recordEvent(app.eventId);

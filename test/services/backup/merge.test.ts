@@ -89,7 +89,7 @@ test('adds a deleted pass, find and photo to an event that has moved to another 
   const archive = await saveBackup(app);
   await app.events.moveEvent(
     app.eventId,
-    await app.lands.createLand(LAND_INPUT),
+    await app.lands.createLand({ ...LAND_INPUT, center: { lat: 52, lng: 1 } }),
   );
   const expectedData = await readUserData(app);
   await app.passes.deletePass((await app.getEvent()).passes[0]);
