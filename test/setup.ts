@@ -1,4 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
+import { clearTimers } from './support/timers';
+
+afterAll(clearTimers);
 
 jest.mock(
   'react-native-safe-area-context',

@@ -9,6 +9,7 @@ import { createFakeDevice } from '../fakes/fake-device';
 import type { FakeDevice } from '../fakes/fake-device';
 import { ORIGIN } from '../fakes/scripted-fixes';
 import type { Offset } from '../fakes/scripted-fixes';
+import { clearTimers } from '../support/timers';
 
 export { takeWarnings } from '../support/warnings';
 
@@ -20,16 +21,12 @@ export const EVENT_INPUT = {
 export const LAND_INPUT = { name: 'North Field', note: '', center: null };
 
 const devices = new Set<FakeDevice>();
-const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
 
 afterEach(() => {
   devices.forEach(device => device.killApp());
   devices.clear();
   jest.useRealTimers();
-  // The timers of a killed process must not keep the test worker alive.
-  setTimeoutSpy.mock.results
-    .splice(0)
-    .forEach(({ value }) => clearTimeout(value));
+  clearTimers();
 });
 
 /** Starts the services on `device`, with one land and one planned event. */
