@@ -81,6 +81,28 @@ describe('the list', () => {
     expect(await screen.findByText('Covered 77 m²')).toBeOnTheScreen();
   });
 
+  test('says so when a merge keeps failing', async () => {
+    const { firstId } = await launchWithTwoEvents();
+    await pressButton(/^North Field/);
+    const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    await app.device.storage.queryRows(
+      'DELETE FROM track_points WHERE sequence = 5',
+    );
+    await app.runInAct(() =>
+      app.services.events.updateEvent(firstId, {
+        name: 'Morning pass',
+        date: '2026-09-05',
+        swathM: 3,
+      }),
+    );
+
+    expect(
+      await screen.findByText(/covered ground couldn’t be updated/),
+    ).toBeOnTheScreen();
+    await app.runInAct(() => app.view.unmount());
+    warnSpy.mockRestore();
+  });
+
   test('shows the progress of a swath edit, then the new area', async () => {
     await launchWithTwoEvents();
     await pressButton(/^North Field/);

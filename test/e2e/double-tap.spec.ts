@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createDoubleTap } from './support/double-tap';
-import { test as previewTest } from './support/preview';
+import { createLeg, test as previewTest } from './support/preview';
 
 const MIN_DELETE_DISTANCE_DP = 24;
 
@@ -220,4 +220,38 @@ test('a double tap on a boundary or file control has the effect of one tap', asy
   await chooseFile(await downloads[1].path());
   await expect(preview.getText('Restore this backup?')).toBeVisible();
   await doubleTapEach([['Restore', 'Nothing to add']]);
+});
+
+test('a double tap on the drive offer, the conflict dialog, a pin or a date has the effect of one tap', async ({
+  preview,
+  doubleTapEach,
+}) => {
+  await preview.createLand();
+  await preview.createEvent();
+  await preview.recordFixes([
+    ...createLeg([0, 0], [0, 30], 1.25),
+    ...createLeg([15, 30], [300, 30], 15),
+  ]);
+  await doubleTapEach([
+    ['Stop', /^You drove away/],
+    ['End pass there', 'Record starts pass 2'],
+    ['Show passes and layers', /^Trimmed by/],
+    ['Record', 'Recording'],
+    ['Back', 'New event'],
+  ]);
+  await preview.createEvent('Low tide');
+  await doubleTapEach([
+    ['Record', '“Morning pass” is recording'],
+    ['Pause it and record here', 'Recording'],
+    ['Add find', 'New find'],
+    ['Place on the map', 'Place pin here'],
+    ['Place pin here', 'New find'],
+    ['Save', '#1'],
+    ['Stop', 'Record starts pass 2'],
+    ['Back', 'New event'],
+    ['Expand map', 'Draw boundary'],
+    [/Any date/, 'Use this date'],
+    ['Use this date', 'Draw boundary'],
+  ]);
+  await expect(preview.getText('Any date')).toBeHidden();
 });
