@@ -38,14 +38,14 @@ export const createPartialFootprintUpdater = (
   const updateEvent = async (
     event: EventWithPasses,
     { id, coveredSince, progressJson }: PartialRow,
-    commit: (statements: SqlStatement[]) => Promise<boolean>,
+    commitStatements: (statements: SqlStatement[]) => Promise<boolean>,
   ): Promise<boolean> => {
     const passes = coveredSince
       ? getPassesSince(event, coveredSince)
       : event.passes;
     if (passes.length === event.passes.length) {
       if (progressJson !== null) {
-        await commit([
+        await commitStatements([
           buildDelete('partial_footprints', id),
           ...buildEventTileFlags(id, 'added'),
         ]);
@@ -62,7 +62,7 @@ export const createPartialFootprintUpdater = (
       )
     ) {
       progress = {};
-      await commit([
+      await commitStatements([
         ...buildEventTileFlags(id, 'removed'),
         buildInsert(
           'partial_footprints',
@@ -87,7 +87,7 @@ export const createPartialFootprintUpdater = (
           createComputationRunner(yieldToEventLoop),
         );
         progress[pass.id] = mergedPointCount;
-        isCurrent = await commit([
+        isCurrent = await commitStatements([
           ...buildTileUpserts(owner, changedTiles),
           ...buildAddedTileFlags(id, changedTiles),
           buildUpdate('partial_footprints', id, {
@@ -105,7 +105,7 @@ export const createPartialFootprintUpdater = (
     const unsubscribe = editor.landChanges.subscribe(editedId => {
       isEdited ||= editedId === landId;
     });
-    const commit = (statements: SqlStatement[]): Promise<boolean> =>
+    const commitStatements = (statements: SqlStatement[]): Promise<boolean> =>
       eventStore.mutex.runExclusive(async () => {
         if (!isEdited) {
           await database.executeBatch(statements);
@@ -123,7 +123,7 @@ export const createPartialFootprintUpdater = (
       const partialEventIds = new Set<string>();
       for (const row of rows) {
         const event = await eventStore.loadEvent(row.id);
-        if (event && (await updateEvent(event, row, commit))) {
+        if (event && (await updateEvent(event, row, commitStatements))) {
           partialEventIds.add(row.id);
         }
       }
